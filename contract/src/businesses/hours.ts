@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { calendarDate, text } from '../core/fields';
+import { lagosDate, lagosInstant, shiftDate, type TimeRange, weekdayOf } from '../core/lagos-time';
+
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time such as 08:30.');
+
+/** A close before the open falls on the next day; equal times mean 24 hours. */
+const dayHoursSchema = z.object({ open: clockTime, close: clockTime, closed: z.boolean() });
+export type DayHours = z.infer<typeof dayHoursSchema>;
+
+export const timetableSchema = z.object({
+  hours: z.array(dayHoursSchema).length(7).describe('By weekday; 0 is Sunday'),
+  exceptions: z.array(dayHoursSchema.extend({ date: calendarDate, label: text(60) })).max(100),
+});
+export type Timetable = z.infer<typeof timetableSchema>;
+
+/** The shift that starts on `date`, which may run past midnight. */
+export function shiftOn(timetable: Timetable, date: string): TimeRange | null {
+  const day =
+    timetable.exceptions.find((exception) => exception.date === date) ??
+    timetable.hours[weekdayOf(date)];
+  if (!day || day.closed) return null;
+  const closingDate = day.close > day.open ? date : shiftDate(date, 1);
+  return { start: lagosInstant(date, day.open), end: lagosInstant(closingDate, day.close) };
+}
+
+/**
+ * When a branch that is open at `now` closes; null when its shifts join up without end.
+ * Outside the timetable that is the end of today's shift if it lies ahead, else midnight.
+ */
+export function closingTime(timetable: Timetable, now: Date): Date | null {
+  const today = lagosDate(now);
+  const current = [shiftDate(today, -1), today]
+    .map((date) => shiftOn(timetable, date))
+    .find((shift) => shift && shift.end > now);
+  return endOfRun(timetable, current?.end ?? lagosInstant(shiftDate(today, 1)));
+}
+
+/** Follows shifts that join up, from `from` to the first gap. */
+function endOfRun(timetable: Timetable, from: Date): Date | null {
+  const exceptionDates = timetable.exceptions.map(({ date }) => date).sort();
+  let end = from;
+  for (let ordinaryDays = 0; ordinaryDays <= 8; ordinaryDays += 1) {
+    const date = lagosDate(end);
+    const next = shiftOn(timetable, date);
+    if (!next || next.start > end || next.end <= end) return end;
+    if (exceptionDates.includes(date)) ordinaryDays = 0;
+    end = next.end;
+  }
+  // An ordinary week has no gap, so only the next exception can end the run.
+  const exceptionDate = exceptionDates.find((date) => date >= lagosDate(end));
+  const eve = exceptionDate && shiftOn(timetable, shiftDate(exceptionDate, -1));
+  return eve ? endOfRun(timetable, eve.end) : null;
+}

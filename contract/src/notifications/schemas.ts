@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import type { Permission } from '../core/roles';
+
+export const notificationTypeSchema = z.enum([
+  'order',
+  'booking',
+  'payment',
+  'payout',
+  'message',
+  'review',
+  'stock',
+  'branch',
+  'refund',
+  'ad',
+]);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** An alert goes to those who may open its target. */
+export const NOTIFICATION_ACCESS: Record<NotificationType, Permission> = {
+  order: 'orders',
+  booking: 'bookings',
+  payment: 'collect',
+  payout: 'wallet',
+  message: 'chat',
+  review: 'reviews',
+  stock: 'catalogue',
+  branch: 'opening',
+  refund: 'refund',
+  ad: 'ads',
+};

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { id, instant, point, requiredText, text, wholeNumber } from '../core/fields';
+import { koboAmount } from '../core/money';
+import { defineRefusals } from '../core/refusal';
+import { customerSchema } from '../marketplace/customer';
+import { basketLineSchema, pricedLineSchema } from '../products/schemas';
+import { fulfilmentSchema, orderStatusSchema } from './status';
+
+export const ACCEPT_WINDOW_MINUTES = 10;
+export const PREP_MINUTES = { min: 5, max: 180 };
+
+export const prepMinutesSchema = wholeNumber(
+  PREP_MINUTES.min,
+  PREP_MINUTES.max,
+  `Preparation time must be ${PREP_MINUTES.min}–${PREP_MINUTES.max} minutes.`,
+);
+
+export const reasonSchema = requiredText(200, 'Give a reason for the customer.');
+
+const timelineEntrySchema = z.object({
+  at: z.string(),
+  what: z.string(),
+  by: z.string().nullable().describe('Empty when Rumfa did it'),
+});
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+
+export const orderSummarySchema = z.object({
+  id,
+  branchId: id,
+  number: z.int(),
+  version: z.int(),
+  status: orderStatusSchema,
+  fulfilment: fulfilmentSchema,
+  paid: z.boolean(),
+  customerName: z.string(),
+  items: z.array(pricedLineSchema.pick({ name: true, qty: true })),
+  totalKobo: z.int(),
+  acceptBy: instant.nullable(),
+  readyBy: instant.nullable(),
+  createdAt: instant,
+});
+export type OrderSummary = z.input<typeof orderSummarySchema>;
+
+export const orderSchema = orderSummarySchema.extend({
+  customerId: z.string(),
+  customerPhone: z.string().nullable(),
+  items: z.array(pricedLineSchema),
+  subtotalKobo: z.int(),
+  deliveryFeeKobo: z.int(),
+  note: z.string().nullable(),
+  address: z.string().nullable(),
+  addressLat: z.number().nullable(),
+  addressLng: z.number().nullable(),
+  instructions: z.string().nullable(),
+  prepMinutes: z.int().nullable(),
+  acceptedAt: instant.nullable(),
+  paymentRef: z.string(),
+  rejectReason: z.string().nullable().describe('Why it was rejected or cancelled'),
+  timeline: z.array(timelineEntrySchema),
+});
+export type Order = z.input<typeof orderSchema>;
+
+export const newOrderSchema = z.object({
+  id,
+  branchId: id,
+  customer: customerSchema,
+  lines: z.array(basketLineSchema).min(1).max(100),
+  note: text(500).optional(),
+  delivery: point
+    .extend({
+      address: requiredText(300, 'Give the delivery address.'),
+      instructions: text(500).optional(),
+      feeKobo: koboAmount(),
+    })
+    .optional()
+    .describe('Leave out for pickup'),
+});
+export type NewOrder = z.infer<typeof newOrderSchema>;
+
+export const orderRefusal = defineRefusals({
+  order_moved_on: 409,
+  order_unpaid: 409,
+  order_lapsed: 409,
+});
