@@ -1,0 +1,95 @@
+create table wallet_txns (
+  id bigint generated always as identity primary key,
+  business_id uuid not null references businesses,
+  branch_id uuid,
+  type text not null,
+  reason text not null,
+  amount_kobo bigint not null,
+  status text not null check (status in ('pending', 'available', 'failed')),
+  ref text not null unique,
+  -- Rows of one sale share this, and clear together.
+  payment_ref text,
+  -- The order, booking, counter payment, payout or campaign behind the row.
+  target_id uuid not null,
+  created_at timestamptz not null,
+  available_at timestamptz,
+  check (status <> 'available' or available_at is not null),
+  check (case
+    when type in ('sale', 'adjustment') then amount_kobo > 0
+    when type in ('fee', 'refund', 'payout', 'ad_spend') then amount_kobo < 0
+    else false
+  end)
+);
+create index on wallet_txns (business_id, created_at, id);
+create index on wallet_txns (payment_ref);
+
+create function refuse_ledger_rewrite() returns trigger language plpgsql as $$
+begin
+  raise exception 'ledger rows are never rewritten or deleted; post a correcting row';
+end $$;
+
+create trigger keep_rows before delete or update of
+  business_id, branch_id, type, reason, amount_kobo, ref, payment_ref, target_id, created_at
+  on wallet_txns for each row execute function refuse_ledger_rewrite();
+create trigger keep_settled_rows before update on wallet_txns
+  for each row when (old.status <> 'pending') execute function refuse_ledger_rewrite();
+
+-- The sum of a business's available rows. Only the triggers below change it.
+create table wallets (
+  business_id uuid primary key references businesses,
+  available_kobo bigint not null default 0
+);
+
+create function add_to_wallets() returns trigger language plpgsql as $$
+begin
+  insert into wallets as wallet (business_id, available_kobo)
+  select business_id, sum(amount_kobo) from changed where status = 'available'
+  group by business_id having sum(amount_kobo) <> 0 order by business_id
+  on conflict (business_id)
+  do update set available_kobo = wallet.available_kobo + excluded.available_kobo;
+  return null;
+end $$;
+
+create trigger add_posted after insert on wallet_txns
+  referencing new table as changed for each statement execute function add_to_wallets();
+create trigger add_cleared after update on wallet_txns
+  referencing new table as changed for each statement execute function add_to_wallets();
+
+-- The ledger's trade rows summed by branch and Lagos day, all as positive amounts.
+create table revenue_days (
+  branch_id uuid not null,
+  day date not null,
+  business_id uuid not null,
+  sales integer not null,
+  gross_kobo bigint not null,
+  service_fees_kobo bigint not null,
+  rider_charges_kobo bigint not null,
+  refunds_kobo bigint not null,
+  primary key (branch_id, day)
+);
+create index on revenue_days (business_id, day);
+
+create function add_to_revenue() returns trigger language plpgsql as $$
+begin
+  insert into revenue_days as total values (
+    new.branch_id,
+    (new.created_at at time zone interval '+01:00')::date,
+    new.business_id,
+    (new.type = 'sale')::integer,
+    case when new.type = 'sale' then new.amount_kobo else 0 end,
+    case when new.reason in ('service_fee', 'fee_reversal') then -new.amount_kobo else 0 end,
+    case when new.reason = 'rider' then -new.amount_kobo else 0 end,
+    case when new.type = 'refund' then -new.amount_kobo else 0 end
+  )
+  on conflict (branch_id, day) do update set
+    sales = total.sales + excluded.sales,
+    gross_kobo = total.gross_kobo + excluded.gross_kobo,
+    service_fees_kobo = total.service_fees_kobo + excluded.service_fees_kobo,
+    rider_charges_kobo = total.rider_charges_kobo + excluded.rider_charges_kobo,
+    refunds_kobo = total.refunds_kobo + excluded.refunds_kobo;
+  return null;
+end $$;
+
+-- Deferred, so that a busy branch's day is locked only for the commit itself.
+create constraint trigger add_to_revenue after insert on wallet_txns deferrable initially deferred
+  for each row when (new.payment_ref is not null) execute function add_to_revenue();

@@ -1,0 +1,25 @@
+import { createTransport } from 'nodemailer';
+
+import type { Mailer } from '../ports/messaging';
+import { faultOf } from '../ports/provider-fault';
+
+const TIME_OUT_MS = 10_000;
+
+export function createSmtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIME_OUT_MS,
+    greetingTimeout: TIME_OUT_MS,
+    socketTimeout: TIME_OUT_MS,
+  });
+  return {
+    async send(mail) {
+      try {
+        await transport.sendMail({ ...mail, from });
+      } catch (error) {
+        throw faultOf('the mail server', error);
+      }
+    },
+    close: () => transport.close(),
+  };
+}

@@ -1,0 +1,57 @@
+import { branchUpdated } from '@rumfa/contract/businesses/events';
+import { notFound } from '@rumfa/contract/core/refusal';
+import type { Updateable } from 'kysely';
+
+import { tellBranch, tellMarketplace } from '../../platform/announce';
+import type { Tables } from '../../platform/database';
+import type { Tx } from '../../platform/runtime';
+import type { BranchRow } from './tables';
+
+/** Waits for every transaction that holds the branch, and keeps new ones out. */
+export function lockBranch(tx: Tx, branchId: string): Promise<BranchRow> {
+  return tx.db
+    .selectFrom('branches')
+    .selectAll()
+    .where('id', '=', branchId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => notFound('branch'));
+}
+
+const HELD_COLUMNS = [
+  'id',
+  'businessId',
+  'status',
+  'closesAt',
+  'pauseReason',
+  'pausedUntil',
+  'archived',
+] as const;
+
+/** Keeps the branch from closing until commit. Any number of transactions can hold it at once. */
+export function holdBranch(
+  tx: Tx,
+  branchId: string,
+): Promise<Pick<BranchRow, (typeof HELD_COLUMNS)[number]>> {
+  return tx.db
+    .selectFrom('branches')
+    .select(HELD_COLUMNS)
+    .where('id', '=', branchId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => notFound('branch'));
+}
+
+export async function changeBranch(
+  tx: Tx,
+  branchId: string,
+  changes: Updateable<Tables['branches']>,
+): Promise<BranchRow> {
+  const branch = await tx.db
+    .updateTable('branches')
+    .set(changes)
+    .where('id', '=', branchId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  tellBranch(tx, branchUpdated, { branchId });
+  tellMarketplace(tx, branchUpdated, { branchId });
+  return branch;
+}

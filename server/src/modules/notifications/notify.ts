@@ -1,0 +1,30 @@
+import { PERMISSIONS } from '@rumfa/contract/core/roles';
+import { notificationNew } from '@rumfa/contract/notifications/events';
+import { NOTIFICATION_ACCESS, type NotificationType } from '@rumfa/contract/notifications/schemas';
+import { sql } from 'kysely';
+
+import { tellUser } from '../../platform/announce';
+import type { Tx } from '../../platform/runtime';
+
+interface Alert {
+  type: NotificationType;
+  businessId: string;
+  /** Empty for news about the whole business, which only its owner gets. */
+  branchId: string | null;
+  targetId: string;
+  title: string;
+}
+
+/** Alerts everyone who may open the target, once each. */
+export async function notify(tx: Tx, alert: Alert): Promise<void> {
+  const { type, businessId, branchId, targetId, title } = alert;
+  const { rows } = await sql<{ id: string; userId: string }>`
+    insert into notifications (user_id, business_id, branch_id, type, target_id, title, created_at)
+    select user_id, business_id, ${branchId}, ${type}, ${targetId}, ${title}, ${tx.now}
+    from memberships
+    where business_id = ${businessId}
+      and (role = 'owner' or branch_id = ${branchId})
+      and role = any(${PERMISSIONS[NOTIFICATION_ACCESS[type]]})
+    returning id, user_id`.execute(tx.db);
+  for (const { id, userId } of rows) tellUser(tx, userId, notificationNew, { id, ...alert });
+}

@@ -1,0 +1,48 @@
+import { orderUpdated } from '@rumfa/contract/orders/events';
+import { orderRefusal, type TimelineEntry } from '@rumfa/contract/orders/schemas';
+import {
+  canMove,
+  ORDER_MOVES,
+  ORDER_STATUS_NAMES,
+  type OrderMove,
+  type OrderStatus,
+} from '@rumfa/contract/orders/status';
+import type { Updateable } from 'kysely';
+
+import { tellBranch, tellMarketplace } from '../../platform/announce';
+import { json, type Tables } from '../../platform/database';
+import type { Tx } from '../../platform/runtime';
+import type { OrderRow } from './tables';
+
+/** The status that a move leads to. It refuses calmly when someone else got there first. */
+export function statusAfter(order: OrderRow, move: OrderMove): OrderStatus {
+  if (canMove(order, move)) return ORDER_MOVES[move].to;
+  if (order.status === 'new' && !order.paid) {
+    throw orderRefusal('order_unpaid', `Order #${order.number} has not been paid for yet.`);
+  }
+  const state = ORDER_STATUS_NAMES[order.status].toLowerCase();
+  // A customer who withdraws is not told the names of staff.
+  const by = move !== 'withdraw' && order.timeline.at(-1)?.by;
+  const who = by ? ` ${by} made the last change.` : '';
+  throw orderRefusal('order_moved_on', `Order #${order.number} is now ${state}.${who}`);
+}
+
+/** Every change to a locked order goes through here: it adds to the timeline and tells listeners. */
+export async function changeOrder(
+  tx: Tx,
+  order: OrderRow,
+  changes: Updateable<Tables['orders']>,
+  entry: Omit<TimelineEntry, 'at'>,
+): Promise<OrderRow> {
+  const timeline = [...order.timeline, { at: tx.now.toISOString(), ...entry }];
+  const changed = await tx.db
+    .updateTable('orders')
+    .set({ ...changes, version: order.version + 1, timeline: json(timeline) })
+    .where('id', '=', order.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const news = { ...changed, orderId: changed.id };
+  tellBranch(tx, orderUpdated, news);
+  tellMarketplace(tx, orderUpdated, news);
+  return changed;
+}

@@ -1,0 +1,88 @@
+import { idTaken } from '@rumfa/contract/core/refusal';
+import { openingRefusal, tradingState } from '@rumfa/contract/opening/rules';
+import { orderUpdated } from '@rumfa/contract/orders/events';
+import type { NewOrder } from '@rumfa/contract/orders/schemas';
+
+import { tellBranch } from '../../platform/announce';
+import { json } from '../../platform/database';
+import { lockRequestId } from '../../platform/locks';
+import type { Tx } from '../../platform/runtime';
+import { holdBranch } from '../businesses/change-branch';
+import { requestPayment } from '../payments/payment-rows';
+import { priceLines } from '../products/price-lines';
+import { findOrder } from './queries';
+import type { OrderRow } from './tables';
+
+const FIRST_NUMBER = 1001;
+const UNPAID_HOLD_MINUTES = 30;
+
+export async function placeOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
+  const { id, branchId, customer, delivery } = request;
+  await lockRequestId(tx, id);
+  const repeated = await findOrder(tx, { orderId: id });
+  if (repeated) {
+    if (repeated.customerId !== customer.id || repeated.branchId !== branchId) throw idTaken();
+    return repeated;
+  }
+
+  const { businessId, ...branch } = await holdBranch(tx, branchId);
+  if (tradingState(branch, tx.now) !== 'open') {
+    throw openingRefusal('branch_closed', 'This branch is not taking orders now.');
+  }
+  const items = await priceLines(tx, branchId, request.lines);
+  const subtotalKobo = items.reduce((sum, item) => sum + item.qty * item.unitKobo, 0);
+  const deliveryFeeKobo = delivery?.feeKobo ?? 0;
+  const paymentRef = await requestPayment(
+    tx,
+    {
+      purpose: 'order',
+      subjectId: id,
+      businessId,
+      branchId,
+      payerName: customer.name,
+      payerEmail: customer.email ?? null,
+      amountKobo: subtotalKobo + deliveryFeeKobo,
+    },
+    UNPAID_HOLD_MINUTES,
+  );
+
+  // The counter is the branch's busiest row, so it is taken in the last statement.
+  const order = await tx.db
+    .with('counter', (db) =>
+      db
+        .insertInto('orderCounters')
+        .values({ branchId, lastNumber: FIRST_NUMBER })
+        .onConflict((conflict) =>
+          conflict
+            .column('branchId')
+            .doUpdateSet((eb) => ({ lastNumber: eb('orderCounters.lastNumber', '+', 1) })),
+        )
+        .returning('lastNumber'),
+    )
+    .insertInto('orders')
+    .values((eb) => ({
+      id,
+      businessId,
+      branchId,
+      number: eb.selectFrom('counter').select('lastNumber'),
+      customerId: customer.id,
+      customerName: customer.name,
+      customerPhone: customer.phone,
+      items: json(items),
+      note: request.note || null,
+      subtotalKobo,
+      deliveryFeeKobo,
+      fulfilment: delivery ? 'delivery' : 'pickup',
+      address: delivery?.address,
+      addressLat: delivery?.lat,
+      addressLng: delivery?.lng,
+      instructions: delivery?.instructions || null,
+      paymentRef,
+      timeline: json([{ at: tx.now.toISOString(), what: 'Placed', by: customer.name }]),
+      createdAt: tx.now,
+    }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  tellBranch(tx, orderUpdated, { ...order, orderId: id });
+  return order;
+}

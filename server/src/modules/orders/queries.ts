@@ -1,0 +1,96 @@
+import { instant } from '@rumfa/contract/core/fields';
+import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
+import { notFound } from '@rumfa/contract/core/refusal';
+import type { OrderTab } from '@rumfa/contract/orders/status';
+import type { SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+
+import type { Tables } from '../../platform/database';
+import { paginate } from '../../platform/paging';
+import type { Reader, Tx } from '../../platform/runtime';
+import type { OrderRow } from './tables';
+
+/** A merchant's call always carries the branch, so that another branch's order is not found. */
+export interface OrderKey {
+  orderId: string;
+  branchId?: string;
+}
+
+function orderAt(
+  { db }: Reader,
+  { orderId, branchId }: OrderKey,
+): SelectQueryBuilder<Tables, 'orders', OrderRow> {
+  const order = db.selectFrom('orders').selectAll().where('id', '=', orderId);
+  return branchId ? order.where('branchId', '=', branchId) : order;
+}
+
+export function findOrder(reader: Reader, key: OrderKey): Promise<OrderRow | undefined> {
+  return orderAt(reader, key).executeTakeFirst();
+}
+
+export function readOrder(reader: Reader, key: OrderKey): Promise<OrderRow> {
+  return orderAt(reader, key).executeTakeFirstOrThrow(() => notFound('order'));
+}
+
+export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
+  return orderAt(tx, key)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('order'));
+}
+
+const SUMMARY_COLUMNS = [
+  'id',
+  'branchId',
+  'number',
+  'version',
+  'status',
+  'fulfilment',
+  'paid',
+  'customerName',
+  'items',
+  'totalKobo',
+  'acceptBy',
+  'readyBy',
+  'createdAt',
+  'sortAt',
+] as const;
+export type OrderSummaryRow = Pick<OrderRow, (typeof SUMMARY_COLUMNS)[number]>;
+
+const BY_DEADLINE = { sortAt: instant, number: z.int32() };
+
+export function listOrders(
+  { db }: Reader,
+  branchId: string,
+  query: PageQuery & { tab: OrderTab },
+): Promise<Paged<OrderSummaryRow>> {
+  return paginate(
+    db
+      .selectFrom('orders')
+      .select(SUMMARY_COLUMNS)
+      .where('branchId', '=', branchId)
+      .where('tab', '=', query.tab),
+    query,
+    { by: BY_DEADLINE, direction: query.tab === 'done' ? 'desc' : 'asc' },
+  );
+}
+
+type ActiveTab = Exclude<OrderTab, 'done'>;
+
+/** Counts the paid orders that still need work. */
+export async function countActiveOrders(
+  { db }: Reader,
+  branchId: string,
+): Promise<Record<ActiveTab, number>> {
+  const counts = { new: 0, preparing: 0, ready: 0, out_for_delivery: 0 };
+  const rows = await db
+    .selectFrom('orders')
+    .select((eb) => ['tab', eb.fn.countAll<number>().as('count')])
+    .where('branchId', '=', branchId)
+    .where('tab', 'in', Object.keys(counts) as ActiveTab[])
+    .where('paid', '=', true)
+    .groupBy('tab')
+    .$narrowType<{ tab: ActiveTab }>()
+    .execute();
+  for (const { tab, count } of rows) counts[tab] = count;
+  return counts;
+}

@@ -1,0 +1,47 @@
+import type { TimelineEntry } from '@rumfa/contract/orders/schemas';
+import type { Fulfilment, OrderStatus, OrderTab } from '@rumfa/contract/orders/status';
+import type { PricedLine } from '@rumfa/contract/products/schemas';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+import type { Json, Tables } from '../../platform/database';
+
+declare module '../../platform/database' {
+  interface Tables {
+    orderCounters: { branchId: string; lastNumber: number };
+    orders: {
+      id: string;
+      businessId: string;
+      branchId: string;
+      number: number;
+      version: Generated<number>;
+      customerId: string;
+      customerName: string;
+      customerPhone: string | null;
+      items: Json<PricedLine[]>;
+      note: string | null;
+      subtotalKobo: number;
+      deliveryFeeKobo: number;
+      totalKobo: GeneratedAlways<number>;
+      fulfilment: Fulfilment;
+      address: string | null;
+      addressLat: number | null;
+      addressLng: number | null;
+      instructions: string | null;
+      status: Generated<OrderStatus>;
+      paymentRef: string;
+      paid: Generated<boolean>;
+      acceptBy: Date | null;
+      acceptedAt: Date | null;
+      prepMinutes: number | null;
+      readyBy: Date | null;
+      endedAt: Date | null;
+      rejectReason: string | null;
+      timeline: Json<TimelineEntry[]>;
+      createdAt: Date;
+      tab: GeneratedAlways<OrderTab>;
+      sortAt: GeneratedAlways<Date>;
+    };
+  }
+}
+
+export type OrderRow = Selectable<Tables['orders']>;

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMinutes } from '@rumfa/contract/core/lagos-time';
+import { formatNaira, MAX_KOBO } from '@rumfa/contract/core/money';
+import { notFound } from '@rumfa/contract/core/refusal';
+import { MIN_CHARGE_KOBO, paymentRefusal } from '@rumfa/contract/payments/schemas';
+
+import type { Reader, Tx } from '../../platform/runtime';
+import type { PaymentRow } from './tables';
+
+export function newReference(prefix: string): string {
+  return `${prefix}-${randomUUID()}`;
+}
+
+type Bill = Pick<
+  PaymentRow,
+  'purpose' | 'subjectId' | 'businessId' | 'branchId' | 'payerName' | 'payerEmail' | 'amountKobo'
+>;
+
+/** Records that we await an amount, and returns the payment's reference. */
+export async function requestPayment(tx: Tx, bill: Bill, holdMinutes: number): Promise<string> {
+  if (bill.amountKobo < MIN_CHARGE_KOBO || bill.amountKobo > MAX_KOBO) {
+    const range = `${formatNaira(MIN_CHARGE_KOBO)} to ${formatNaira(MAX_KOBO)}`;
+    throw paymentRefusal('amount_out_of_range', `A payment must be from ${range}.`);
+  }
+  const reference = newReference(bill.purpose);
+  const expiresAt = addMinutes(tx.now, holdMinutes);
+  await tx.db
+    .insertInto('payments')
+    .values({
+      ...bill,
+      reference,
+      chargeRef: reference,
+      createdAt: tx.now,
+      expiresAt,
+      checkAt: expiresAt,
+    })
+    .execute();
+  return reference;
+}
+
+export function readPayment({ db }: Reader, reference: string): Promise<PaymentRow> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('reference', '=', reference)
+    .executeTakeFirstOrThrow(() => notFound('payment'));
+}
+
+export function findPaymentByCharge(
+  { db }: Reader,
+  chargeRef: string,
+): Promise<PaymentRow | undefined> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('chargeRef', '=', chargeRef)
+    .executeTakeFirst();
+}
+
+export function lockPayment(tx: Tx, reference: string): Promise<PaymentRow> {
+  return tx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('reference', '=', reference)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('payment'));
+}
+
+/** Stops waiting for a payment; money that still comes is recorded. False if it was not awaited. */
+export async function closePayment(tx: Tx, reference: string): Promise<boolean> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('payments')
+    .set({ status: 'closed' })
+    .where('reference', '=', reference)
+    .where('status', '=', 'awaiting')
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Sets when to ask Paystack about an unpaid payment next; null stops asking. */
+export async function scheduleCheck(
+  { db }: Reader,
+  reference: string,
+  checkAt: Date | null,
+): Promise<void> {
+  await db
+    .updateTable('payments')
+    .set({ checkAt })
+    .where('reference', '=', reference)
+    .where('status', '!=', 'paid')
+    .execute();
+}

@@ -1,0 +1,49 @@
+import { serviceFee } from '@rumfa/contract/wallet/ledger';
+
+import type { Tx } from '../../platform/runtime';
+import type { Charge } from '../../ports/paystack';
+import { newReference } from './payment-rows';
+import { postToSale } from './sale';
+import { queueRefund } from './send-refund';
+import type { PaymentRow } from './tables';
+
+async function returnWrongCharge(tx: Tx, payment: PaymentRow, charge: Charge): Promise<void> {
+  // A new charge reference lets the customer pay again, and makes repeats of this event unknown.
+  const { numUpdatedRows } = await tx.db
+    .updateTable('payments')
+    .set({ chargeRef: newReference(payment.purpose), checkoutUrl: null })
+    .where('chargeRef', '=', charge.reference)
+    .where('status', '!=', 'paid')
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  await queueRefund(tx, payment, {
+    chargeId: charge.id,
+    amountKobo: charge.amountKobo,
+    reason: 'The amount or currency paid was not the one asked for',
+  });
+}
+
+/** Books a charge as a sale with its fee. False for a repeat, and for a charge that pays for nothing. */
+export async function recordCharge(tx: Tx, payment: PaymentRow, charge: Charge): Promise<boolean> {
+  if (charge.currency !== 'NGN' || charge.amountKobo !== payment.amountKobo) {
+    await returnWrongCharge(tx, payment, charge);
+    return false;
+  }
+  const paid = await tx.db
+    .updateTable('payments')
+    .set({ status: 'paid', paidAt: tx.now, chargeId: charge.id, checkAt: null })
+    .where('chargeRef', '=', charge.reference)
+    .where('status', '!=', 'paid')
+    .returningAll()
+    .executeTakeFirst();
+  if (!paid) return false;
+  await postToSale(tx, paid, [
+    { reason: paid.purpose, amountKobo: paid.amountKobo, ref: paid.reference },
+    {
+      reason: 'service_fee',
+      amountKobo: -serviceFee(paid.amountKobo),
+      ref: `${paid.reference}-fee`,
+    },
+  ]);
+  return true;
+}

@@ -1,0 +1,63 @@
+import { addMinutes } from '@rumfa/contract/core/lagos-time';
+import { CLEARING_HOURS } from '@rumfa/contract/wallet/ledger';
+import { sql } from 'kysely';
+
+import type { Job } from '../../platform/jobs';
+import { transact, type Tx } from '../../platform/runtime';
+import { changeSaleRows, type Entry, post } from '../wallet/ledger';
+import { lockPayment } from './payment-rows';
+import type { PaymentRow } from './tables';
+
+/** Posts rows that clear with the sale, or at once if it has cleared. The payment must be locked. */
+export function postToSale(tx: Tx, payment: PaymentRow, entries: Entry[]): Promise<void> {
+  return post(
+    tx,
+    {
+      businessId: payment.businessId,
+      branchId: payment.branchId,
+      paymentRef: payment.reference,
+      targetId: payment.subjectId,
+      status: payment.cleared ? 'available' : 'pending',
+      availableAt: payment.cleared ? tx.now : payment.clearsAt,
+    },
+    entries,
+  );
+}
+
+/** Starts the 24 hours after which a paid sale is available. Repeats change nothing. */
+export async function startClearing(tx: Tx, reference: string): Promise<void> {
+  const clearsAt = addMinutes(tx.now, CLEARING_HOURS * 60);
+  const { numUpdatedRows } = await tx.db
+    .updateTable('payments')
+    .set({ clearsAt })
+    .where('reference', '=', reference)
+    .where('status', '=', 'paid')
+    .where('clearsAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0)
+    await changeSaleRows(tx, reference, { status: 'pending', availableAt: clearsAt });
+}
+
+export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Promise<void> {
+  await tx.db
+    .updateTable('payments')
+    .set({ cleared: true, clearsAt })
+    .where('reference', '=', reference)
+    .execute();
+  await changeSaleRows(tx, reference, { status: 'available', availableAt: clearsAt });
+}
+
+export const clearSaleJob: Job = {
+  name: 'clear-sale',
+  due: (db, now) =>
+    db
+      .selectFrom('payments')
+      .select('reference as id')
+      .where('cleared', '=', sql.lit(false))
+      .where('clearsAt', '<=', now),
+  run: (runtime, reference) =>
+    transact(runtime, async (tx) => {
+      const { cleared, clearsAt } = await lockPayment(tx, reference);
+      if (!cleared && clearsAt && clearsAt <= tx.now) await clearSale(tx, reference, clearsAt);
+    }),
+};

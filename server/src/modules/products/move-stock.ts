@@ -1,0 +1,85 @@
+import { type PricedLine, productRefusal } from '@rumfa/contract/products/schemas';
+import { lowStockLeft, stockHolder } from '@rumfa/contract/products/stock';
+import { sql } from 'kysely';
+
+import { json } from '../../platform/database';
+import type { Tx } from '../../platform/runtime';
+import { notify } from '../notifications/notify';
+import { productsOf } from './queries';
+import type { ProductRow } from './tables';
+
+type StockLine = Pick<PricedLine, 'productId' | 'variationId' | 'qty'>;
+
+interface StockMove {
+  name: string;
+  before: number;
+  after: number;
+}
+
+/** Takes the product's share of `lines` from the row in hand. A negative quantity puts back. */
+export function countOut(product: ProductRow, lines: StockLine[]): StockMove[] {
+  const wanted = new Map<{ name: string; stock: number | null }, number>();
+  for (const line of lines.filter(({ productId }) => productId === product.id)) {
+    const holder = stockHolder(product, line.variationId);
+    wanted.set(holder, (wanted.get(holder) ?? 0) + line.qty);
+  }
+  return [...wanted].flatMap(([holder, qty]) => {
+    const before = holder.stock;
+    if (before === null) return [];
+    const name = holder === product ? product.name : `${product.name} (${holder.name})`;
+    if (before < qty) {
+      const left = before === 0 ? 'is sold out' : `has only ${before} left`;
+      throw productRefusal('out_of_stock', `${name} ${left}, and this order needs ${qty}.`);
+    }
+    holder.stock = before - qty;
+    return [{ name, before, after: holder.stock }];
+  });
+}
+
+function stockAlert({ name, before, after }: StockMove, threshold: number): string | null {
+  if (after === 0) return `${name} is sold out`;
+  return before > threshold && after <= threshold ? `${name} is running low: ${after} left` : null;
+}
+
+/** Takes stock for all the lines or for none. A negative quantity puts stock back. */
+export async function moveStock(
+  tx: Tx,
+  { businessId, branchId }: { businessId: string; branchId: string },
+  lines: StockLine[],
+): Promise<void> {
+  const products = await productsOf(tx, branchId)
+    .where(
+      'id',
+      'in',
+      lines.map((line) => line.productId),
+    )
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const counted = products
+    .map((product) => ({ product, moves: countOut(product, lines) }))
+    .filter(({ moves }) => moves.length > 0);
+  if (counted.length === 0) return;
+
+  const counts = counted.map(({ product }) => ({
+    id: product.id,
+    stock: product.stock,
+    variations: product.variations,
+    low: lowStockLeft(product),
+  }));
+  await sql`
+    update products
+    set stock = counts.stock, variations = counts.variations, low_stock_left = counts.low
+    from jsonb_to_recordset(${json(counts)}) as counts (id uuid, stock int, variations jsonb, low int)
+    where products.id = counts.id and products.id = any(${counts.map(({ id }) => id)})`.execute(
+    tx.db,
+  );
+
+  for (const { product, moves } of counted) {
+    for (const move of moves) {
+      const title = stockAlert(move, product.lowStockAt);
+      if (title)
+        await notify(tx, { type: 'stock', businessId, branchId, targetId: product.id, title });
+    }
+  }
+}

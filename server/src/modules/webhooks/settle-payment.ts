@@ -1,0 +1,51 @@
+import { addMinutes, DAY_MINUTES, MINUTE_MS } from '@rumfa/contract/core/lagos-time';
+import type { PaymentPurpose } from '@rumfa/contract/payments/schemas';
+
+import type { Job } from '../../platform/jobs';
+import { type Runtime, transact } from '../../platform/runtime';
+import type { Charge } from '../../ports/paystack';
+import { orderPayable } from '../orders/order-payable';
+import type { Payable } from '../payments/payable';
+import { findPaymentByCharge, readPayment, scheduleCheck } from '../payments/payment-rows';
+import type { PaymentRow } from '../payments/tables';
+
+const PAYABLES: Partial<Record<PaymentPurpose, Payable>> = { order: orderPayable };
+
+const WATCH_CLOSED_MINUTES = 3 * DAY_MINUTES;
+
+/** Hands a successful charge to whatever it pays for. A charge that is not ours is ignored. */
+export async function settleCharge(runtime: Runtime, charge: Charge): Promise<void> {
+  const payment = await findPaymentByCharge(runtime, charge.reference);
+  if (!payment) return;
+  await transact(runtime, async (tx) => PAYABLES[payment.purpose]?.receive(tx, payment, charge));
+}
+
+/** A checkout link still works after we stop waiting, so we look at it again, ever less often. */
+function nextLateCheck(payment: PaymentRow, now: Date): Date | null {
+  const ageMinutes = (now.getTime() - payment.createdAt.getTime()) / MINUTE_MS;
+  const worthWatching = payment.checkoutUrl && ageMinutes < WATCH_CLOSED_MINUTES;
+  return worthWatching ? addMinutes(now, Math.max(ageMinutes, 1)) : null;
+}
+
+/** Asks Paystack about an unpaid payment, in case its webhook was lost. */
+export async function verifyPayment(runtime: Runtime, reference: string): Promise<void> {
+  const payment = await readPayment(runtime, reference);
+  if (payment.status === 'paid') return;
+  const now = runtime.now();
+  // Booked first, so that while Paystack is unreachable the payment is held and asked about again.
+  await scheduleCheck(runtime, reference, addMinutes(now, 1));
+
+  const charge = await runtime.ports.charges.findCharge(payment.chargeRef);
+  if (charge) return settleCharge(runtime, charge);
+  if (payment.status === 'awaiting') {
+    if (payment.expiresAt > now) return;
+    await transact(runtime, async (tx) => PAYABLES[payment.purpose]?.expire(tx, payment));
+  }
+  await scheduleCheck(runtime, reference, nextLateCheck(payment, now));
+}
+
+export const verifyPaymentJob: Job = {
+  name: 'verify-payment',
+  due: (db, now) => db.selectFrom('payments').select('reference as id').where('checkAt', '<=', now),
+  run: verifyPayment,
+};

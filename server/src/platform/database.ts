@@ -1,0 +1,57 @@
+import {
+  CamelCasePlugin,
+  type ColumnType,
+  Kysely,
+  PostgresDialect,
+  type RawBuilder,
+  sql,
+} from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Each module adds the tables that it owns, in its `tables.ts`. */
+export interface Tables {
+  rateLimits: { key: string; points: number; expire: number | null };
+}
+
+export type Database = Kysely<Tables>;
+
+declare const serialized: unique symbol;
+type Serialized<Value> = string & { [serialized]: Value };
+
+/** A `jsonb` column. Write it with `json()`, since pg would send an array as a SQL array. */
+export type Json<Value> = ColumnType<Value, Serialized<Value>, Serialized<Value>>;
+
+export function json<Value>(value: Value): Serialized<Value> {
+  return JSON.stringify(value) as Serialized<Value>;
+}
+
+/** Matches a column that holds `words`, taking `%` and `_` in them literally. */
+export function contains(column: string, words: string): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} like ${`%${words.replace(/[\\%_]/g, '\\$&')}%`}`;
+}
+
+const { builtins, setTypeParser } = pg.types;
+setTypeParser(builtins.INT8, Number);
+setTypeParser(builtins.NUMERIC, Number);
+setTypeParser(builtins.DATE, String);
+
+export function openPool(
+  connectionString: string,
+  max: number,
+  log: Pick<Logger, 'warn'>,
+): pg.Pool {
+  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000 });
+  const report = (error: Error): void => log.warn(`database connection lost: ${error.message}`);
+  // The pool listens to idle clients only; an unheard error on a busy one would end the process.
+  pool.on('connect', (client) => client.on('error', report));
+  pool.on('error', report);
+  return pool;
+}
+
+export function openDatabase(pool: pg.Pool): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { notFound } from '@rumfa/contract/core/refusal';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+
+import type { Gatekeeper, Scope } from './callers';
+import { toRefusal } from './refusals';
+import type { Route } from './routes';
+import type { Runtime } from './runtime';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+
+function bearerToken(request: FastifyRequest): string {
+  return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function guardEveryRoute(http: FastifyInstance, runtime: Runtime, gatekeeper: Gatekeeper): void {
+  http.decorateRequest('caller', null);
+  http.addHook('onRoute', ({ config, url }) => {
+    if (!config?.access) throw new Error(`${url} declares no access rule`);
+  });
+  http.addHook<{ Params: Scope }>('onRequest', async (request, reply) => {
+    // Cheap phones keep bad time, so countdowns follow this.
+    reply.header('x-server-time', runtime.now().getTime()).header('x-request-id', request.id);
+    const { access } = request.routeOptions.config;
+    if (!access) throw notFound('page');
+    request.caller = await gatekeeper.admit(runtime, access, bearerToken(request), request.params);
+  });
+}
+
+function logEveryAnswer(http: FastifyInstance): void {
+  // The route's pattern stands in for the address, which can hold tokens and account numbers.
+  http.addHook('onResponse', (request, reply, done) => {
+    const { method, url: route } = request.routeOptions;
+    request.log.info({
+      method,
+      route,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}
+
+export async function createHttpServer(
+  runtime: Runtime,
+  gatekeeper: Gatekeeper,
+  routes: Route[],
+): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: runtime.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: runtime.settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler((error, request, reply) => {
+    const { status, body } = toRefusal(error, request.log);
+    if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
+    return reply.status(status).send(body);
+  });
+
+  await http.register(helmet);
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Rumfa', version: '0.1.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  guardEveryRoute(http, runtime, gatekeeper);
+  logEveryAnswer(http);
+
+  const open = { config: { access: 'public' } } as const;
+  http.get('/openapi.json', open, () => http.swagger());
+  http.get('/health', open, (_, reply) =>
+    sql`select`.execute(runtime.db).then(
+      () => ({ status: 'ok' }),
+      () => reply.status(503).send({ status: 'database unreachable' }),
+    ),
+  );
+  for (const addRoute of routes) addRoute(http, runtime);
+  return http;
+}

@@ -1,0 +1,55 @@
+import type { Logger } from 'pino';
+import type { Server as SocketServer } from 'socket.io';
+
+import type { Ports } from '../ports/ports';
+import type { Database } from './database';
+import type { RateLimiter } from './rate-limit';
+import type { Settings } from './settings';
+
+/** What routes and jobs work with. */
+export interface Runtime {
+  db: Database;
+  ports: Ports;
+  settings: Settings;
+  log: Logger;
+  sockets: SocketServer;
+  limiter: RateLimiter;
+  now(): Date;
+}
+
+type Effect = (runtime: Runtime) => unknown;
+
+/** One transaction. It has no ports, so nothing inside it can call the network. */
+export interface Tx {
+  db: Database;
+  now: Date;
+  /** For messages that may be lost: the answer does not wait for them. */
+  afterCommit(effect: Effect): void;
+}
+
+/** What a read needs; a `Runtime` and a `Tx` both fit. */
+export interface Reader {
+  db: Database;
+}
+
+export async function transact<Result>(
+  runtime: Runtime,
+  work: (tx: Tx) => Result | Promise<Result>,
+): Promise<Result> {
+  const effects: Effect[] = [];
+  const result = await runtime.db
+    .transaction()
+    .execute(async (db) =>
+      work({ db, now: runtime.now(), afterCommit: (effect) => effects.push(effect) }),
+    );
+  for (const effect of effects) void runEffect(runtime, effect);
+  return result;
+}
+
+async function runEffect(runtime: Runtime, effect: Effect): Promise<void> {
+  try {
+    await effect(runtime);
+  } catch (error) {
+    runtime.log.warn({ err: error }, 'a message after commit was not sent');
+  }
+}

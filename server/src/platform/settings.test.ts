@@ -1,0 +1,9 @@
+import { expect, test } from 'vitest';
+
+import { readSettings } from './settings';
+
+test('every missing setting is named at once', () => {
+  expect(() => readSettings({ APP_SECRET: 'short', MEDIA_DIR: '' })).toThrow(
+    /DATABASE_URL.*PUBLIC_URL.*APP_SECRET: needs at least 32.*SMTP_URL.*MAIL_FROM.*PAYSTACK_SECRET_KEY.*MARKETPLACE_API_KEY.*MEDIA_DIR/s,
+  );
+});

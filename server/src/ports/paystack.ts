@@ -1,0 +1,63 @@
+import type { RefundStatus } from '@rumfa/contract/payments/schemas';
+
+/** Money that Paystack took from a customer. */
+export interface Charge {
+  id: string;
+  reference: string;
+  currency: string;
+  /** What was asked for, leaving out any fees that the customer bore on top. */
+  amountKobo: number;
+}
+
+export interface ProviderRefund {
+  id: string;
+  reference: string | null;
+  amountKobo: number;
+  status: Exclude<RefundStatus, 'requested'>;
+}
+
+export interface ChargeGateway {
+  /** The checkout's address; null when the reference has been used before. */
+  openCheckout(request: {
+    reference: string;
+    amountKobo: number;
+    email: string;
+    callbackUrl?: string;
+  }): Promise<string | null>;
+  /** Null unless the money has been taken. */
+  findCharge(reference: string): Promise<Charge | null>;
+  refund(request: {
+    chargeId: string;
+    amountKobo: number;
+    reference: string;
+  }): Promise<ProviderRefund>;
+  readRefund(id: string): Promise<ProviderRefund>;
+  /** The refunds under our reference, then all those of the charge. */
+  findRefunds(search: { reference: string; chargeId: string }): Promise<ProviderRefund[]>;
+}
+
+export interface BankAccount {
+  bankCode: string;
+  accountNumber: string;
+}
+
+export interface Transfer {
+  outcome: 'under_way' | 'paid' | 'failed';
+  /** Paystack's own word, such as `otp` or `reversed`. */
+  providerStatus: string;
+  amountKobo: number;
+}
+
+export interface TransferGateway {
+  listBanks(): Promise<{ code: string; name: string }[]>;
+  /** The holder's name; null when the bank knows no such account. */
+  resolveAccount(account: BankAccount): Promise<string | null>;
+  saveRecipient(account: BankAccount & { accountName: string }): Promise<string>;
+  send(request: {
+    reference: string;
+    recipientCode: string;
+    amountKobo: number;
+  }): Promise<Transfer>;
+  /** Null when Paystack has never seen the reference. */
+  findTransfer(reference: string): Promise<Transfer | null>;
+}
