@@ -1,0 +1,34 @@
+import { openDatabase, openPool } from '@rumfa/server/platform/database';
+import { sql } from 'kysely';
+
+import type { Stack } from './stack';
+
+interface SavedState {
+  clockOffsetMs: number;
+  paystack: Stack['paystack']['account']['records'];
+}
+
+/** Empty until sample data has been added in full. */
+export async function readSavedState(databaseUrl: string): Promise<SavedState | undefined> {
+  const db = openDatabase(openPool(databaseUrl, 1, console));
+  await sql`create table if not exists dev_state (only_row boolean primary key, state jsonb)`.execute(
+    db,
+  );
+  const [saved] = (await sql<{ state: SavedState }>`select state from dev_state`.execute(db)).rows;
+  await db.destroy();
+  return saved?.state;
+}
+
+export function restoreState({ clock, paystack }: Stack, saved: SavedState): void {
+  clock.offsetMs = saved.clockOffsetMs;
+  paystack.account.records = saved.paystack;
+}
+
+/** The stand-ins' memory is kept in the dev database, so that the two always agree. */
+export async function saveState({ server, clock, paystack }: Stack): Promise<void> {
+  const state: SavedState = { clockOffsetMs: clock.offsetMs, paystack: paystack.account.records };
+  await sql`
+    insert into dev_state values (true, ${JSON.stringify(state)})
+    on conflict (only_row) do update set state = excluded.state
+    where dev_state.state <> excluded.state`.execute(server.runtime.db);
+}

@@ -1,0 +1,35 @@
+import formBody from '@fastify/formbody';
+import Fastify from 'fastify';
+
+import { LOCAL_SECRETS } from '../../local-settings';
+import { type Outage, sufferOutages } from '../outage';
+import { PaystackAccount } from './account';
+import { refuse } from './answers';
+import { serveCharges } from './charge-api';
+import { serveCheckout } from './checkout-page';
+
+export interface PaystackStandIn {
+  url: string;
+  account: PaystackAccount;
+  outage: Outage;
+  stop(): Promise<void>;
+}
+
+export async function startPaystack(port = 0): Promise<PaystackStandIn> {
+  const http = Fastify({ forceCloseConnections: true });
+  const account = new PaystackAccount();
+  const standIn: PaystackStandIn = { url: '', account, outage: 'none', stop: () => http.close() };
+
+  await http.register(formBody);
+  serveCheckout(http, account);
+  await http.register(async (api) => {
+    sufferOutages(api, () => standIn.outage);
+    api.addHook('onRequest', async ({ headers }, reply) => {
+      if (headers.authorization !== `Bearer ${LOCAL_SECRETS.PAYSTACK_SECRET_KEY}`)
+        return refuse(reply, 401, 'Invalid key');
+    });
+    serveCharges(api, account);
+  });
+  standIn.url = await http.listen({ host: '127.0.0.1', port });
+  return standIn;
+}
