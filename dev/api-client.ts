@@ -9,15 +9,20 @@ import { Refusal, refusalSchema } from '@rumfa/contract/core/refusal';
 
 export type Call = <E extends Endpoint>(endpoint: E, input: InputOf<E>) => Promise<AnswerOf<E>>;
 
-/** Calls contract endpoints over HTTP, throwing a `Refusal` when the server says no. */
+/** Returns the JSON body, or throws it as a `Refusal` when the status is an error. */
+export async function readResponse(response: Response): Promise<unknown> {
+  const body = await response.json();
+  if (!response.ok) throw new Refusal(response.status, refusalSchema.parse(body));
+  return body;
+}
+
+/** Calls contract endpoints over HTTP. */
 export function apiClient(baseUrl: string, token: string | null = null): Call {
   return async <E extends Endpoint>(endpoint: E, input: InputOf<E>) => {
     const response = await fetch(
       baseUrl + pathFor(endpoint, input),
       requestFor(endpoint, input, token),
     );
-    const answer = await response.json();
-    if (!response.ok) throw new Refusal(response.status, refusalSchema.parse(answer));
-    return answer as AnswerOf<E>;
+    return (await readResponse(response)) as AnswerOf<E>;
   };
 }

@@ -1,3 +1,5 @@
+import { mkdir } from 'node:fs/promises';
+
 import type { FastifyInstance } from 'fastify';
 import { type Logger, pino } from 'pino';
 
@@ -33,6 +35,7 @@ export async function compose(
   const relayPool = openPool(settings.DATABASE_URL, 2, log);
   const db = openDatabase(pool);
   await migrate(db, jobPool, MIGRATIONS, log);
+  await mkdir(settings.MEDIA_DIR, { recursive: true });
 
   const runtime: Runtime = {
     db,

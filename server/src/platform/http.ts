@@ -74,6 +74,9 @@ export async function createHttpServer(
     if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
     return reply.status(status).send(body);
   });
+  http.setNotFoundHandler((_request, reply) =>
+    reply.removeHeader('cache-control').status(404).send(notFound('page').body),
+  );
 
   await http.register(helmet);
   await http.register(swagger, {

@@ -47,7 +47,7 @@ export type Route = (http: FastifyInstance, runtime: Runtime) => void;
 /** Serves a contract endpoint, with the access check and validation that it declares. */
 export function route<E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>, runtime: Runtime) => NoInfer<Answer<E>>,
+  handle: (call: Call<E>, runtime: Runtime) => NoInfer<Answer<E>> | FastifyReply,
   options?: Pick<RouteShorthandOptions, 'bodyLimit'>,
 ): Route {
   const { name, method, path, access, summary, query, body, response } = endpoint;

@@ -3,8 +3,8 @@ import type { Place } from '@rumfa/contract/addresses/endpoints';
 import type { Point } from '@rumfa/contract/core/fields';
 import { foldForSearch } from '@rumfa/contract/core/words';
 
-import neighbourhoods from './neighbourhoods.json';
-import towns from './towns.json';
+import neighbourhoods from './neighbourhoods.json' with { type: 'json' };
+import towns from './towns.json' with { type: 'json' };
 
 const MOST_SUGGESTIONS = 8;
 

@@ -4,12 +4,18 @@ import type { PaymentPurpose } from '@rumfa/contract/payments/schemas';
 import type { Job } from '../../platform/jobs';
 import { type Runtime, transact } from '../../platform/runtime';
 import type { Charge } from '../../ports/paystack';
+import { bookingPayable } from '../bookings/booking-payable';
+import { collectionPayable } from '../collections/collection-payable';
 import { orderPayable } from '../orders/order-payable';
 import type { Payable } from '../payments/payable';
 import { findPaymentByCharge, readPayment, scheduleCheck } from '../payments/payment-rows';
 import type { PaymentRow } from '../payments/tables';
 
-const PAYABLES: Partial<Record<PaymentPurpose, Payable>> = { order: orderPayable };
+const PAYABLES: Record<PaymentPurpose, Payable> = {
+  order: orderPayable,
+  booking: bookingPayable,
+  qr: collectionPayable,
+};
 
 const WATCH_CLOSED_MINUTES = 3 * DAY_MINUTES;
 
@@ -17,7 +23,7 @@ const WATCH_CLOSED_MINUTES = 3 * DAY_MINUTES;
 export async function settleCharge(runtime: Runtime, charge: Charge): Promise<void> {
   const payment = await findPaymentByCharge(runtime, charge.reference);
   if (!payment) return;
-  await transact(runtime, async (tx) => PAYABLES[payment.purpose]?.receive(tx, payment, charge));
+  await transact(runtime, async (tx) => PAYABLES[payment.purpose].receive(tx, payment, charge));
 }
 
 /** A checkout link still works after we stop waiting, so we look at it again, ever less often. */
@@ -39,7 +45,7 @@ export async function verifyPayment(runtime: Runtime, reference: string): Promis
   if (charge) return settleCharge(runtime, charge);
   if (payment.status === 'awaiting') {
     if (payment.expiresAt > now) return;
-    await transact(runtime, async (tx) => PAYABLES[payment.purpose]?.expire(tx, payment));
+    await transact(runtime, async (tx) => PAYABLES[payment.purpose].expire(tx, payment));
   }
   await scheduleCheck(runtime, reference, nextLateCheck(payment, now));
 }

@@ -1,0 +1,67 @@
+import { addMinutes, DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
+import { mediaRefusal } from '@rumfa/contract/media/schemas';
+import { sql } from 'kysely';
+
+import type { Tx } from '../../platform/runtime';
+
+/** `userId` is null for the marketplace API. */
+interface MediaUser {
+  businessId: string;
+  userId: string | null;
+}
+
+async function claimMedia(
+  tx: Tx,
+  { businessId, userId }: MediaUser,
+  urls: string[],
+): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('media')
+    .set({ businessId })
+    .where('url', '=', sql<string>`any(${urls})`)
+    .where((eb) =>
+      eb.or([
+        eb('businessId', '=', businessId),
+        eb('businessId', 'is', null).and('userId', 'is not distinct from', userId),
+      ]),
+    )
+    .executeTakeFirst();
+  if (numUpdatedRows < new Set(urls).size) {
+    throw mediaRefusal(
+      'media_not_found',
+      'A photo or video is no longer available. Remove it and add it again.',
+    );
+  }
+}
+
+/** Ends the uses by `recordIds`. A file left unused is deleted a day later. */
+export async function releaseMedia(tx: Tx, recordIds: string[]): Promise<void> {
+  await sql`
+    with released as (
+      delete from media_uses where record_id = any(${recordIds})
+      returning url
+    )
+    update media set check_at = ${addMinutes(tx.now, DAY_MINUTES)}
+    where url in (select url from released)`.execute(tx.db);
+}
+
+/** Sets which files each record uses. Refuses a URL that belongs to another user or business. */
+export async function setMediaUses(
+  tx: Tx,
+  mediaUser: MediaUser,
+  records: { id: string; urls: string[] }[],
+): Promise<void> {
+  const uses = records.flatMap(({ id, urls }) => urls.map((url) => ({ recordId: id, url })));
+  const urls = uses.map(({ url }) => url);
+  await releaseMedia(
+    tx,
+    records.map(({ id }) => id),
+  );
+  if (uses.length === 0) return;
+  await claimMedia(tx, mediaUser, urls);
+  await sql`
+    insert into media_uses (record_id, url)
+    select distinct * from unnest(${uses.map(({ recordId }) => recordId)}::uuid[], ${urls}::text[])`.execute(
+    tx.db,
+  );
+}

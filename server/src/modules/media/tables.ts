@@ -1,0 +1,13 @@
+export interface MediaTable {
+  url: string;
+  userId: string | null;
+  businessId: string | null;
+  checkAt: Date | null;
+}
+
+declare module '../../platform/database' {
+  interface Tables {
+    media: MediaTable;
+    mediaUses: { recordId: string; url: string };
+  }
+}
