@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GutterContext } from './gutter-context';
+import { Text } from './Text';
+
+interface TabPageProps {
+  overline: string;
+  title: string;
+  /** Icon buttons at the right of the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabPage({ overline, title, actions, children }: TabPageProps): ReactNode {
+  return (
+    <View className="flex-1 bg-canvas">
+      <View className="flex-row items-center gap-2 px-5 pb-3 pt-4">
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={1}>
+            {overline}
+          </Text>
+          <Text role="heading" variant="tabTitle" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      <GutterContext value={20}>{children}</GutterContext>
+    </View>
+  );
+}

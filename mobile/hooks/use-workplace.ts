@@ -1,0 +1,22 @@
+import type { Workplace } from '@rumfa/contract/businesses/schemas';
+import { can, type Permission } from '@rumfa/contract/core/roles';
+import { use } from 'react';
+
+import { type Account, WorkplaceContext } from '@/lib/workplace-context';
+
+export function useAccount(): Account {
+  const { account } = use(WorkplaceContext);
+  if (!account) throw new Error('useAccount requires a signed-in user.');
+  return account;
+}
+
+/** The selected branch, its business and the user's role there. */
+export function useWorkplace(): Workplace {
+  const { workplace } = use(WorkplaceContext);
+  if (!workplace) throw new Error('useWorkplace requires a route in the (tabs) or (app) group.');
+  return workplace;
+}
+
+export function usePermission(permission: Permission): boolean {
+  return can(useWorkplace().role, permission);
+}

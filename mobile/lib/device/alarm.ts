@@ -1,0 +1,22 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Vibration } from 'react-native';
+
+import ringtone from '@/assets/sounds/new-order.wav';
+import type { Alarm } from '@/lib/ports/alarm';
+
+const VIBRATION_PATTERN_MS = [0, 600, 1400];
+
+export const deviceAlarm: Alarm = {
+  startRinging() {
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    const player = createAudioPlayer(ringtone);
+    player.loop = true;
+    player.play();
+    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+    return () => {
+      Vibration.cancel();
+      player.pause();
+      player.remove();
+    };
+  },
+};

@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+import type { LocalFiles } from '@/lib/ports/local-files';
+
+const draftsDirectory = new Directory(Paths.document, 'drafts');
+
+/** Moves a file out of the cache directory, which the system may purge, and returns its new URI. */
+export async function moveToDraftsDirectory(fileUri: string): Promise<string> {
+  draftsDirectory.create({ idempotent: true });
+  const source = new File(fileUri);
+  const destination = new File(draftsDirectory, randomUUID() + source.extension);
+  await source.move(destination);
+  return destination.uri;
+}
+
+export const deviceLocalFiles: LocalFiles = {
+  uploadFile: ({ url, headers, fileUri, signal, onProgress }) =>
+    new File(fileUri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+
+  async deleteFile(fileUri) {
+    const file = new File(fileUri);
+    if (file.exists) file.delete();
+  },
+
+  async deleteDraftFiles() {
+    if (draftsDirectory.exists) draftsDirectory.delete();
+  },
+};

@@ -1,0 +1,4 @@
+export interface Alarm {
+  /** Loops the ringtone and vibration until the returned function is called. */
+  startRinging(): () => void;
+}
