@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ProductEditorPage } from '@/components/features/products/ProductEditorPage';
+
+export default function ProductRoute(): ReactNode {
+  const { productId } = useLocalSearchParams<{ productId: string }>();
+  return <ProductEditorPage productId={productId} />;
+}

@@ -1,0 +1,1 @@
+export { ProductEditorPage as default } from '@/components/features/products/ProductEditorPage';

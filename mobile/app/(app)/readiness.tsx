@@ -1,0 +1,1 @@
+export { ReadinessPage as default } from '@/components/features/opening/ReadinessPage';

@@ -1,0 +1,1 @@
+export { OrdersPage as default } from '@/components/features/orders/OrdersPage';

@@ -1,0 +1,1 @@
+export { CreateBusinessPage as default } from '@/components/features/businesses/CreateBusinessPage';

@@ -1,0 +1,1 @@
+export { NamePage as default } from '@/components/features/identity/NamePage';

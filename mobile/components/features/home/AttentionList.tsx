@@ -1,0 +1,68 @@
+import { formatNaira } from '@rumfa/contract/core/money';
+import { countOf } from '@rumfa/contract/core/words';
+import type { Dashboard } from '@rumfa/contract/home/endpoints';
+import type { OrderSummary } from '@rumfa/contract/orders/schemas';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { MutationButton } from '@/components/shared/MutationButton';
+import { AcceptCountdown } from '@/components/shared/orders/AcceptCountdown';
+import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+
+function describeOrder({ items, totalKobo }: OrderSummary): string {
+  const itemCount = items.reduce((sum, { qty }) => sum + qty, 0);
+  return `${countOf(itemCount, 'item')} · ${formatNaira(totalKobo)}`;
+}
+
+export function AttentionList({
+  dashboard: { waitingOrders, lowStock },
+}: {
+  dashboard: Dashboard;
+}): ReactNode {
+  const [orderToAccept, setOrderToAccept] = useState<OrderSummary | null>(null);
+  const isEmpty = waitingOrders.length === 0 && lowStock.length === 0;
+
+  return (
+    <Section title="Needs you">
+      {waitingOrders.map((order) => (
+        <Row
+          key={order.id}
+          title={`Order #${order.number}`}
+          caption={describeOrder(order)}
+          leading={order.acceptBy !== null && <AcceptCountdown acceptBy={order.acceptBy} />}
+          control={
+            <MutationButton
+              label="Accept"
+              shape="compactPill"
+              onPress={() => setOrderToAccept(order)}
+            />
+          }
+          onPress={() => router.push(`/orders/${order.id}`)}
+        />
+      ))}
+      {lowStock.map(({ id, name, left }) => (
+        <LinkRow
+          key={id}
+          icon="cube-outline"
+          title={name}
+          caption={left === 0 ? 'Out of stock' : `${left} left in stock`}
+          onPress={() => router.push(`/products/${id}`)}
+        />
+      ))}
+      {isEmpty && (
+        <Row
+          leading={<IconDisc icon="checkmark-done" tone="good" />}
+          title="Nothing is waiting"
+          caption="New orders and requests will show here."
+        />
+      )}
+      {orderToAccept && (
+        <AcceptOrderSheet order={orderToAccept} onClose={() => setOrderToAccept(null)} />
+      )}
+    </Section>
+  );
+}

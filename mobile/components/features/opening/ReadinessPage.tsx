@@ -1,0 +1,87 @@
+import { countOf } from '@rumfa/contract/core/words';
+import { missingReadiness } from '@rumfa/contract/opening/rules';
+import { type ReactNode, useState } from 'react';
+
+import { MutationButton } from '@/components/shared/MutationButton';
+import { QueryFallback } from '@/components/shared/QueryFallback';
+import { StackPage } from '@/components/shared/StackPage';
+import { Card } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { PageScroll } from '@/components/ui/PageScroll';
+import { Row } from '@/components/ui/Row';
+import { useWorkplace } from '@/hooks/use-workplace';
+import { useBranchDetail } from '@/lib/endpoints/businesses';
+import { useBranchOpen } from '@/lib/endpoints/opening';
+import { navigateBack } from '@/lib/navigation';
+
+const TITLE = 'Readiness check';
+
+export function ReadinessPage(): ReactNode {
+  const { branchId, branchName } = useWorkplace();
+  const branchQuery = useBranchDetail({ branchId });
+  const branchOpen = useBranchOpen();
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+
+  if (!branchQuery.data) {
+    return (
+      <StackPage title={TITLE}>
+        <QueryFallback query={branchQuery} />
+      </StackPage>
+    );
+  }
+  const { readinessItems } = branchQuery.data;
+  const missingCount = missingReadiness(readinessItems, tickedIds).length;
+  const isReady = missingCount === 0;
+
+  function toggleItem(itemId: string): void {
+    setTickedIds((ids) =>
+      ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId],
+    );
+  }
+
+  async function openBranch(): Promise<void> {
+    if (await branchOpen.mutate({ branchId, body: { tickedIds } })) navigateBack();
+  }
+
+  return (
+    <StackPage
+      title={TITLE}
+      footer={
+        <MutationButton
+          label="Open"
+          shape="block"
+          disabled={!isReady}
+          isLoading={branchOpen.isPending}
+          onPress={openBranch}
+        />
+      }
+    >
+      <PageScroll>
+        <Row
+          leading={
+            <IconDisc
+              icon={isReady ? 'checkmark-done' : 'clipboard-outline'}
+              tone={isReady ? 'good' : 'brand'}
+            />
+          }
+          title={isReady ? 'Ready to open' : `${countOf(missingCount, 'check')} to go`}
+          caption={`Tick each required item before ${branchName} takes orders.`}
+        />
+        {readinessItems.length > 0 && (
+          <Card>
+            {readinessItems.map(({ id, label, required }) => (
+              <CheckRow
+                key={id}
+                label={label}
+                caption={required ? 'Required' : 'Optional'}
+                isChecked={tickedIds.includes(id)}
+                onPress={() => toggleItem(id)}
+              />
+            ))}
+          </Card>
+        )}
+      </PageScroll>
+    </StackPage>
+  );
+}

@@ -1,0 +1,54 @@
+import { lagosTime } from '@rumfa/contract/core/lagos-time';
+import { formatNaira } from '@rumfa/contract/core/money';
+import type { OrderSummary } from '@rumfa/contract/orders/schemas';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+
+import { FULFILMENT_LABELS, getOrderBadge } from './order-labels';
+import { OrderStatusIcon } from './OrderStatusIcon';
+
+export function OrderCard({
+  order,
+  children,
+}: {
+  order: OrderSummary;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/orders/${order.id}`)}
+        className="gap-3 active:opacity-60"
+      >
+        <View className="flex-row items-center gap-3">
+          <OrderStatusIcon order={order} />
+          <View className="flex-1 gap-1">
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="heading">#{order.number}</Text>
+              <Text variant="heading">{formatNaira(order.totalKobo)}</Text>
+            </View>
+            <View className="flex-row items-center gap-2">
+              <Text variant="caption" numberOfLines={1} className="flex-1">
+                {FULFILMENT_LABELS[order.fulfilment]} · {order.customerName}
+              </Text>
+              <Badge {...getOrderBadge(order)} />
+            </View>
+          </View>
+        </View>
+        <Text numberOfLines={2}>
+          {order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}
+        </Text>
+        {order.status === 'preparing' && order.readyBy !== null && (
+          <Text variant="strong">Ready by {lagosTime(order.readyBy)}</Text>
+        )}
+      </Pressable>
+      {children}
+    </Card>
+  );
+}
