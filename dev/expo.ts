@@ -2,11 +2,16 @@ import { fileURLToPath } from 'node:url';
 
 import { execa, type ResultPromise } from 'execa';
 
-export const PREVIEW_FOLDER = fileURLToPath(new URL('preview', import.meta.url));
-export const PREVIEW_EXPORT = fileURLToPath(new URL('preview/dist', import.meta.url));
+export const MOBILE_DIRECTORY = fileURLToPath(new URL('../mobile', import.meta.url));
+export const PREVIEW_DIRECTORY = fileURLToPath(new URL('preview', import.meta.url));
+export const PREVIEW_EXPORT_DIRECTORY = fileURLToPath(new URL('preview/dist', import.meta.url));
 
-/** Runs Expo's command line without its calls to Expo's servers. */
-export function expo(cwd: string, args: string[], env: Record<string, string> = {}): ResultPromise {
+/** Runs the Expo CLI in `cwd`, with its calls to Expo's servers disabled. */
+export function runExpo(
+  cwd: string,
+  args: string[],
+  env: Record<string, string> = {},
+): ResultPromise {
   return execa('expo', args, {
     cwd,
     preferLocal: true,
@@ -16,7 +21,9 @@ export function expo(cwd: string, args: string[], env: Record<string, string> = 
 }
 
 export async function exportPreview(): Promise<void> {
-  await expo(PREVIEW_FOLDER, ['export', '--platform', 'web', '--output-dir', PREVIEW_EXPORT], {
-    NODE_ENV: 'production',
-  });
+  await runExpo(
+    PREVIEW_DIRECTORY,
+    ['export', '--platform', 'web', '--output-dir', PREVIEW_EXPORT_DIRECTORY],
+    { NODE_ENV: 'production' },
+  );
 }

@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 
 import { DatabaseUnreachable, dropDatabase, ensureDatabase } from './databases';
-import { expo, PREVIEW_FOLDER } from './expo';
+import { PREVIEW_DIRECTORY, runExpo } from './expo';
 import { DEV_PORTS, localUrl } from './local-settings';
 import { addSampleData } from './sample/add-sample-data';
 import { SAMPLE_LOGINS } from './sample/logins';
@@ -75,7 +75,7 @@ await stack.server.jobs.start();
 const saving = setInterval(() => void saveState(stack).catch(console.error), SAVE_EVERY_MS);
 
 const metroPort = await getPort();
-const metro = expo(PREVIEW_FOLDER, ['start', '--web', '--port', String(metroPort)]);
+const metro = runExpo(PREVIEW_DIRECTORY, ['start', '--web', '--port', String(metroPort)]);
 const metroEnded = metro.catch(() => null);
 const app = { url: localUrl(metroPort) };
 const network = await startPhoneNetwork({ apiUrl: stack.url, app, port: DEV_PORTS.preview });

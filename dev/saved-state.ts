@@ -8,12 +8,13 @@ interface SavedState {
   paystack: Stack['paystack']['account']['records'];
 }
 
+const CREATE_STATE_TABLE = sql`
+  create table if not exists dev_state (only_row boolean primary key, state jsonb)`;
+
 /** Empty until sample data has been added in full. */
 export async function readSavedState(databaseUrl: string): Promise<SavedState | undefined> {
   const db = openDatabase(openPool(databaseUrl, 1, console));
-  await sql`create table if not exists dev_state (only_row boolean primary key, state jsonb)`.execute(
-    db,
-  );
+  await CREATE_STATE_TABLE.execute(db);
   const [saved] = (await sql<{ state: SavedState }>`select state from dev_state`.execute(db)).rows;
   await db.destroy();
   return saved?.state;
@@ -27,6 +28,7 @@ export function restoreState({ clock, paystack }: Stack, saved: SavedState): voi
 /** The stand-ins' memory is kept in the dev database, so that the two always agree. */
 export async function saveState({ server, clock, paystack }: Stack): Promise<void> {
   const state: SavedState = { clockOffsetMs: clock.offsetMs, paystack: paystack.account.records };
+  await CREATE_STATE_TABLE.execute(server.runtime.db);
   await sql`
     insert into dev_state values (true, ${JSON.stringify(state)})
     on conflict (only_row) do update set state = excluded.state

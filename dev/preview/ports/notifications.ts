@@ -1,0 +1,22 @@
+import type { LocalNotifications, NotificationPayload } from '@/lib/ports/notifications';
+
+const PERMISSION_NAMES = { default: 'undetermined', granted: 'granted', denied: 'denied' } as const;
+
+const pressListeners = new Set<(payload: NotificationPayload) => void>();
+
+export const browserNotifications: LocalNotifications = {
+  getPermission: async () => PERMISSION_NAMES[Notification.permission],
+  requestPermission: async () => PERMISSION_NAMES[await Notification.requestPermission()],
+
+  async showNotification(payload) {
+    new Notification(payload.title, { tag: payload.id }).addEventListener('click', () => {
+      window.focus();
+      for (const listener of pressListeners) listener(payload);
+    });
+  },
+
+  addPressListener(listener) {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  },
+};
