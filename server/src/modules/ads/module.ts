@@ -1,3 +1,11 @@
-import type { Module } from '../../platform/module';
+import { adEndpoints as endpoints } from '@rumfa/contract/ads/endpoints';
 
-export const ads: Module = {};
+import type { Module } from '../../platform/module';
+import { route } from '../../platform/routes';
+import { readAdFunding } from './read-funding';
+
+export const ads: Module = {
+  routes: [
+    route(endpoints.adFunding, ({ caller }, runtime) => readAdFunding(runtime, caller.businessId)),
+  ],
+};
