@@ -16,7 +16,10 @@ export interface MapMarker {
 
 /** The map fills its parent and keeps every marker in view. */
 export interface MapViewProps {
+  /** Later markers are drawn above earlier ones. */
   markers: MapMarker[];
+  /** Points to join with a dashed line. It shows direction and does not follow roads. */
+  path?: Point[];
   /** When set, a tap on the map or a drag of a marker reports the new position. */
   onSelectPosition?(position: Point): void;
 }

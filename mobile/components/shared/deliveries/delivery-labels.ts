@@ -1,0 +1,30 @@
+import type { Delivery } from '@rumfa/contract/deliveries/schemas';
+import type { DeliveryStatus } from '@rumfa/contract/deliveries/status';
+
+import type { BadgeProps } from '@/components/ui/Badge';
+
+export const DELIVERY_BADGES: Record<DeliveryStatus, BadgeProps> = {
+  requested: { label: 'Requested', tone: 'caution' },
+  assigned: { label: 'Assigned', tone: 'caution' },
+  picked_up: { label: 'Picked up', tone: 'caution' },
+  delivered: { label: 'Delivered', tone: 'good' },
+  failed: { label: 'Failed', tone: 'bad' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+};
+
+const DELIVERY_DESCRIPTIONS: Record<DeliveryStatus, string> = {
+  requested: 'Finding a rider',
+  assigned: 'Coming to collect the order',
+  picked_up: 'On the way to the customer',
+  delivered: 'Handed to the customer',
+  failed: 'The order was not delivered',
+  cancelled: 'The rider was cancelled',
+};
+
+export function describeDelivery({ status, failureReason }: Delivery): string {
+  return failureReason ?? DELIVERY_DESCRIPTIONS[status];
+}
+
+export function getCarrierName({ partnerName }: Delivery): string {
+  return partnerName ?? 'Your own rider';
+}
