@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
-import { id } from '../core/fields';
-import { notificationTypeSchema } from './schemas';
+import { notificationSchema } from './schemas';
 
 export const notificationNew = {
   name: 'notification:new',
-  payload: z.object({
-    id,
-    type: notificationTypeSchema,
-    branchId: id.nullable(),
-    targetId: z.string(),
-    title: z.string(),
-  }),
+  payload: notificationSchema.omit({ read: true, createdAt: true }),
 } as const;
+
+/** Keeps the unread count current on all of a user's devices. */
+export const notificationRead = { name: 'notification:read', payload: z.object({}) } as const;

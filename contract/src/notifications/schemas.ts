@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { id, instant } from '../core/fields';
 import type { Permission } from '../core/roles';
 
 export const notificationTypeSchema = z.enum([
@@ -15,6 +16,17 @@ export const notificationTypeSchema = z.enum([
   'ad',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+export const notificationSchema = z.object({
+  id,
+  type: notificationTypeSchema,
+  businessId: id,
+  branchId: id.nullable().describe('Null when it concerns the whole business'),
+  targetId: z.string(),
+  title: z.string(),
+  read: z.boolean(),
+  createdAt: instant,
+});
 
 /** An alert goes to those who may open its target. */
 export const NOTIFICATION_ACCESS: Record<NotificationType, Permission> = {

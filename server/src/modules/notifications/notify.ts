@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { tellUser } from '../../platform/announce';
 import type { Tx } from '../../platform/runtime';
+import { pushNotifications } from './push';
 
 interface Alert {
   type: NotificationType;
@@ -27,4 +28,5 @@ export async function notify(tx: Tx, alert: Alert): Promise<void> {
       and role = any(${PERMISSIONS[NOTIFICATION_ACCESS[type]]})
     returning id, user_id`.execute(tx.db);
   for (const { id, userId } of rows) tellUser(tx, userId, notificationNew, { id, ...alert });
+  tx.afterCommit((runtime) => pushNotifications(runtime, rows, alert));
 }

@@ -1,10 +1,13 @@
 import type { NotificationType } from '@rumfa/contract/notifications/schemas';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+import type { Tables } from '../../platform/database';
 
 declare module '../../platform/database' {
   interface Tables {
     notifications: {
       id: Generated<string>;
+      sequence: GeneratedAlways<number>;
       userId: string;
       businessId: string;
       branchId: string | null;
@@ -14,5 +17,9 @@ declare module '../../platform/database' {
       read: Generated<boolean>;
       createdAt: Date;
     };
+    notificationReadMarks: { userId: string; sequence: number };
+    deviceTokens: { sessionId: string; token: string };
   }
 }
+
+export type NotificationRow = Selectable<Tables['notifications']>;
