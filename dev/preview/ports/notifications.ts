@@ -1,3 +1,4 @@
+import { NOTIFICATION_HEADINGS } from '@/lib/notification-targets';
 import type { LocalNotifications, NotificationPayload } from '@/lib/ports/notifications';
 
 const PERMISSION_NAMES = { default: 'undetermined', granted: 'granted', denied: 'denied' } as const;
@@ -9,7 +10,11 @@ export const browserNotifications: LocalNotifications = {
   requestPermission: async () => PERMISSION_NAMES[await Notification.requestPermission()],
 
   async showNotification(payload) {
-    new Notification(payload.title, { tag: payload.id }).addEventListener('click', () => {
+    const notification = new Notification(NOTIFICATION_HEADINGS[payload.type], {
+      body: payload.title,
+      tag: payload.id,
+    });
+    notification.addEventListener('click', () => {
       window.focus();
       for (const listener of pressListeners) listener(payload);
     });

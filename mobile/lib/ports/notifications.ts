@@ -15,6 +15,7 @@ export interface LocalNotifications {
 }
 
 export interface PushGateway {
+  /** Subscribes this device to pushes addressed to `token`, replacing any earlier subscription. */
   register(token: string): Promise<void>;
   onReceive(handler: (payload: NotificationPayload) => void): Unsubscribe;
   unregister(): Promise<void>;

@@ -1,0 +1,80 @@
+import { notificationNew } from '@rumfa/contract/notifications/events';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { getTargetHref } from '@/lib/notification-targets';
+import type { NotificationPayload } from '@/lib/ports/notifications';
+import { usePorts } from '@/lib/ports/ports-context';
+import { api } from '@/lib/store/api';
+import { CACHE_TAGS } from '@/lib/store/cache-tags';
+import { registerDevice, unregisterDeviceIfSignedOut } from '@/lib/store/push-registration';
+import { useAppDispatch, useAppSelector } from '@/lib/store/store-hooks';
+import { showToast } from '@/lib/toast';
+
+import { useIsForeground } from './use-is-foreground';
+import { useIsOnline } from './use-is-online';
+import { useOpenNotification } from './use-open-notification';
+import { useSocketEvent } from './use-socket-event';
+
+const MAX_RECENT_IDS = 500;
+
+/** Registration is idempotent, so it repeats on each reconnection, which also retries a failure. */
+function usePushRegistration(): void {
+  const { push } = usePorts();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const sessionToken = useAppSelector((state) => state.session.token);
+
+  useEffect(() => {
+    if (!push || !sessionToken) return;
+    if (isOnline) void dispatch(registerDevice(push, sessionToken));
+    return () => dispatch(unregisterDeviceIfSignedOut(push, sessionToken));
+  }, [push, dispatch, sessionToken, isOnline]);
+}
+
+function useIncomingNotifications(): void {
+  const { notifications, push } = usePorts();
+  const dispatch = useAppDispatch();
+  const pathname = usePathname();
+  const isForeground = useIsForeground();
+  const isDenied = useAppSelector((state) => state.connection.notificationPermission === 'denied');
+  // The same notification can arrive by socket and by push, in either order.
+  const recentIdsRef = useRef<string[]>([]);
+
+  function showOnce(notification: NotificationPayload): void {
+    if (recentIdsRef.current.includes(notification.id)) return;
+    recentIdsRef.current = [notification.id, ...recentIdsRef.current].slice(0, MAX_RECENT_IDS);
+    const isChatVisible =
+      notification.type === 'message' && isForeground && pathname === getTargetHref(notification);
+    if (isChatVisible) return;
+    const showFallbackToast = (): void => showToast('caution', notification.title);
+    if (isDenied) showFallbackToast();
+    else notifications.showNotification(notification).catch(showFallbackToast);
+  }
+
+  const handlePush = useEffectEvent((notification: NotificationPayload) => {
+    // The socket has not delivered this notification, so it may have missed the change behind it.
+    if (!recentIdsRef.current.includes(notification.id))
+      dispatch(api.util.invalidateTags([...CACHE_TAGS]));
+    showOnce(notification);
+  });
+
+  useSocketEvent(notificationNew, showOnce);
+  useEffect(() => push?.onReceive((notification) => handlePush(notification)), [push]);
+}
+
+function useNotificationPresses(): void {
+  const { notifications } = usePorts();
+  const handlePress = useEffectEvent(useOpenNotification());
+  useEffect(
+    () => notifications.addPressListener((notification) => handlePress(notification)),
+    [notifications],
+  );
+}
+
+/** Mount once while a workplace is selected. It re-renders its caller on every navigation. */
+export function useNotificationDelivery(): void {
+  usePushRegistration();
+  useIncomingNotifications();
+  useNotificationPresses();
+}
