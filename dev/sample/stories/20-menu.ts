@@ -10,8 +10,16 @@ const MENU = [
   { name: 'Peppered turkey', categoryName: 'Grills', priceKobo: 300_000, stock: 2 },
 ];
 
+const GRILL_MENU = [
+  { name: 'Beef suya', categoryName: 'Suya', priceKobo: 200_000 },
+  { name: 'Chicken suya', categoryName: 'Suya', priceKobo: 250_000 },
+  { name: 'Masa', categoryName: 'Sides', priceKobo: 50_000 },
+  { name: 'Kunu', categoryName: 'Drinks', priceKobo: 70_000 },
+];
+
 const menu: Story = {
-  async setUp({ restaurantBranches }) {
+  async setUp({ restaurantBranches, stall }) {
+    for (const dish of GRILL_MENU) await addProduct(stall, dish);
     for (const branch of restaurantBranches)
       for (const dish of MENU) await addProduct(branch, dish);
   },

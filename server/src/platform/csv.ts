@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 
+import { refusal } from '@rumfa/contract/core/refusal';
 import type { FastifyReply } from 'fastify';
 import Papa from 'papaparse';
 
@@ -10,9 +11,24 @@ const BYTE_ORDER_MARK = '\uFEFF';
  * Matches a cell that a spreadsheet would evaluate, which is then prefixed with an apostrophe.
  * Negative numbers are exempt. Cells that already look escaped match too, so escaping is reversible.
  */
-export const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
 
-type RowBatches = AsyncIterable<(string | number | null)[][]>;
+const DELIMITERS = [',', ';', '\t'];
+const HEADER_SEARCH_ROW_COUNT = 50;
+
+export type CsvCell = string | number | null;
+type RowBatches = AsyncIterable<CsvCell[][]>;
+
+interface CsvRow {
+  /** Counted from 1 and including empty rows, as in a spreadsheet. */
+  rowNumber: number;
+  cells: string[];
+}
+
+interface TableOptions {
+  isHeaderRow(cells: string[]): boolean;
+  maxRowCount: number;
+}
 
 async function* serializeRows(rowBatches: RowBatches): AsyncIterable<string> {
   yield BYTE_ORDER_MARK;
@@ -31,4 +47,74 @@ export function sendCsv(
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${fileName}"`)
     .send(Readable.from(serializeRows(rowBatches), { objectMode: false }));
+}
+
+/** Also removes a byte-order mark. */
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw refusal(
+      'invalid_input',
+      'This file is not saved as UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”.',
+    );
+  }
+}
+
+/** Collapses whitespace, including non-breaking spaces, and reverses the formula escape. */
+function normalizeCell(rawCell: string): string {
+  const cell = rawCell.replace(/\s+/g, ' ').trim();
+  return cell.startsWith("'") && FORMULA_PATTERN.test(cell.slice(1)) ? cell.slice(1) : cell;
+}
+
+function parseDataRows(
+  text: string,
+  delimiter: string,
+  headerRowNumber: number,
+  maxRowCount: number,
+): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      if (errors.length > 0)
+        throw refusal(
+          'invalid_input',
+          `Row ${rowNumber} has a quotation mark that is misplaced or never closed.`,
+        );
+      if (rowNumber <= headerRowNumber || cells.every((cell) => cell.trim() === '')) return;
+      if (rows.length === maxRowCount) {
+        throw refusal(
+          'too_large',
+          `This file has more than ${maxRowCount.toLocaleString('en')} rows. Split it into smaller files.`,
+        );
+      }
+      rows.push({ rowNumber, cells: cells.map(normalizeCell) });
+    },
+  });
+  return rows;
+}
+
+/**
+ * Returns the header and the non-empty rows below it, or null when there is no header. The
+ * delimiter is the one that yields a header, because a title row misleads Papa's own detection.
+ */
+export function readCsvTable(
+  bytes: Uint8Array,
+  { isHeaderRow, maxRowCount }: TableOptions,
+): { headers: string[]; rows: CsvRow[] } | null {
+  const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  for (const delimiter of DELIMITERS) {
+    const leadingRows = Papa.parse<string[]>(text, {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    }).data;
+    const headerIndex = leadingRows.findIndex(isHeaderRow);
+    const headers = leadingRows[headerIndex]?.map(normalizeCell);
+    if (headers)
+      return { headers, rows: parseDataRows(text, delimiter, headerIndex + 1, maxRowCount) };
+  }
+  return null;
 }

@@ -19,7 +19,9 @@ import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
 const NEW_PRODUCT_VALUES: Partial<ProductFields> = {
   name: '',
   categoryName: '',
+  images: [],
   variations: [],
+  optionGroups: [],
   stock: null,
   lowStockAt: 5,
   switchedOn: true,

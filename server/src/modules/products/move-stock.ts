@@ -1,4 +1,4 @@
-import { type PricedLine, productRefusal } from '@rumfa/contract/products/schemas';
+import { type PricedLine, PRODUCT_LIMITS, productRefusal } from '@rumfa/contract/products/schemas';
 import { lowStockLeft, stockHolder } from '@rumfa/contract/products/stock';
 import { sql } from 'kysely';
 
@@ -7,6 +7,7 @@ import type { Tx } from '../../platform/runtime';
 import { notify } from '../notifications/notify';
 import { productsOf } from './queries';
 import type { ProductRow } from './tables';
+import { emitProductEvent } from './write-products';
 
 type StockLine = Pick<PricedLine, 'productId' | 'variationId' | 'qty'>;
 
@@ -31,7 +32,7 @@ export function countOut(product: ProductRow, lines: StockLine[]): StockMove[] {
       const left = before === 0 ? 'is sold out' : `has only ${before} left`;
       throw productRefusal('out_of_stock', `${name} ${left}, and this order needs ${qty}.`);
     }
-    holder.stock = before - qty;
+    holder.stock = Math.min(before - qty, PRODUCT_LIMITS.stock);
     return [{ name, before, after: holder.stock }];
   });
 }
@@ -74,6 +75,14 @@ export async function moveStock(
     where products.id = counts.id and products.id = any(${counts.map(({ id }) => id)})`.execute(
     tx.db,
   );
+
+  // Above the threshold availability cannot change, and the order's own event reports the sale.
+  const lowStockProducts = counted
+    .filter(({ product, moves }) =>
+      moves.some(({ before, after }) => Math.min(before, after) <= product.lowStockAt),
+    )
+    .map(({ product }) => product);
+  emitProductEvent(tx, branchId, lowStockProducts);
 
   for (const { product, moves } of counted) {
     for (const move of moves) {

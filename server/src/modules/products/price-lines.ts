@@ -1,28 +1,79 @@
-import type { Refusal } from '@rumfa/contract/core/refusal';
-import { type BasketLine, type PricedLine, productRefusal } from '@rumfa/contract/products/schemas';
+import { countOf } from '@rumfa/contract/core/words';
+import {
+  type BasketLine,
+  type OptionGroup,
+  type PricedLine,
+  productRefusal,
+  type Variation,
+} from '@rumfa/contract/products/schemas';
+import { sumBy } from 'es-toolkit';
 
 import type { Reader } from '../../platform/runtime';
 import { countOut } from './move-stock';
 import { productsOf } from './queries';
 import type { ProductRow } from './tables';
 
-const unavailable = (message: string): Refusal => productRefusal('item_unavailable', message);
+function selectVariation(product: ProductRow, { variationId }: BasketLine): Variation | undefined {
+  const variation = product.variations.find(({ id }) => id === variationId);
+  if (!variation && (variationId || product.variations.length > 0)) {
+    throw productRefusal(
+      'item_unavailable',
+      `Choose one of the current variations of ${product.name}.`,
+    );
+  }
+  return variation;
+}
+
+function checkChoiceCount(
+  product: ProductRow,
+  { name, minChoices, maxChoices, options }: OptionGroup,
+  optionIds: string[],
+): void {
+  const choiceCount = options.filter(({ id }) => optionIds.includes(id)).length;
+  if (choiceCount >= minChoices && choiceCount <= maxChoices) return;
+  const limit =
+    choiceCount < minChoices
+      ? `at least ${countOf(minChoices, 'option')}`
+      : `at most ${countOf(maxChoices, 'option')}`;
+  throw productRefusal('invalid_options', `Choose ${limit} from “${name}” for ${product.name}.`);
+}
+
+function selectOptions(
+  product: ProductRow,
+  { optionIds = [] }: BasketLine,
+): OptionGroup['options'] {
+  const options = product.optionGroups
+    .flatMap((group) => group.options)
+    .filter(({ id }) => optionIds.includes(id));
+  if (options.length < optionIds.length) {
+    throw productRefusal(
+      'item_unavailable',
+      `One of the options chosen for ${product.name} is not offered.`,
+    );
+  }
+  for (const group of product.optionGroups) checkChoiceCount(product, group, optionIds);
+  return options;
+}
 
 function priceLine(line: BasketLine, product: ProductRow | undefined): PricedLine {
-  if (!product) throw unavailable('One of the items is not sold at this branch.');
-  if (!product.switchedOn) throw unavailable(`${product.name} is not available now.`);
-  const variation = product.variations.find(({ id }) => id === line.variationId);
-  if (!variation && (line.variationId || product.variations.length > 0)) {
-    throw unavailable(`Choose one of the current variations of ${product.name}.`);
-  }
+  if (!product)
+    throw productRefusal('item_unavailable', 'One of the items is not sold at this branch.');
+  if (!product.switchedOn)
+    throw productRefusal('item_unavailable', `${product.name} is not available now.`);
+  const variation = selectVariation(product, line);
+  const options = selectOptions(product, line);
+  const choices = variation ? [variation, ...options] : options;
   return {
     productId: product.id,
     variationId: variation?.id ?? null,
     name: product.name,
-    choices: variation ? [variation.name] : [],
+    choices: choices.map(({ name }) => name),
     note: line.note || null,
     qty: line.qty,
-    unitKobo: product.priceKobo + (variation?.priceDeltaKobo ?? 0),
+    unitKobo:
+      product.priceKobo +
+      (variation?.priceDeltaKobo ?? 0) +
+      sumBy(options, ({ priceKobo }) => priceKobo),
   };
 }
 

@@ -1,10 +1,12 @@
 import { id, text } from '@rumfa/contract/core/fields';
-import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
+import type { Paged } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
 import { foldForSearch } from '@rumfa/contract/core/words';
+import type { ProductQuery } from '@rumfa/contract/products/endpoints';
 import type { Product } from '@rumfa/contract/products/schemas';
 import { isAvailable } from '@rumfa/contract/products/stock';
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { z } from 'zod';
 
 import { contains, type Tables } from '../../platform/database';
 import { mapPage, type PageOrder, paginate } from '../../platform/paging';
@@ -12,8 +14,14 @@ import type { Reader } from '../../platform/runtime';
 import type { ProductRow } from './tables';
 
 const BY_NAME: PageOrder = { by: { searchName: text(400), id }, direction: 'asc' };
+const BY_STOCK: PageOrder = { by: { lowStockLeft: z.int32(), id }, direction: 'asc' };
+const MAX_CATEGORY_COUNT = 100;
+const SHORT_WORD_PATTERN = /^[\p{L}\d]{1,2}$/u;
 
-export function toProduct(row: ProductRow): Product {
+/** Matches the predicate of the partial index on low_stock_left. */
+const IS_LOW_IN_STOCK = sql<boolean>`low_stock_left is not null and switched_on`;
+
+export function toProduct(row: Omit<Product, 'available'>): Product {
   return { ...row, available: isAvailable(row) };
 }
 
@@ -40,14 +48,43 @@ export async function readProduct(
   );
 }
 
+/** A word under three characters has a trigram only at a word boundary, so it matches as a prefix. */
+function matchSearchWord(word: string): RawBuilder<boolean> {
+  if (!SHORT_WORD_PATTERN.test(word)) return contains('searchName', word);
+  return sql`(search_name like ${`${word}%`} or ${contains('searchName', ` ${word}`)})`;
+}
+
 export async function listProducts(
   reader: Reader,
   branchId: string,
-  query: PageQuery & { search?: string },
+  query: ProductQuery,
 ): Promise<Paged<Product>> {
   let products = productsOf(reader, branchId);
-  if (query.search) products = products.where(contains('searchName', foldForSearch(query.search)));
-  return mapPage(await paginate(products, query, BY_NAME), toProduct);
+  const searchWords = foldForSearch(query.search ?? '')
+    .split(' ')
+    .filter(Boolean);
+  for (const word of searchWords) products = products.where(matchSearchWord(word));
+  if (query.category) products = products.where('categoryKey', '=', foldForSearch(query.category));
+  if (query.stockLevel) products = products.where(IS_LOW_IN_STOCK);
+  return mapPage(await paginate(products, query, query.stockLevel ? BY_STOCK : BY_NAME), toProduct);
+}
+
+/** A loose index scan: it reads one row for each category, however many products there are. */
+export async function listCategories({ db }: Reader, branchId: string): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    with recursive categories (key, name) as (
+      select '' collate "C", ''
+      union all
+      select following.category_key, following.category_name
+      from categories, lateral (
+        select category_key, category_name from products
+        where branch_id = ${branchId} and deleted_at is null and category_key > categories.key
+        order by category_key, search_name
+        limit 1
+      ) following
+    )
+    select name from categories where key <> '' limit ${MAX_CATEGORY_COUNT}`.execute(db);
+  return rows.map(({ name }) => name);
 }
 
 export function listLowStock(
@@ -58,8 +95,7 @@ export function listLowStock(
   return productsOf(reader, branchId)
     .clearSelect()
     .select(['id', 'name', 'lowStockLeft as left'])
-    .where('lowStockLeft', 'is not', null)
-    .where('switchedOn', '=', sql.lit(true))
+    .where(IS_LOW_IN_STOCK)
     .orderBy('lowStockLeft')
     .limit(limit)
     .$narrowType<{ left: NotNull }>()

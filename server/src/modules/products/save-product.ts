@@ -1,50 +1,94 @@
-import { idTaken, notFound } from '@rumfa/contract/core/refusal';
-import { foldForSearch } from '@rumfa/contract/core/words';
-import type { Product, ProductFields } from '@rumfa/contract/products/schemas';
-import { lowStockLeft } from '@rumfa/contract/products/stock';
-import type { Insertable } from 'kysely';
+import { idTaken, notFound, refusal } from '@rumfa/contract/core/refusal';
+import { mergeProductEdit } from '@rumfa/contract/products/merge-edit';
+import {
+  type Product,
+  type ProductEdit,
+  type ProductFields,
+  validProductFields,
+} from '@rumfa/contract/products/schemas';
+import { isEqual } from 'es-toolkit';
 
-import { json, type Tables } from '../../platform/database';
+import type { BranchMember } from '../../platform/callers';
+import { lockRequestId } from '../../platform/locks';
+import { invalidInput } from '../../platform/refusals';
 import type { Tx } from '../../platform/runtime';
+import { releaseMedia, setMediaUses } from '../media/media-uses';
 import { productsOf, toProduct } from './queries';
-
-function toColumns(
-  product: ProductFields,
-): Omit<Insertable<Tables['products']>, 'id' | 'branchId'> {
-  return {
-    ...product,
-    searchName: foldForSearch(product.name),
-    variations: json(product.variations),
-    lowStockLeft: lowStockLeft(product),
-  };
-}
+import { emitProductEvent, type ProductRecord, writeProducts } from './write-products';
 
 export async function createProduct(
   tx: Tx,
-  branchId: string,
-  product: ProductFields & { id: string },
+  caller: BranchMember,
+  product: ProductRecord,
 ): Promise<Product> {
-  await tx.db
-    .insertInto('products')
-    .values({ ...toColumns(product), id: product.id, branchId })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
-  return toProduct(
-    await productsOf(tx, branchId).where('id', '=', product.id).executeTakeFirstOrThrow(idTaken),
-  );
+  const { branchId } = caller;
+  await lockRequestId(tx, product.id);
+  const existing = await tx.db
+    .selectFrom('products')
+    .selectAll()
+    .where('id', '=', product.id)
+    .executeTakeFirst();
+  if (existing) {
+    if (existing.branchId !== branchId) throw idTaken();
+    return toProduct(existing);
+  }
+
+  await writeProducts(tx, branchId, [product]);
+  await setMediaUses(tx, caller, [{ id: product.id, urls: product.images }]);
+  return toProduct({ ...product, branchId });
+}
+
+function applyEdit(
+  current: ProductFields,
+  { base: baseValues, ...editedValues }: ProductEdit,
+): ProductFields {
+  const base = { ...current, ...baseValues };
+  const { fields, conflicts } = mergeProductEdit({
+    base,
+    edited: { ...base, ...editedValues },
+    current,
+  });
+  if (conflicts.length > 0) {
+    throw refusal(
+      'changed_meanwhile',
+      `${current.name} changed while you were editing it. Check it and save again.`,
+    );
+  }
+  // Two valid edits can merge into an invalid product, such as a variation priced below zero.
+  const { data, error } = validProductFields.safeParse(fields);
+  if (error)
+    throw invalidInput(
+      error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+    );
+  return data;
 }
 
 export async function updateProduct(
   tx: Tx,
-  branchId: string,
+  caller: BranchMember,
   productId: string,
-  changes: Partial<ProductFields>,
+  edit: ProductEdit,
 ): Promise<Product> {
-  const current = await productsOf(tx, branchId)
+  const current = await productsOf(tx, caller.branchId)
     .where('id', '=', productId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound('product'));
-  const changed = { ...current, ...changes };
-  await tx.db.updateTable('products').set(toColumns(changed)).where('id', '=', productId).execute();
-  return toProduct(changed);
+  const updated = { ...current, ...applyEdit(current, edit) };
+  await writeProducts(tx, caller.branchId, [updated]);
+  if (!isEqual(updated.images, current.images))
+    await setMediaUses(tx, caller, [{ id: productId, urls: updated.images }]);
+  return toProduct(updated);
+}
+
+/** A soft delete, which is idempotent. Orders keep their own copy of the name and price. */
+export async function deleteProduct(tx: Tx, branchId: string, productId: string): Promise<void> {
+  const deleted = await tx.db
+    .updateTable('products')
+    .set({ deletedAt: tx.now, images: [] })
+    .where('branchId', '=', branchId)
+    .where('id', '=', productId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('product'));
+  await releaseMedia(tx, [productId]);
+  emitProductEvent(tx, branchId, [deleted]);
 }

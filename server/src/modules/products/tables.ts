@@ -1,5 +1,5 @@
-import type { Variation } from '@rumfa/contract/products/schemas';
-import type { Generated, Selectable } from 'kysely';
+import type { OptionGroup, Variation } from '@rumfa/contract/products/schemas';
+import type { Selectable } from 'kysely';
 
 import type { Json, Tables } from '../../platform/database';
 
@@ -11,15 +11,18 @@ declare module '../../platform/database' {
       name: string;
       searchName: string;
       categoryName: string;
+      categoryKey: string;
       priceKobo: number;
-      images: Generated<string[]>;
+      images: string[];
       variations: Json<Variation[]>;
+      optionGroups: Json<OptionGroup[]>;
       stock: number | null;
       lowStockAt: number;
       lowStockLeft: number | null;
       switchedOn: boolean;
       deletedAt: Date | null;
     };
+    productImports: { branchId: string; id: string; addedCount: number; changedCount: number };
   }
 }
 
