@@ -1,3 +1,9 @@
 import type { Module } from '../../platform/module';
+import { bookingRoutes } from './booking-routes';
+import { calendarRoutes } from './calendar-routes';
+import { expireRequestJob } from './requests';
 
-export const bookings: Module = {};
+export const bookings: Module = {
+  routes: [...bookingRoutes, ...calendarRoutes],
+  jobs: [expireRequestJob],
+};

@@ -1,3 +1,40 @@
-import type { Module } from '../../platform/module';
+import { serviceEndpoints as endpoints } from '@rumfa/contract/services/endpoints';
 
-export const services: Module = {};
+import type { Module } from '../../platform/module';
+import { changeRoute, OK, route } from '../../platform/routes';
+import { listServices, readService } from './queries';
+import { createResource, deleteResource, listResources, updateResource } from './resources';
+import { createService, deleteService, updateService } from './save-service';
+
+export const services: Module = {
+  routes: [
+    route(endpoints.serviceList, ({ params, query }, runtime) =>
+      listServices(runtime, params.branchId, query),
+    ),
+    route(endpoints.listingServices, ({ params, query }, runtime) =>
+      listServices(runtime, params.branchId, query),
+    ),
+    route(endpoints.serviceDetail, ({ params }, runtime) => readService(runtime, params)),
+    changeRoute(endpoints.serviceCreate, ({ params, body }, tx) =>
+      createService(tx, params.branchId, body),
+    ),
+    changeRoute(endpoints.serviceUpdate, ({ params, body }, tx) => updateService(tx, params, body)),
+    changeRoute(endpoints.serviceDelete, async ({ params }, tx) => {
+      await deleteService(tx, params);
+      return OK;
+    }),
+    route(endpoints.resourceList, async ({ params }, runtime) => ({
+      items: await listResources(runtime, params.branchId),
+    })),
+    changeRoute(endpoints.resourceCreate, ({ params, body }, tx) =>
+      createResource(tx, params.branchId, body),
+    ),
+    changeRoute(endpoints.resourceRename, ({ params, body }, tx) =>
+      updateResource(tx, params, body),
+    ),
+    changeRoute(endpoints.resourceDelete, async ({ params }, tx) => {
+      await deleteResource(tx, params);
+      return OK;
+    }),
+  ],
+};

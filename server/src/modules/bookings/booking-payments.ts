@@ -1,0 +1,133 @@
+import { formatNaira } from '@rumfa/contract/core/money';
+import { paymentRefusal } from '@rumfa/contract/payments/schemas';
+import { sumBy } from 'es-toolkit';
+
+import type { Reader, Tx } from '../../platform/runtime';
+import { closePayment, lockPayment, requestPayment } from '../payments/payment-rows';
+import { refundPayment } from '../payments/refund-payment';
+import { startClearing } from '../payments/sale';
+import type { PaymentRow } from '../payments/tables';
+import type { BookingRow } from './tables';
+import { assertActionAllowed, updateBooking } from './update-booking';
+
+const BALANCE_LINK_MINUTES = 60;
+
+/** The advance payment and every payment of a balance, newest first. */
+function listPayments({ db }: Reader, bookingId: string): Promise<PaymentRow[]> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('subjectId', '=', bookingId)
+    .where('purpose', '=', 'booking')
+    .orderBy('createdAt', 'desc')
+    .orderBy('reference')
+    .execute();
+}
+
+/** Locks all of them up front, because the first refund takes the wallet, which is locked last. */
+async function lockPayments(tx: Tx, bookingId: string): Promise<PaymentRow[]> {
+  const payments: PaymentRow[] = [];
+  for (const { reference } of await listPayments(tx, bookingId))
+    payments.push(await lockPayment(tx, reference));
+  return payments;
+}
+
+function getRefundableKobo({ status, amountKobo, refundedKobo }: PaymentRow): number {
+  return status === 'paid' ? amountKobo - refundedKobo : 0;
+}
+
+export async function readRefundableKobo(reader: Reader, bookingId: string): Promise<number> {
+  return sumBy(await listPayments(reader, bookingId), getRefundableKobo);
+}
+
+export async function refundAllPayments(
+  tx: Tx,
+  booking: BookingRow,
+  reason: string,
+): Promise<void> {
+  for (const { reference } of await lockPayments(tx, booking.id))
+    await refundPayment(tx, reference, { reason });
+}
+
+export async function startClearingPayments(tx: Tx, booking: BookingRow): Promise<void> {
+  for (const { reference } of await lockPayments(tx, booking.id))
+    await startClearing(tx, reference);
+}
+
+export async function refundBookingAmount(
+  tx: Tx,
+  booking: BookingRow,
+  { id, amountKobo, reason }: { id: string; amountKobo: number; reason: string },
+  by: string,
+): Promise<void> {
+  if (booking.refundRequestIds.includes(id)) return;
+  const payments = await lockPayments(tx, booking.id);
+  const refundableKobo = sumBy(payments, getRefundableKobo);
+  if (amountKobo > refundableKobo)
+    throw paymentRefusal(
+      'refund_too_large',
+      `Only ${formatNaira(refundableKobo)} of this booking is left to refund.`,
+    );
+
+  let remainingKobo = amountKobo;
+  for (const payment of payments) {
+    const shareKobo = Math.min(remainingKobo, getRefundableKobo(payment));
+    if (shareKobo > 0)
+      await refundPayment(tx, payment.reference, { reason, amountKobo: shareKobo });
+    remainingKobo -= shareKobo;
+  }
+  await updateBooking(
+    tx,
+    booking,
+    { refundRequestIds: [...booking.refundRequestIds, id] },
+    { what: `Refunded ${formatNaira(amountKobo)}: ${reason}`, by },
+  );
+}
+
+async function closeUnpaidPayments(tx: Tx, booking: BookingRow): Promise<void> {
+  for (const { reference } of await listPayments(tx, booking.id)) await closePayment(tx, reference);
+}
+
+export async function recordVenuePayment(tx: Tx, booking: BookingRow, by: string): Promise<void> {
+  assertActionAllowed(booking, 'collect', tx.now);
+  if (booking.balanceKobo === 0) return;
+  await closeUnpaidPayments(tx, booking);
+  await updateBooking(
+    tx,
+    booking,
+    { venuePaidKobo: booking.venuePaidKobo + booking.balanceKobo },
+    { what: `${formatNaira(booking.balanceKobo)} paid at the venue`, by },
+  );
+}
+
+/** Returns the open payment for the current balance, and creates it if there is none. */
+export async function requestBalancePayment(
+  tx: Tx,
+  booking: BookingRow,
+): Promise<Pick<PaymentRow, 'reference' | 'amountKobo'>> {
+  assertActionAllowed(booking, 'collect', tx.now);
+  const { id, businessId, branchId, balanceKobo: amountKobo } = booking;
+  if (amountKobo === 0) throw paymentRefusal('payment_closed', 'This booking is paid in full.');
+  const payments = await listPayments(tx, id);
+  const openPayment = payments.find(
+    (payment) => payment.status === 'awaiting' && payment.amountKobo === amountKobo,
+  );
+  if (openPayment) return openPayment;
+
+  await closeUnpaidPayments(tx, booking);
+  const payerEmail = payments[0]?.payerEmail ?? null;
+  const reference = await requestPayment(
+    tx,
+    {
+      purpose: 'booking',
+      subjectId: id,
+      businessId,
+      branchId,
+      payerName: booking.customerName,
+      payerEmail,
+      amountKobo,
+    },
+    BALANCE_LINK_MINUTES,
+  );
+  return { reference, amountKobo };
+}

@@ -1,0 +1,129 @@
+import { bookingEndpoints as endpoints } from '@rumfa/contract/bookings/endpoints';
+import { getPayPath } from '@rumfa/contract/public-pages/paths';
+
+import { changeRoute, type Route, route } from '../../platform/routes';
+import { type Reader, transact, type Tx } from '../../platform/runtime';
+import { holdBranch } from '../businesses/change-branch';
+
+import {
+  readRefundableKobo,
+  recordVenuePayment,
+  refundBookingAmount,
+  requestBalancePayment,
+} from './booking-payments';
+import { cancelAsCustomer, endBookingWithRefund } from './cancel-booking';
+import { completeBooking, markNoShow } from './complete-booking';
+import { createCustomerBooking, createStaffBooking } from './create-booking';
+import { reassignBooking, rescheduleBooking } from './move-booking';
+import {
+  type BookingKey,
+  type BookingView,
+  listBookings,
+  lockBooking,
+  readBooking,
+} from './queries';
+import { confirmBooking } from './requests';
+import { lockSchedule } from './schedule';
+import { checkInGuest, extendStay } from './stays';
+import { readBookingSummary } from './summary';
+import type { BookingRow } from './tables';
+
+type BookingDetail = BookingView & { refundableKobo: number };
+type Action = (booking: BookingRow) => Promise<void>;
+
+async function readBookingDetail(reader: Reader, key: BookingKey): Promise<BookingDetail> {
+  const booking = await readBooking(reader, key);
+  return { ...booking, refundableKobo: await readRefundableKobo(reader, booking.id) };
+}
+
+/** Runs `action` on the locked booking and returns the result. */
+async function runAction(tx: Tx, key: BookingKey, action: Action): Promise<BookingDetail> {
+  await action(await lockBooking(tx, key));
+  return readBookingDetail(tx, key);
+}
+
+/** Like `runAction`, for an action that takes capacity or a room number. */
+async function runScheduleAction(
+  tx: Tx,
+  key: Required<BookingKey>,
+  action: Action,
+): Promise<BookingDetail> {
+  await lockSchedule(tx, key.branchId);
+  return runAction(tx, key, action);
+}
+
+export const bookingRoutes: Route[] = [
+  route(endpoints.bookingSummary, ({ params }, runtime) =>
+    readBookingSummary(runtime, params.branchId),
+  ),
+  route(endpoints.bookingList, ({ params, query }, runtime) =>
+    listBookings(runtime, params.branchId, query),
+  ),
+  route(endpoints.bookingDetail, ({ params }, runtime) => readBookingDetail(runtime, params)),
+  changeRoute(endpoints.bookingCreate, async ({ caller, body }, tx) => {
+    await createStaffBooking(tx, caller, body);
+    return readBookingDetail(tx, { bookingId: body.id });
+  }),
+  changeRoute(endpoints.bookingConfirm, ({ caller, params }, tx) =>
+    runAction(tx, params, (booking) => confirmBooking(tx, booking, caller.userName)),
+  ),
+  changeRoute(endpoints.bookingDecline, ({ caller, params, body }, tx) =>
+    runAction(tx, params, (booking) =>
+      endBookingWithRefund(tx, booking, 'decline', { ...body, by: caller.userName }),
+    ),
+  ),
+  changeRoute(endpoints.bookingCancel, ({ caller, params, body }, tx) =>
+    runAction(tx, params, (booking) =>
+      endBookingWithRefund(tx, booking, 'cancel', { ...body, by: caller.userName }),
+    ),
+  ),
+  changeRoute(endpoints.bookingNoShow, ({ caller, params }, tx) =>
+    runAction(tx, params, (booking) => markNoShow(tx, booking, caller.userName)),
+  ),
+  changeRoute(endpoints.bookingComplete, ({ caller, params, body }, tx) =>
+    runAction(tx, params, (booking) => completeBooking(tx, booking, body, caller.userName)),
+  ),
+  changeRoute(endpoints.bookingVenuePayment, ({ caller, params }, tx) =>
+    runAction(tx, params, (booking) => recordVenuePayment(tx, booking, caller.userName)),
+  ),
+  changeRoute(endpoints.bookingRefund, ({ caller, params, body }, tx) =>
+    runAction(tx, params, (booking) => refundBookingAmount(tx, booking, body, caller.userName)),
+  ),
+  changeRoute(endpoints.bookingReschedule, ({ caller, params, body }, tx) =>
+    runScheduleAction(tx, params, (booking) =>
+      rescheduleBooking(tx, booking, body, caller.userName),
+    ),
+  ),
+  changeRoute(endpoints.bookingReassign, ({ caller, params, body }, tx) =>
+    runScheduleAction(tx, params, (booking) =>
+      reassignBooking(tx, booking, body.resourceId, caller.userName),
+    ),
+  ),
+  changeRoute(endpoints.bookingCheckIn, ({ caller, params, body }, tx) =>
+    runScheduleAction(tx, params, (booking) =>
+      checkInGuest(tx, booking, body.roomNumber, caller.userName),
+    ),
+  ),
+  changeRoute(endpoints.bookingExtend, ({ caller, params, body }, tx) =>
+    runScheduleAction(tx, params, (booking) =>
+      extendStay(tx, booking, body.checkOut, caller.userName),
+    ),
+  ),
+  route(endpoints.bookingBalanceCheckout, async ({ params }, runtime) => {
+    const { reference, amountKobo } = await transact(runtime, async (tx) => {
+      await holdBranch(tx, params.branchId);
+      return requestBalancePayment(tx, await lockBooking(tx, params));
+    });
+    return { checkoutUrl: runtime.settings.PUBLIC_URL + getPayPath(reference), amountKobo };
+  }),
+  changeRoute(endpoints.customerBookingCreate, async ({ body }, tx) => {
+    await createCustomerBooking(tx, body);
+    return readBookingDetail(tx, { bookingId: body.id });
+  }),
+  route(endpoints.customerBookingDetail, ({ params }, runtime) =>
+    readBookingDetail(runtime, params),
+  ),
+  changeRoute(endpoints.customerBookingCancel, ({ params }, tx) =>
+    runAction(tx, params, (booking) => cancelAsCustomer(tx, booking)),
+  ),
+];

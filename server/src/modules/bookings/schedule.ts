@@ -1,0 +1,136 @@
+import { listSlots, type Schedule, type Slot } from '@rumfa/contract/bookings/availability';
+import type {
+  DateRange,
+  RoomTypeNights,
+  SlotQuery,
+} from '@rumfa/contract/bookings/calendar-endpoints';
+import { countRoomsLeft } from '@rumfa/contract/bookings/nights';
+import {
+  addMinutes,
+  datesBetween,
+  DAY_MINUTES,
+  lagosInstant,
+  type TimeRange,
+} from '@rumfa/contract/core/lagos-time';
+import { notFound } from '@rumfa/contract/core/refusal';
+import type { Service } from '@rumfa/contract/services/schemas';
+
+import { lockRequestId } from '../../platform/locks';
+import { invalidInput } from '../../platform/refusals';
+import type { Reader, Runtime, Tx } from '../../platform/runtime';
+import { holdBranch } from '../businesses/change-branch';
+import { readBranch } from '../businesses/queries';
+import { matchOverlap } from './queries';
+
+/** Serializes every write that takes capacity in a branch. Take it before locking a booking. */
+export async function lockSchedule(tx: Tx, branchId: string): Promise<{ businessId: string }> {
+  const branch = await holdBranch(tx, branchId);
+  if (branch.archived) throw notFound('branch');
+  await lockRequestId(tx, `schedule:${branchId}`);
+  return branch;
+}
+
+/** The active bookings and the blocks that overlap `period`. */
+export async function readOccupancy(
+  { db }: Reader,
+  branchId: string,
+  period: TimeRange,
+  excludedBookingId?: string,
+): Promise<Pick<Schedule, 'occupancies' | 'blocks'>> {
+  const bookings = await db
+    .selectFrom('bookings')
+    .select(['id', 'serviceId', 'resourceId', 'start', 'occupiedUntil as end'])
+    .where('branchId', '=', branchId)
+    .where('tab', '<>', 'done')
+    .where(matchOverlap(period))
+    .execute();
+  const blocks = await db
+    .selectFrom('timeBlocks')
+    .selectAll()
+    .where('branchId', '=', branchId)
+    .where('end', '>', period.start)
+    .where('start', '<', period.end)
+    .execute();
+  return { occupancies: bookings.filter(({ id }) => id !== excludedBookingId), blocks };
+}
+
+/** Everything that decides whether a booking of `service` within `period` fits. */
+export async function readSchedule(
+  reader: Reader & { now: Date },
+  service: Service,
+  period: TimeRange,
+  excludedBookingId?: string,
+): Promise<Schedule> {
+  const bufferedPeriod = { start: period.start, end: addMinutes(period.end, service.bufferMin) };
+  return {
+    service,
+    timetable: await readBranch(reader, service.branchId),
+    ...(await readOccupancy(reader, service.branchId, bufferedPeriod, excludedBookingId)),
+    now: reader.now,
+  };
+}
+
+/** Only a `per_hour` service can be booked for longer than its own duration. */
+export function resolveDuration(service: Service, requestedMin = service.durationMin): number {
+  const isHourly = service.pricingType === 'per_hour';
+  if (isHourly ? requestedMin >= service.durationMin : requestedMin === service.durationMin)
+    return requestedMin;
+  throw invalidInput([
+    {
+      path: 'durationMin',
+      message: `${service.name} takes ${isHourly ? 'at least ' : ''}${service.durationMin} minutes.`,
+    },
+  ]);
+}
+
+export function assertServiceResource(service: Service, resourceId: string | undefined): void {
+  if (resourceId && !service.resourceIds.includes(resourceId))
+    throw notFound('person or place for this service');
+}
+
+export async function listServiceSlots(
+  runtime: Runtime,
+  service: Service,
+  query: SlotQuery & { durationMin: number },
+  excludedBookingId?: string,
+): Promise<{ slots: Slot[] }> {
+  assertServiceResource(service, query.resourceId);
+  // The last shift can run through the next day, and its last slot can end later still.
+  const period = {
+    start: lagosInstant(query.from),
+    end: addMinutes(lagosInstant(query.to), DAY_MINUTES + query.durationMin),
+  };
+  const schedule = await readSchedule(
+    { db: runtime.db, now: runtime.now() },
+    service,
+    period,
+    excludedBookingId,
+  );
+  return {
+    slots: datesBetween(query.from, query.to).flatMap((date) => listSlots(schedule, date, query)),
+  };
+}
+
+export async function listRoomNights(
+  reader: Reader,
+  branchId: string,
+  roomTypes: Service[],
+  { from, to, excludedBookingId }: DateRange & { excludedBookingId?: string },
+): Promise<RoomTypeNights[]> {
+  const occupancy = await readOccupancy(
+    reader,
+    branchId,
+    { start: lagosInstant(from), end: lagosInstant(to) },
+    excludedBookingId,
+  );
+  const dates = datesBetween(from, to);
+  return roomTypes.map((roomType) => ({
+    serviceId: roomType.id,
+    name: roomType.name,
+    capacity: roomType.capacity,
+    nights: dates.map((date) => ({
+      date,
+      roomsLeft: Math.max(0, countRoomsLeft(roomType, occupancy, date)),
+    })),
+  }));
+}
