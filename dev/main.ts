@@ -14,6 +14,7 @@ import { SAMPLE_LOGINS } from './sample/logins';
 import { readSavedState, restoreState, saveState } from './saved-state';
 import { serveControls } from './simulate/serve-controls';
 import { type Stack, startStack } from './stack';
+import { startRiding } from './stand-ins/courier/start-riding';
 import { startPhoneNetwork } from './stand-ins/phone-network';
 
 const DATABASE = `rumfa_dev_${DEV_PORTS.api}`;
@@ -72,6 +73,7 @@ const stack = await startWithSampleData().catch((error: unknown) => {
 });
 stack.inbox.on('message', ({ channel, to, text }) => console.log(`[${channel} to ${to}] ${text}`));
 await stack.server.jobs.start();
+const stopRiding = startRiding(Object.values(stack.couriers));
 const saving = setInterval(() => void saveState(stack).catch(console.error), SAVE_EVERY_MS);
 
 const metroPort = await getPort();
@@ -86,6 +88,7 @@ if (metro.exitCode === null) console.log(welcome(network.url, stack.url));
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), metroEnded]);
 clearInterval(saving);
+stopRiding();
 metro.kill();
 await saveState(stack);
 await Promise.all([network.stop(), controls.close(), stack.stop()]);

@@ -2,10 +2,12 @@ import { openDatabase, openPool } from '@rumfa/server/platform/database';
 import { sql } from 'kysely';
 
 import type { Stack } from './stack';
+import type { CourierFleet } from './stand-ins/courier/fleet';
 
 interface SavedState {
   clockOffsetMs: number;
   paystack: Stack['paystack']['account']['records'];
+  tripsByCourierId: Record<string, CourierFleet['tripsByReference']>;
 }
 
 const CREATE_STATE_TABLE = sql`
@@ -20,14 +22,22 @@ export async function readSavedState(databaseUrl: string): Promise<SavedState | 
   return saved?.state;
 }
 
-export function restoreState({ clock, paystack }: Stack, saved: SavedState): void {
+export function restoreState({ clock, paystack, couriers }: Stack, saved: SavedState): void {
   clock.offsetMs = saved.clockOffsetMs;
   paystack.account.records = saved.paystack;
+  for (const [courierId, { fleet }] of Object.entries(couriers))
+    fleet.tripsByReference = saved.tripsByCourierId[courierId] ?? {};
 }
 
 /** The stand-ins' memory is kept in the dev database, so that the two always agree. */
-export async function saveState({ server, clock, paystack }: Stack): Promise<void> {
-  const state: SavedState = { clockOffsetMs: clock.offsetMs, paystack: paystack.account.records };
+export async function saveState({ server, clock, paystack, couriers }: Stack): Promise<void> {
+  const state: SavedState = {
+    clockOffsetMs: clock.offsetMs,
+    paystack: paystack.account.records,
+    tripsByCourierId: Object.fromEntries(
+      Object.entries(couriers).map(([courierId, { fleet }]) => [courierId, fleet.tripsByReference]),
+    ),
+  };
   await CREATE_STATE_TABLE.execute(server.runtime.db);
   await sql`
     insert into dev_state values (true, ${JSON.stringify(state)})

@@ -35,9 +35,9 @@ interface StackOptions {
 export async function startStack(options: StackOptions): Promise<Stack> {
   const port = options.port ?? (await getPort({ host: '127.0.0.1' }));
   const url = localUrl(port);
-  const { environment, ...standIns } = await startStandIns(url, options.paystackPort);
-  const settings = readSettings({ ...environment, LOG_LEVEL: 'error', ...options.environment });
   const clock = new MovableClock();
+  const { environment, ...standIns } = await startStandIns(url, clock, options.paystackPort);
+  const settings = readSettings({ ...environment, LOG_LEVEL: 'error', ...options.environment });
   const pushed: Stack['pushed'] = [];
   const server = await compose(
     settings,

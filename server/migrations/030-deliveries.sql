@@ -33,6 +33,7 @@ create table deliveries (
   ended_at timestamptz,
   unique (order_id, attempt),
   check (num_nulls(partner_id, partner_name, quote_id) in (0, 3)),
+  check (partner_id is not null or sync_at is null),
   check ((ended_at is null) = (status in ('requested', 'assigned', 'picked_up')))
 );
 create unique index one_live_delivery_per_order on deliveries (order_id) where ended_at is null;

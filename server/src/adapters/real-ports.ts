@@ -1,5 +1,6 @@
 import type { Settings } from '../platform/settings';
 import type { Ports } from '../ports/ports';
+import { createDeliveryPartner } from './delivery-partner';
 import { createChargeGateway } from './paystack/charges';
 import { createPaystackClient } from './paystack/client';
 import { createTransferGateway } from './paystack/transfers';
@@ -14,5 +15,6 @@ export function realPorts(settings: Settings): Ports {
     sms: settings.SMPP_URL ? createSmppSender(settings.SMPP_URL, settings.SMS_SENDER) : undefined,
     charges: createChargeGateway(paystack),
     transfers: createTransferGateway(paystack),
+    deliveryPartners: settings.DELIVERY_PARTNERS.map(createDeliveryPartner),
   };
 }

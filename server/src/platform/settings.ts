@@ -9,6 +9,33 @@ const webAddress = url(/^https?$/, 'https://example.com').transform((address) =>
 );
 const list = z.string().transform((entries) => entries.split(',').map((entry) => entry.trim()));
 
+const jsonText = z.string().transform((value, context): unknown => {
+  try {
+    return JSON.parse(value);
+  } catch {
+    context.addIssue('must be valid JSON');
+    return z.NEVER;
+  }
+});
+
+const deliveryPartners = z
+  .array(
+    z.object({
+      id: required.regex(
+        /^[a-z0-9-]{1,40}$/,
+        'must be 1 to 40 lower-case letters, digits or hyphens',
+      ),
+      name: required.trim().min(1).max(60),
+      baseUrl: webAddress,
+      apiKey: required.min(1),
+      webhookSecret: secret,
+    }),
+  )
+  .refine(
+    (partners) => new Set(partners.map(({ id }) => id)).size === partners.length,
+    'must not repeat an id',
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host:5432/rumfa'),
   PUBLIC_URL: webAddress,
@@ -27,6 +54,7 @@ const settingsSchema = z.object({
   SMPP_URL: url(/^s?smpp$/, 'smpp://system-id:password@host:2775').optional(),
   SMS_SENDER: z.string().max(11).default('Rumfa'),
   SMS_COUNTRIES: z.string().toUpperCase().pipe(list).default(['NG']),
+  DELIVERY_PARTNERS: jsonText.pipe(deliveryPartners).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import type { DeliveryPartner } from './delivery-partner';
 import type { Mailer, PushSender, SmsSender } from './messaging';
 import type { ChargeGateway, TransferGateway } from './paystack';
 
@@ -8,4 +9,5 @@ export interface Ports {
   push?: PushSender;
   charges: ChargeGateway;
   transfers: TransferGateway;
+  deliveryPartners: DeliveryPartner[];
 }

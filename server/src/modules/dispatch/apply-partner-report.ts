@@ -1,0 +1,77 @@
+import { formatNaira } from '@rumfa/contract/core/money';
+import { isDeliveryLive } from '@rumfa/contract/deliveries/status';
+import { isEqual, pick } from 'es-toolkit';
+
+import type { Tx } from '../../platform/runtime';
+import type { PartnerReport } from '../../ports/delivery-partner';
+import { billDelivery } from '../deliveries/bill-delivery';
+import { recordRiderLocation, updateDelivery } from '../deliveries/change-delivery';
+import { updateSyncState } from '../deliveries/sync-state';
+import type { DeliveryRow } from '../deliveries/tables';
+import { changeOrder } from '../orders/change-order';
+import { lockDelivery, type LockedDelivery, transitionDelivery } from './transition-delivery';
+
+/** Writes only on a difference, so that a report with just a new position triggers no refetch. */
+async function applyDetails(
+  tx: Tx,
+  delivery: DeliveryRow,
+  { id, rider, trackingUrl }: PartnerReport,
+): Promise<DeliveryRow> {
+  if (!isDeliveryLive(delivery.status)) return delivery;
+  const storedDetails = pick(delivery, ['externalId', 'trackingUrl', 'riderName', 'riderPhone']);
+  const details = {
+    ...storedDetails,
+    externalId: id,
+    trackingUrl,
+    ...(rider && { riderName: rider.name, riderPhone: rider.phone }),
+  };
+  return isEqual(details, storedDetails) ? delivery : updateDelivery(tx, delivery.id, details);
+}
+
+async function applyPosition(
+  tx: Tx,
+  delivery: DeliveryRow,
+  { status, position }: PartnerReport,
+): Promise<void> {
+  if (!position) return;
+  await recordRiderLocation(tx, delivery.id, {
+    lat: position.lat,
+    lng: position.lng,
+    // When staff marked the pickup before the partner did, the partner's ETA is for the wrong stop.
+    etaMin: status === delivery.status ? position.etaMin : null,
+    // A timestamp in the future would block every later position.
+    locatedAt: position.recordedAt < tx.now ? position.recordedAt : tx.now,
+  });
+}
+
+async function applyBill(
+  tx: Tx,
+  { order, delivery }: LockedDelivery,
+  { status, billedKobo }: PartnerReport,
+): Promise<void> {
+  if (billedKobo === null || isDeliveryLive(status) || delivery.isBilled) return;
+  await billDelivery(tx, delivery.id, { paymentRef: order.paymentRef, feeKobo: billedKobo });
+  if (billedKobo > 0)
+    await changeOrder(
+      tx,
+      order,
+      {},
+      { what: `Rider charge: ${formatNaira(billedKobo)}`, by: delivery.partnerName },
+    );
+}
+
+/** Applies a report from an event or a poll. A report that is not newer than the last is ignored. */
+export async function applyPartnerReport(
+  tx: Tx,
+  unlockedDelivery: DeliveryRow,
+  report: PartnerReport,
+): Promise<void> {
+  const { order, delivery } = await lockDelivery(tx, unlockedDelivery);
+  if (report.version <= delivery.reportVersion) return;
+  await updateSyncState(tx, delivery.id, { reportVersion: report.version });
+
+  const detailedDelivery = await applyDetails(tx, delivery, report);
+  const transitioned = await transitionDelivery(tx, { order, delivery: detailedDelivery }, report);
+  await applyPosition(tx, transitioned.delivery, report);
+  await applyBill(tx, transitioned, report);
+}
