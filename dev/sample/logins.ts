@@ -18,4 +18,5 @@ export const SAMPLE_LOGINS = {
     name: 'Hauwa Bello',
     about: 'owns Mai Suya Spot, a night grill',
   },
+  invitee: { phone: '0803 000 0007', name: 'Emeka Nnadi', about: 'is invited to join Ata Kitchen' },
 };

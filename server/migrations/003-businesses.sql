@@ -7,8 +7,14 @@ create table businesses (
   description text not null,
   logo_url text,
   qr_slug text not null unique,
+  -- Set when trading ends for good, by a closing payout or by deleting the owner's account.
+  closed_at timestamptz,
+  -- When to erase the personal data in the records of a business whose owner was deleted.
+  erase_at timestamptz,
   created_at timestamptz not null
 );
+create index on businesses (erase_at) where erase_at is not null;
+create index on businesses (id) where owner_id is null;
 create index on businesses (owner_id);
 
 create table branches (
@@ -20,6 +26,8 @@ create table branches (
   lat double precision not null,
   lng double precision not null,
   phone text not null,
+  whatsapp text not null default '',
+  email text not null default '',
   photos text[] not null default '{}' check (cardinality(photos) <= 10),
   hours jsonb not null,
   exceptions jsonb not null default '[]',

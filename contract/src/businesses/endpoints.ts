@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineEndpoints } from '../core/endpoint';
 import { acknowledged } from '../core/fields';
+import { branchUpdateSchema, businessUpdateSchema } from './profile';
 import { accountSchema, branchSchema, businessSchema, newBusinessSchema } from './schemas';
 
 export const businessEndpoints = defineEndpoints({
@@ -9,7 +10,7 @@ export const businessEndpoints = defineEndpoints({
     method: 'GET',
     path: '/me',
     access: 'user',
-    summary: 'The user and the branches in which they work',
+    summary: 'The user, the branches in which they work and their pending invitations',
     response: accountSchema,
   },
   businessCreate: {
@@ -20,11 +21,34 @@ export const businessEndpoints = defineEndpoints({
     body: newBusinessSchema,
     response: z.object({ business: businessSchema, branch: branchSchema }),
   },
+  businessDetail: {
+    method: 'GET',
+    path: '/businesses/:businessId',
+    access: 'branchView',
+    summary: 'Read a business',
+    response: businessSchema,
+  },
+  businessUpdate: {
+    method: 'PATCH',
+    path: '/businesses/:businessId',
+    access: 'branches',
+    summary: 'Change the name, category, description or logo that all branches share',
+    body: businessUpdateSchema,
+    response: businessSchema,
+  },
   branchDetail: {
     method: 'GET',
     path: '/branches/:branchId',
     access: 'branchView',
     summary: 'Read a branch',
+    response: branchSchema,
+  },
+  branchUpdate: {
+    method: 'PATCH',
+    path: '/branches/:branchId',
+    access: 'profile',
+    summary: "Change a branch's profile; only the owner can change its name",
+    body: branchUpdateSchema,
     response: branchSchema,
   },
   branchVisit: {

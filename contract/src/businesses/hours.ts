@@ -9,9 +9,14 @@ export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a ti
 const dayHoursSchema = z.object({ open: clockTime, close: clockTime, closed: z.boolean() });
 export type DayHours = z.infer<typeof dayHoursSchema>;
 
+export const MAX_HOURS_EXCEPTIONS = 100;
+
+export const hoursExceptionSchema = dayHoursSchema.extend({ date: calendarDate, label: text(60) });
+export type HoursException = z.infer<typeof hoursExceptionSchema>;
+
 export const timetableSchema = z.object({
   hours: z.array(dayHoursSchema).length(7).describe('By weekday; 0 is Sunday'),
-  exceptions: z.array(dayHoursSchema.extend({ date: calendarDate, label: text(60) })).max(100),
+  exceptions: z.array(hoursExceptionSchema).max(MAX_HOURS_EXCEPTIONS),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
 
@@ -25,16 +30,46 @@ export function shiftOn(timetable: Timetable, date: string): TimeRange | null {
   return { start: lagosInstant(date, day.open), end: lagosInstant(closingDate, day.close) };
 }
 
+/** The shift that starts on `date`, unless it has ended by `now`. */
+function findUnfinishedShift(timetable: Timetable, date: string, now: Date): TimeRange | null {
+  const shift = shiftOn(timetable, date);
+  return shift && shift.end > now ? shift : null;
+}
+
+/** The shift in progress at `now`, or today's shift if it has not started. */
+function findCurrentShift(timetable: Timetable, now: Date): TimeRange | null {
+  const today = lagosDate(now);
+  return (
+    findUnfinishedShift(timetable, shiftDate(today, -1), now) ??
+    findUnfinishedShift(timetable, today, now)
+  );
+}
+
 /**
  * When a branch that is open at `now` closes; null when its shifts join up without end.
  * Outside the timetable that is the end of today's shift if it lies ahead, else midnight.
  */
 export function closingTime(timetable: Timetable, now: Date): Date | null {
-  const today = lagosDate(now);
-  const current = [shiftDate(today, -1), today]
-    .map((date) => shiftOn(timetable, date))
-    .find((shift) => shift && shift.end > now);
-  return endOfRun(timetable, current?.end ?? lagosInstant(shiftDate(today, 1)));
+  const midnight = lagosInstant(shiftDate(lagosDate(now), 1));
+  return endOfRun(timetable, findCurrentShift(timetable, now)?.end ?? midnight);
+}
+
+/**
+ * The `closesAt` of an open `branch` whose timetable becomes `timetable`. It is `now` when the
+ * change ends the current shift. A time that has passed is kept, so an edit never reopens a branch.
+ */
+export function recomputeClosingTime(
+  branch: Timetable & { closesAt: Date | null },
+  timetable: Timetable,
+  now: Date,
+): Date | null {
+  if (branch.closesAt && branch.closesAt <= now) return branch.closesAt;
+  const oldShift = findCurrentShift(branch, now);
+  const newShift = findCurrentShift(timetable, now);
+  const hasOldShiftEnded =
+    oldShift && !findUnfinishedShift(timetable, lagosDate(oldShift.start), now);
+  const hasNewShiftStarted = newShift && newShift.start <= now;
+  return hasOldShiftEnded && !hasNewShiftStarted ? now : closingTime(timetable, now);
 }
 
 /** Follows shifts that join up, from `from` to the first gap. */

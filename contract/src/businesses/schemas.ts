@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { phone } from '../core/contact';
 import { id, instant, point, requiredText, text } from '../core/fields';
+import { defineRefusals } from '../core/refusal';
 import { roleSchema } from '../core/roles';
 import { userSchema } from '../identity/schemas';
+import { receivedInvitationSchema } from '../staff/schemas';
 import { timetableSchema } from './hours';
 
 export const categorySchema = z.enum(
@@ -49,6 +51,8 @@ export const branchSchema = z.object({
   name: z.string(),
   ...locationSchema.shape,
   phone: z.string(),
+  whatsapp: z.string().describe('Empty when not given'),
+  email: z.string().describe('Empty when not given'),
   photos: z.array(z.string()),
   ...timetableSchema.shape,
   readinessItems: z.array(readinessItemSchema),
@@ -86,4 +90,7 @@ export const accountSchema = z.object({
   user: userSchema,
   lastBranchId: id.nullable(),
   workplaces: z.array(workplaceSchema),
+  invitations: z.array(receivedInvitationSchema),
 });
+
+export const businessRefusal = defineRefusals({ business_closed: 409, business_limit: 409 });

@@ -11,5 +11,11 @@ export const useAccountDetail = defineQuery(
 export const useBranchDetail = defineQuery(businessEndpoints.branchDetail, ['branch'], {
   offlinePriority: 'high',
 });
+export const useBusinessDetail = defineQuery(businessEndpoints.businessDetail, ['branch']);
+export const useBusinessUpdate = defineMutation(businessEndpoints.businessUpdate, ['branch']);
+export const useBranchUpdate = defineMutation(businessEndpoints.branchUpdate, [
+  'branch',
+  'booking',
+]);
 export const useBusinessCreate = defineMutation(businessEndpoints.businessCreate, ['account']);
 export const useBranchVisit = defineMutation(businessEndpoints.branchVisit, []);

@@ -24,6 +24,7 @@ export const ACCOUNT = {
   },
   lastBranchId: WORKPLACE.branchId,
   workplaces: [WORKPLACE],
+  invitations: [],
 };
 
 export const BRANCH: Branch = {
@@ -35,6 +36,8 @@ export const BRANCH: Branch = {
   lat: 6.448,
   lng: 3.472,
   phone: '+2348035550100',
+  whatsapp: '',
+  email: '',
   photos: [],
   hours: Array.from({ length: 7 }, () => ({ open: '08:00', close: '22:00', closed: false })),
   exceptions: [],

@@ -1,3 +1,20 @@
-import type { Module } from '../../platform/module';
+import { branchEndpoints as endpoints } from '@rumfa/contract/branches/endpoints';
 
-export const branches: Module = {};
+import type { Module } from '../../platform/module';
+import { changeRoute, route } from '../../platform/routes';
+import { listBranches } from '../businesses/queries';
+import { archiveBranch, restoreBranch } from './archive-branch';
+import { createBranch } from './create-branch';
+
+export const branches: Module = {
+  routes: [
+    route(endpoints.branchList, async ({ caller }, runtime) => ({
+      branches: await listBranches(runtime, caller.businessId),
+    })),
+    changeRoute(endpoints.branchCreate, ({ caller, body }, tx) =>
+      createBranch(tx, caller.businessId, body),
+    ),
+    changeRoute(endpoints.branchArchive, ({ caller }, tx) => archiveBranch(tx, caller)),
+    changeRoute(endpoints.branchRestore, ({ caller }, tx) => restoreBranch(tx, caller)),
+  ],
+};

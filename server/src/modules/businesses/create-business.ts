@@ -1,15 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { NewBusiness } from '@rumfa/contract/businesses/schemas';
+import { businessRefusal, type NewBusiness } from '@rumfa/contract/businesses/schemas';
 import { idTaken } from '@rumfa/contract/core/refusal';
 import { foldForSearch } from '@rumfa/contract/core/words';
 
 import type { Tx } from '../../platform/runtime';
-import { recheckAccess } from '../../platform/sockets';
-import { changeUser } from '../identity/users';
+import { changeUser, lockUser } from '../identity/users';
 import { insertBranch } from './insert-branch';
-import { readBusiness } from './queries';
+import { insertMembership } from './memberships';
+import { listOwnedBusinesses, readBusiness } from './queries';
 import type { BranchRow, BusinessRow } from './tables';
+
+const MAX_OWNED_BUSINESSES = 10;
 
 interface Founded {
   business: BusinessRow;
@@ -41,6 +43,7 @@ export async function createBusiness(
   ownerId: string,
   { phone, location, ...details }: NewBusiness,
 ): Promise<Founded> {
+  await lockUser(tx, ownerId);
   const business = await tx.db
     .insertInto('businesses')
     .values({ ...details, ownerId, qrSlug: slugFor(details.name), createdAt: tx.now })
@@ -48,20 +51,21 @@ export async function createBusiness(
     .returningAll()
     .executeTakeFirst();
   if (!business) return readFounded(tx, ownerId, details.id);
+  if ((await listOwnedBusinesses(tx, ownerId)).length > MAX_OWNED_BUSINESSES) {
+    throw businessRefusal(
+      'business_limit',
+      `One account can own ${MAX_OWNED_BUSINESSES} businesses.`,
+    );
+  }
 
   const name = location.area.split(',')[0] || location.area;
   const branch = await insertBranch(tx, business, { id: randomUUID(), name, phone, location });
-  await tx.db
-    .insertInto('memberships')
-    .values({
-      id: randomUUID(),
-      userId: ownerId,
-      businessId: business.id,
-      role: 'owner',
-      createdAt: tx.now,
-    })
-    .execute();
+  await insertMembership(tx, {
+    userId: ownerId,
+    businessId: business.id,
+    branchId: null,
+    role: 'owner',
+  });
   await changeUser(tx, ownerId, { lastBranchId: branch.id });
-  recheckAccess(tx, ownerId);
   return { business, branch };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { DayHours } from '@rumfa/contract/businesses/hours';
 import type { BranchLocation, Category } from '@rumfa/contract/businesses/schemas';
+import { idTaken } from '@rumfa/contract/core/refusal';
 
 import { json } from '../../platform/database';
 import type { Tx } from '../../platform/runtime';
@@ -34,6 +35,7 @@ export function insertBranch(
       ),
       createdAt: tx.now,
     })
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(idTaken);
 }

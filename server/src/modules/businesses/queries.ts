@@ -12,6 +12,15 @@ export function readBusiness({ db }: Reader, businessId: string): Promise<Busine
     .executeTakeFirstOrThrow(() => notFound('business'));
 }
 
+export function listOwnedBusinesses({ db }: Reader, ownerId: string): Promise<BusinessRow[]> {
+  return db
+    .selectFrom('businesses')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .orderBy('createdAt')
+    .execute();
+}
+
 export function readBranch({ db }: Reader, branchId: string): Promise<BranchRow> {
   return db
     .selectFrom('branches')
@@ -20,6 +29,18 @@ export function readBranch({ db }: Reader, branchId: string): Promise<BranchRow>
     .executeTakeFirstOrThrow(() => notFound('branch'));
 }
 
+/** Includes archived branches. */
+export function listBranches({ db }: Reader, businessId: string): Promise<BranchRow[]> {
+  return db
+    .selectFrom('branches')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+/** The owner of a closed business keeps its archived branches, to reach the wallet and records. */
 export function listWorkplaces({ db }: Reader, userId: string): Promise<Workplace[]> {
   return db
     .selectFrom('memberships')
@@ -34,7 +55,12 @@ export function listWorkplaces({ db }: Reader, userId: string): Promise<Workplac
       'memberships.role',
     ])
     .where('memberships.userId', '=', userId)
-    .where('branches.archived', '=', false)
+    .where((eb) =>
+      eb.or([
+        eb('branches.archived', '=', false),
+        eb('memberships.role', '=', 'owner').and('businesses.closedAt', 'is not', null),
+      ]),
+    )
     .where((eb) =>
       eb('memberships.role', '=', 'owner').or('memberships.branchId', '=', eb.ref('branches.id')),
     )

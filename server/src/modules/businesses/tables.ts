@@ -15,6 +15,8 @@ declare module '../../platform/database' {
       description: string;
       logoUrl: string | null;
       qrSlug: string;
+      closedAt: Date | null;
+      eraseAt: Date | null;
       createdAt: Date;
     };
     branches: {
@@ -26,6 +28,8 @@ declare module '../../platform/database' {
       lat: number;
       lng: number;
       phone: string;
+      whatsapp: Generated<string>;
+      email: Generated<string>;
       photos: Generated<string[]>;
       hours: Json<Timetable['hours']>;
       exceptions: Json<Timetable['exceptions']>;

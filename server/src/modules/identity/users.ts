@@ -1,8 +1,38 @@
+import type { Contact } from '@rumfa/contract/core/contact';
+import { type Refusal, refusal } from '@rumfa/contract/core/refusal';
+
 import type { Reader, Tx } from '../../platform/runtime';
 import type { UserRow } from './tables';
 
+function createDeletedUserRefusal(): Refusal {
+  return refusal('signed_out', 'This account has been deleted.');
+}
+
 export function readUser({ db }: Reader, userId: string): Promise<UserRow> {
-  return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createDeletedUserRefusal);
+}
+
+/** Serialises a user's new memberships with the deletion of the account. Take it before any business lock. */
+export function lockUser(tx: Tx, userId: string): Promise<UserRow> {
+  return tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createDeletedUserRefusal);
+}
+
+export async function findUserId({ db }: Reader, contact: Contact): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and(contact))
+    .executeTakeFirst();
+  return user?.id;
 }
 
 export function changeUser(
@@ -15,5 +45,5 @@ export function changeUser(
     .set(changes)
     .where('id', '=', userId)
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(createDeletedUserRefusal);
 }
