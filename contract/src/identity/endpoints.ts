@@ -37,6 +37,14 @@ export const identityEndpoints = defineEndpoints({
     body: codeAnswer,
     response: z.object({ token: z.string(), user: userSchema }),
   },
+  codeConfirm: {
+    method: 'POST',
+    path: '/auth/otp/confirm',
+    access: 'user',
+    summary: "Confirm this session with a new code sent to the user's own phone or e-mail address",
+    body: codeAnswer,
+    response: acknowledged,
+  },
   sessionEnd: {
     method: 'POST',
     path: '/auth/sign-out',

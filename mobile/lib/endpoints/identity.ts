@@ -9,4 +9,6 @@ export const useSignInOptions = defineQuery(identityEndpoints.signInOptions, [],
 export const useCodeRequest = defineMutation(identityEndpoints.codeRequest, []);
 export const useCodeResend = defineMutation(identityEndpoints.codeResend, []);
 export const useCodeVerify = defineMutation(identityEndpoints.codeVerify, []);
+export const useCodeConfirm = defineMutation(identityEndpoints.codeConfirm, []);
+export const useSessionEnd = defineMutation(identityEndpoints.sessionEnd, []);
 export const useUserRename = defineMutation(identityEndpoints.userRename, ['account']);

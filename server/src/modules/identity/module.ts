@@ -5,7 +5,7 @@ import { changeRoute, OK, route } from '../../platform/routes';
 import { transact } from '../../platform/runtime';
 import { checkCode } from './check-code';
 import { resendCode, sendCode } from './send-code';
-import { endSessions, startSession } from './sessions';
+import { confirmSession, endSessions, startSession } from './sessions';
 import { changeUser } from './users';
 
 export const identity: Module = {
@@ -20,6 +20,10 @@ export const identity: Module = {
     route(endpoints.codeVerify, async ({ body }, runtime) => {
       const contact = await checkCode(runtime, body);
       return transact(runtime, (tx) => startSession(tx, contact));
+    }),
+    route(endpoints.codeConfirm, async ({ caller, body }, runtime) => {
+      await confirmSession(runtime, caller, await checkCode(runtime, body));
+      return OK;
     }),
     changeRoute(endpoints.sessionEnd, async ({ caller, body }, tx) => {
       await endSessions(tx, caller, body.everywhere);

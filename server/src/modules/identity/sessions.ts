@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Contact } from '@rumfa/contract/core/contact';
+import { addressOf, type Contact } from '@rumfa/contract/core/contact';
 import { addMinutes, DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
+import { getUserAddress } from '@rumfa/contract/identity/contact-address';
+import { identityRefusal } from '@rumfa/contract/identity/schemas';
 
 import type { SignedInUser } from '../../platform/callers';
 import type { Runtime, Tx } from '../../platform/runtime';
 import { digest, newToken } from '../../platform/secrets';
 import { recheckAccess } from '../../platform/sockets';
 import type { UserRow } from './tables';
+import { readUser } from './users';
 
 const SESSION_MINUTES = 90 * DAY_MINUTES;
 
@@ -36,6 +39,22 @@ export async function startSession(
     })
     .execute();
   return { token, user };
+}
+
+/** Records that the caller has just entered a code, provided that `verifiedContact` is their own. */
+export async function confirmSession(
+  runtime: Runtime,
+  caller: SignedInUser,
+  verifiedContact: Contact,
+): Promise<void> {
+  const user = await readUser(runtime, caller.userId);
+  if (addressOf(verifiedContact) !== getUserAddress(user))
+    throw identityRefusal('code_wrong', 'That code was sent to someone else. Ask for a new one.');
+  await runtime.db
+    .updateTable('sessions')
+    .set({ codeEnteredAt: runtime.now() })
+    .where('id', '=', caller.sessionId)
+    .execute();
 }
 
 /** A session in use is renewed at half its life, so that no one is signed out in mid-service. */

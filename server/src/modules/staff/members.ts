@@ -13,6 +13,7 @@ import { paginate } from '../../platform/paging';
 import type { Reader, Tx } from '../../platform/runtime';
 import { lockBusiness } from '../businesses/change-business';
 import { changeMembership, deleteMemberships } from '../businesses/memberships';
+import { deleteInaccessibleNotifications } from '../notifications/delete-notifications';
 import { deleteInvitations } from './change-invitation';
 import { validateAssignment } from './validate-assignment';
 
@@ -78,6 +79,7 @@ export async function updateMember(
     await deleteInvitations(tx, { recipient: getUserAddress(member), branchId });
   }
   await changeMembership(tx, member.id, { role, branchId });
+  await deleteInaccessibleNotifications(tx, { userId: member.userId, businessId: key.businessId });
   tellBranch(tx, staffUpdated, { branchId });
   return readMember(tx, key);
 }
@@ -86,5 +88,6 @@ export async function removeMember(tx: Tx, key: MemberKey): Promise<void> {
   await lockBusiness(tx, key.businessId);
   const member = await readMember(tx, key);
   await deleteMemberships(tx, { id: member.id });
+  await deleteInaccessibleNotifications(tx, { userId: member.userId, businessId: key.businessId });
   tellBranch(tx, staffUpdated, { branchId: member.branchId });
 }
