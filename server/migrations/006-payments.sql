@@ -28,6 +28,7 @@ create index on payments (clears_at) where clears_at is not null and not cleared
 
 create table refunds (
   reference text primary key,
+  kind text not null default 'refund' check (kind in ('refund', 'dispute')),
   payment_ref text not null references payments,
   charge_id text not null,
   business_id uuid not null,
@@ -36,10 +37,18 @@ create table refunds (
   reason text not null,
   status text not null default 'requested'
     check (status in ('requested', 'processing', 'processed', 'failed', 'needs_attention')),
+  stuck boolean not null default false,
+  requested_by uuid references users on delete set null,
+  -- The reference sent to Paystack. It and `queued_at` change when a failed refund is sent again.
+  provider_ref text not null,
+  queued_at timestamptz not null,
   provider_id text unique,
   attempts integer not null default 0,
   check_at timestamptz,
   created_at timestamptz not null
 );
 create index on refunds (payment_ref);
+create index on refunds (branch_id, stuck, created_at, reference);
+create index on refunds (business_id) where status <> 'processed';
+create index on refunds (requested_by) where requested_by is not null;
 create index on refunds (check_at) where check_at is not null;

@@ -15,12 +15,16 @@ create table wallet_txns (
   available_at timestamptz,
   check (status <> 'available' or available_at is not null),
   check (case
+    when reason = 'forfeit' then type = 'adjustment' and amount_kobo between -9999 and -1
     when type in ('sale', 'adjustment') then amount_kobo > 0
     when type in ('fee', 'refund', 'payout', 'ad_spend') then amount_kobo < 0
     else false
   end)
 );
-create index on wallet_txns (business_id, created_at, id);
+-- Serves the pending balance and every filter of the list, which merges one range of this index for
+-- each status, type and branch. A row with no branch is indexed under its business's id.
+create index on wallet_txns
+  (business_id, status, type, coalesce(branch_id, business_id), created_at, id);
 create index on wallet_txns (payment_ref);
 
 create function refuse_ledger_rewrite() returns trigger language plpgsql as $$
@@ -93,3 +97,41 @@ end $$;
 -- Deferred, so that a busy branch's day is locked only for the commit itself.
 create constraint trigger add_to_revenue after insert on wallet_txns deferrable initially deferred
   for each row when (new.payment_ref is not null) execute function add_to_revenue();
+
+-- The rows that belong to no sale, summed by Lagos day with their signs.
+create table spending_days (
+  business_id uuid not null,
+  day date not null,
+  ads_kobo bigint not null,
+  payouts_kobo bigint not null,
+  primary key (business_id, day)
+);
+
+create function add_to_spending() returns trigger language plpgsql as $$
+declare
+  is_ad boolean := new.reason in ('ad_day', 'ad_day_unused');
+begin
+  insert into spending_days as total values (
+    new.business_id,
+    (new.created_at at time zone interval '+01:00')::date,
+    case when is_ad then new.amount_kobo else 0 end,
+    case when is_ad then 0 else new.amount_kobo end
+  )
+  on conflict (business_id, day) do update set
+    ads_kobo = total.ads_kobo + excluded.ads_kobo,
+    payouts_kobo = total.payouts_kobo + excluded.payouts_kobo;
+  return null;
+end $$;
+
+-- Deferred, so that the day's row is always locked after the wallet's.
+create constraint trigger add_to_spending after insert on wallet_txns deferrable initially deferred
+  for each row when (new.payment_ref is null) execute function add_to_spending();
+
+-- Every ledger row is counted here exactly once, with its sign. A day may have several rows.
+create view ledger_days as
+select business_id, day, gross_kobo as sales_kobo,
+  -(service_fees_kobo + rider_charges_kobo) as fees_kobo, -refunds_kobo as refunds_kobo,
+  0::bigint as ads_kobo, 0::bigint as payouts_kobo
+from revenue_days
+union all
+select business_id, day, 0::bigint, 0::bigint, 0::bigint, ads_kobo, payouts_kobo from spending_days;

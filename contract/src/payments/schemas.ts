@@ -21,4 +21,5 @@ export const paymentRefusal = defineRefusals({
   amount_out_of_range: 400,
   payment_closed: 409,
   refund_too_large: 409,
+  sale_not_finished: 409,
 });

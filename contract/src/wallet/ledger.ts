@@ -29,5 +29,6 @@ export const TXN_TYPE_BY_REASON = {
   payout_restored: 'adjustment',
   ad_day: 'ad_spend',
   ad_day_unused: 'adjustment',
+  forfeit: 'adjustment',
 } as const satisfies Record<string, TxnType>;
 export type TxnReason = keyof typeof TXN_TYPE_BY_REASON;

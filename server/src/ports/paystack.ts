@@ -16,6 +16,14 @@ export interface ProviderRefund {
   status: Exclude<RefundStatus, 'requested'>;
 }
 
+/** A dispute that ended with money returned to the customer. */
+export interface LostDispute {
+  id: string;
+  chargeRef: string;
+  /** Null when the event names no amount, which means the whole charge. */
+  amountKobo: number | null;
+}
+
 export interface ChargeGateway {
   /** The checkout's address; null when the reference has been used before. */
   openCheckout(request: {
@@ -41,23 +49,20 @@ export interface BankAccount {
   accountNumber: string;
 }
 
-export interface Transfer {
-  outcome: 'under_way' | 'paid' | 'failed';
-  /** Paystack's own word, such as `otp` or `reversed`. */
-  providerStatus: string;
-  amountKobo: number;
-}
+/** `declined` means that Paystack never released the transfer to the bank. */
+export type TransferStatus = 'pending' | 'paid' | 'failed' | 'reversed' | 'declined';
 
 export interface TransferGateway {
   listBanks(): Promise<{ code: string; name: string }[]>;
   /** The holder's name; null when the bank knows no such account. */
   resolveAccount(account: BankAccount): Promise<string | null>;
   saveRecipient(account: BankAccount & { accountName: string }): Promise<string>;
-  send(request: {
+  /** Throws a `ProviderFault` when the result is unknown. */
+  sendTransfer(request: {
     reference: string;
     recipientCode: string;
     amountKobo: number;
-  }): Promise<Transfer>;
+  }): Promise<TransferStatus>;
   /** Null when Paystack has never seen the reference. */
-  findTransfer(reference: string): Promise<Transfer | null>;
+  findTransferStatus(reference: string): Promise<TransferStatus | null>;
 }

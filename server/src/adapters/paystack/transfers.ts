@@ -1,22 +1,29 @@
+import { MINUTE_MS } from '@rumfa/contract/core/lagos-time';
+import type { Bank } from '@rumfa/contract/payouts/schemas';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Transfer, TransferGateway } from '../../ports/paystack';
+import type { TransferGateway, TransferStatus } from '../../ports/paystack';
+import { ProviderRefusal } from '../../ports/provider-fault';
 import { nullWhenRefused, type PaystackClient } from './client';
 
-const FAILED_STATUSES = ['failed', 'reversed', 'abandoned', 'blocked', 'rejected'];
+const BANK_CACHE_TTL_MS = 60 * MINUTE_MS;
 
-function outcomeOf(status: string): Transfer['outcome'] {
-  if (status === 'success') return 'paid';
-  return FAILED_STATUSES.includes(status) ? 'failed' : 'under_way';
+/** Any other status, such as `otp` or `received`, is still pending. */
+const FINAL_STATUSES: Record<string, TransferStatus> = {
+  success: 'paid',
+  failed: 'failed',
+  reversed: 'reversed',
+  abandoned: 'declined',
+  blocked: 'declined',
+  rejected: 'declined',
+};
+
+/** Parses a transfer in an API response or in a `transfer.*` event. */
+export function parseTransferStatus(data: unknown): TransferStatus {
+  const { status } = z.object({ status: z.string() }).parse(data);
+  return FINAL_STATUSES[status] ?? 'pending';
 }
-
-const transferSchema = z
-  .object({ status: z.string(), amount: z.coerce.number() })
-  .transform(({ status, amount }): Transfer => ({
-    outcome: outcomeOf(status),
-    providerStatus: status,
-    amountKobo: amount,
-  }));
 
 const bankSchema = z.object({
   code: z.string(),
@@ -26,25 +33,49 @@ const bankSchema = z.object({
   supports_transfer: z.boolean().nullish(),
 });
 
+async function fetchBanks(paystack: PaystackClient): Promise<Bank[]> {
+  const banks: Bank[] = [];
+  let cursor: string | null | undefined;
+  do {
+    const search = new URLSearchParams({
+      country: 'nigeria',
+      use_cursor: 'true',
+      perPage: '100',
+      ...(cursor && { next: cursor }),
+    });
+    const { data, meta } = await paystack(`/bank?${search}`);
+    const page = z.array(bankSchema).parse(data);
+    banks.push(
+      ...page.filter(
+        (bank) => bank.active !== false && !bank.is_deleted && bank.supports_transfer !== false,
+      ),
+    );
+    cursor = meta.next;
+  } while (cursor);
+  const uniqueBanks = uniqBy(banks, ({ code }) => code);
+  return sortBy(uniqueBanks, [({ name }) => name.toLowerCase()]);
+}
+
 export function createTransferGateway(paystack: PaystackClient): TransferGateway {
+  let bankCache = { banks: [] as Bank[], expiresAtMs: 0 };
+
+  async function findTransferStatus(reference: string): Promise<TransferStatus | null> {
+    const response = await paystack(`/transfer/verify/${encodeURIComponent(reference)}`).catch(
+      nullWhenRefused(/^404|not found/i),
+    );
+    return response && parseTransferStatus(response.data);
+  }
+
   return {
+    findTransferStatus,
     async listBanks() {
-      const namesByCode = new Map<string, string>();
-      const search = new URLSearchParams({
-        country: 'nigeria',
-        use_cursor: 'true',
-        perPage: '100',
-      });
-      for (;;) {
-        const { data, meta } = await paystack(`/bank?${search}`);
-        for (const bank of z.array(bankSchema).parse(data)) {
-          const usable =
-            bank.active !== false && !bank.is_deleted && bank.supports_transfer !== false;
-          if (usable && !namesByCode.has(bank.code)) namesByCode.set(bank.code, bank.name);
-        }
-        if (!meta.next) return Array.from(namesByCode, ([code, name]) => ({ code, name }));
-        search.set('next', meta.next);
+      if (Date.now() >= bankCache.expiresAtMs) {
+        bankCache = {
+          banks: await fetchBanks(paystack),
+          expiresAtMs: Date.now() + BANK_CACHE_TTL_MS,
+        };
       }
+      return bankCache.banks;
     },
     async resolveAccount({ bankCode, accountNumber }) {
       const search = new URLSearchParams({ account_number: accountNumber, bank_code: bankCode });
@@ -61,21 +92,25 @@ export function createTransferGateway(paystack: PaystackClient): TransferGateway
       });
       return z.object({ recipient_code: z.string() }).parse(data).recipient_code;
     },
-    async send({ reference, recipientCode, amountKobo }) {
-      const { data } = await paystack('/transfer', {
-        source: 'balance',
-        reason: 'Rumfa payout',
-        reference,
-        recipient: recipientCode,
-        amount: amountKobo,
-      });
-      return transferSchema.parse(data);
-    },
-    async findTransfer(reference) {
-      const found = await paystack(`/transfer/verify/${encodeURIComponent(reference)}`).catch(
-        nullWhenRefused(/^404/),
-      );
-      return found && transferSchema.parse(found.data);
+    async sendTransfer({ reference, recipientCode, amountKobo }) {
+      try {
+        const { data } = await paystack('/transfer', {
+          source: 'balance',
+          reason: 'Rumfa payout',
+          reference,
+          recipient: recipientCode,
+          amount: amountKobo,
+        });
+        return parseTransferStatus(data);
+      } catch (error) {
+        if (!(error instanceof ProviderRefusal)) throw error;
+        // The cause of a refusal may be an earlier request with this reference that arrived late.
+        const existingStatus = await findTransferStatus(reference);
+        if (existingStatus) return existingStatus;
+        // A duplicate that cannot be verified yet exists nonetheless, so its result is unknown.
+        if (/duplicate|reference/i.test(error.detail)) throw error;
+        return 'declined';
+      }
     },
   };
 }

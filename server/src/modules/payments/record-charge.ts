@@ -3,8 +3,8 @@ import { serviceFee } from '@rumfa/contract/wallet/ledger';
 import type { Tx } from '../../platform/runtime';
 import type { Charge } from '../../ports/paystack';
 import { newReference } from './payment-rows';
+import { insertRefund } from './refund-rows';
 import { postToSale } from './sale';
-import { queueRefund } from './send-refund';
 import type { PaymentRow } from './tables';
 
 async function returnWrongCharge(tx: Tx, payment: PaymentRow, charge: Charge): Promise<void> {
@@ -16,7 +16,8 @@ async function returnWrongCharge(tx: Tx, payment: PaymentRow, charge: Charge): P
     .where('status', '!=', 'paid')
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
-  await queueRefund(tx, payment, {
+  await insertRefund(tx, payment, {
+    reference: newReference('refund'),
     chargeId: charge.id,
     amountKobo: charge.amountKobo,
     reason: 'The amount or currency paid was not the one asked for',

@@ -3,13 +3,13 @@ import { paymentRefusal } from '@rumfa/contract/payments/schemas';
 import { serviceFee } from '@rumfa/contract/wallet/ledger';
 
 import type { Tx } from '../../platform/runtime';
-import { closePayment, lockPayment } from './payment-rows';
+import { closePayment, lockPayment, newReference } from './payment-rows';
+import { insertRefund } from './refund-rows';
 import { clearSale, postToSale } from './sale';
-import { queueRefund } from './send-refund';
 import type { PaymentRow } from './tables';
 
 /** Takes an amount back out of a locked sale, and returns its share of the service fee. */
-async function reverseSale(
+export async function reverseSale(
   tx: Tx,
   payment: PaymentRow,
   { reason, amountKobo, ref }: { reason: 'refund' | 'dispute'; amountKobo: number; ref: string },
@@ -36,7 +36,7 @@ async function reverseSale(
 export async function refundPayment(
   tx: Tx,
   reference: string,
-  request: { reason: string; amountKobo?: number },
+  request: { reason: string; amountKobo?: number; refundRef?: string; requestedBy?: string },
 ): Promise<void> {
   const payment = await lockPayment(tx, reference);
   if (!payment.chargeId) {
@@ -44,7 +44,7 @@ export async function refundPayment(
     return;
   }
   const left = payment.amountKobo - payment.refundedKobo;
-  const { reason, amountKobo = left } = request;
+  const { reason, amountKobo = left, refundRef = newReference('refund'), requestedBy } = request;
   if (amountKobo > left) {
     throw paymentRefusal(
       'refund_too_large',
@@ -52,6 +52,12 @@ export async function refundPayment(
     );
   }
   if (amountKobo === 0) return;
-  const ref = await queueRefund(tx, payment, { chargeId: payment.chargeId, amountKobo, reason });
-  await reverseSale(tx, payment, { reason: 'refund', amountKobo, ref });
+  await insertRefund(tx, payment, {
+    reference: refundRef,
+    chargeId: payment.chargeId,
+    amountKobo,
+    reason,
+    requestedBy,
+  });
+  await reverseSale(tx, payment, { reason: 'refund', amountKobo, ref: refundRef });
 }

@@ -1,9 +1,11 @@
 import { addMinutes } from '@rumfa/contract/core/lagos-time';
+import { walletUpdated } from '@rumfa/contract/wallet/events';
 import { CLEARING_HOURS } from '@rumfa/contract/wallet/ledger';
 import { sql } from 'kysely';
 
 import type { Job } from '../../platform/jobs';
 import { transact, type Tx } from '../../platform/runtime';
+import { emitToOwner } from '../wallet/emit-to-owner';
 import { changeSaleRows, type Entry, post } from '../wallet/ledger';
 import { lockPayment } from './payment-rows';
 import type { PaymentRow } from './tables';
@@ -57,7 +59,9 @@ export const clearSaleJob: Job = {
       .where('clearsAt', '<=', now),
   run: (runtime, reference) =>
     transact(runtime, async (tx) => {
-      const { cleared, clearsAt } = await lockPayment(tx, reference);
-      if (!cleared && clearsAt && clearsAt <= tx.now) await clearSale(tx, reference, clearsAt);
+      const { businessId, cleared, clearsAt } = await lockPayment(tx, reference);
+      if (cleared || !clearsAt || clearsAt > tx.now) return;
+      await emitToOwner(tx, walletUpdated, { businessId });
+      await clearSale(tx, reference, clearsAt);
     }),
 };

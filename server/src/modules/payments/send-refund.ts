@@ -1,79 +1,100 @@
-import { addMinutes } from '@rumfa/contract/core/lagos-time';
+import { addMinutes, DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
+import { formatNaira } from '@rumfa/contract/core/money';
+import type { RefundStatus } from '@rumfa/contract/payments/schemas';
 
 import { backOffMinutes, type Job } from '../../platform/jobs';
 import { type Runtime, transact, type Tx } from '../../platform/runtime';
 import type { ProviderRefund } from '../../ports/paystack';
-import { newReference } from './payment-rows';
-import type { PaymentRow, RefundRow } from './tables';
+import { notify } from '../notifications/notify';
+import { lockRefund, updateRefund } from './refund-rows';
+import type { RefundRow } from './tables';
 
-/** Records that Paystack must give money back, and returns the refund's reference. */
-export async function queueRefund(
-  tx: Tx,
-  { reference: paymentRef, businessId, branchId }: PaymentRow,
-  refund: Pick<RefundRow, 'chargeId' | 'amountKobo' | 'reason'>,
-): Promise<string> {
-  const reference = newReference('refund');
-  await tx.db
-    .insertInto('refunds')
-    .values({
-      ...refund,
-      reference,
-      paymentRef,
-      businessId,
-      branchId,
-      checkAt: tx.now,
-      createdAt: tx.now,
-    })
-    .execute();
-  return reference;
+const OVERDUE_AFTER_MINUTES = { requested: 60, processing: 14 * DAY_MINUTES };
+
+function isStuck(status: RefundStatus, queuedAt: Date, now: Date): boolean {
+  if (status === 'processed') return false;
+  if (status === 'failed' || status === 'needs_attention') return true;
+  return now >= addMinutes(queuedAt, OVERDUE_AFTER_MINUTES[status]);
 }
 
-/** Books the next try before this one starts, so that a crash retries and a twin does nothing. */
+/** Applies `changes` to a locked refund, and alerts the managers when it becomes stuck. */
+async function recordProgress(
+  tx: Tx,
+  refund: RefundRow,
+  changes: Partial<RefundRow>,
+): Promise<void> {
+  const stuck = isStuck(changes.status ?? refund.status, refund.queuedAt, tx.now);
+  await updateRefund(tx, refund, { ...changes, stuck });
+  if (!stuck || refund.stuck) return;
+  await notify(tx, {
+    type: 'refund',
+    businessId: refund.businessId,
+    branchId: refund.branchId,
+    targetId: refund.reference,
+    title: `A refund of ${formatNaira(refund.amountKobo)} has not reached the customer`,
+  });
+}
+
+/** Schedules the next attempt before this one starts, so a crash is retried and a concurrent run exits. */
 async function claimRefund(tx: Tx, reference: string): Promise<RefundRow | undefined> {
-  const refund = await tx.db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('reference', '=', reference)
-    .where('checkAt', '<=', tx.now)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!refund) return undefined;
-  await tx.db
-    .updateTable('refunds')
-    .set({
-      attempts: refund.attempts + 1,
-      checkAt: addMinutes(tx.now, backOffMinutes(refund.attempts)),
-    })
-    .where('reference', '=', reference)
-    .execute();
+  const refund = await lockRefund(tx, reference);
+  if (!refund?.checkAt || refund.checkAt > tx.now) return undefined;
+  await recordProgress(tx, refund, {
+    attempts: refund.attempts + 1,
+    checkAt: addMinutes(tx.now, backOffMinutes(refund.attempts)),
+  });
   return refund;
 }
 
-/** Looks for an earlier try whose answer was lost. Paystack may not have kept our reference. */
-async function findEarlierTry(
+/**
+ * Finds an earlier attempt whose response was lost. Paystack may not have stored `providerRef`, so a
+ * live refund of the same amount that no other row claims also matches.
+ */
+async function findEarlierAttempt(
   runtime: Runtime,
   refund: RefundRow,
 ): Promise<ProviderRefund | undefined> {
-  const candidates = await runtime.ports.charges.findRefunds(refund);
+  const candidates = await runtime.ports.charges.findRefunds({
+    reference: refund.providerRef,
+    chargeId: refund.chargeId,
+  });
   const siblings = await runtime.db
     .selectFrom('refunds')
-    .select(['reference', 'providerId'])
+    .select(['providerRef', 'providerId'])
     .where('paymentRef', '=', refund.paymentRef)
     .execute();
-  const isUnclaimed = (found: ProviderRefund): boolean =>
+  const isUnclaimed = (candidate: ProviderRefund): boolean =>
     !siblings.some(
-      ({ reference, providerId }) => providerId === found.id || reference === found.reference,
+      ({ providerRef, providerId }) =>
+        providerId === candidate.id || providerRef === candidate.reference,
     );
   return (
-    candidates.find((found) => found.reference === refund.reference) ??
-    candidates.find((found) => found.amountKobo === refund.amountKobo && isUnclaimed(found))
+    candidates.find(({ reference }) => reference === refund.providerRef) ??
+    candidates
+      .filter(isUnclaimed)
+      .find(({ amountKobo, status }) => amountKobo === refund.amountKobo && status !== 'failed')
   );
 }
 
-async function sendOrRead(runtime: Runtime, refund: RefundRow): Promise<ProviderRefund> {
-  if (refund.providerId) return runtime.ports.charges.readRefund(refund.providerId);
-  const earlier = refund.attempts > 0 ? await findEarlierTry(runtime, refund) : undefined;
-  return earlier ?? runtime.ports.charges.refund(refund);
+async function sendOrReadRefund(runtime: Runtime, refund: RefundRow): Promise<ProviderRefund> {
+  const { providerId, providerRef, chargeId, amountKobo, attempts } = refund;
+  if (providerId) return runtime.ports.charges.readRefund(providerId);
+  const earlierAttempt = attempts > 0 ? await findEarlierAttempt(runtime, refund) : undefined;
+  return (
+    earlierAttempt ?? runtime.ports.charges.refund({ reference: providerRef, chargeId, amountKobo })
+  );
+}
+
+async function recordResponse(
+  tx: Tx,
+  claimed: RefundRow,
+  { id: providerId, status }: ProviderRefund,
+): Promise<void> {
+  const refund = await lockRefund(tx, claimed.reference);
+  // The response is stale if the refund finished or was queued again during the call.
+  if (refund?.providerRef !== claimed.providerRef || refund.status === 'processed') return;
+  const isFinal = status === 'processed' || status === 'failed';
+  await recordProgress(tx, refund, { providerId, status, ...(isFinal && { checkAt: null }) });
 }
 
 export const sendRefundJob: Job = {
@@ -82,12 +103,8 @@ export const sendRefundJob: Job = {
   async run(runtime, reference) {
     const refund = await transact(runtime, (tx) => claimRefund(tx, reference));
     if (!refund) return;
-    const { id: providerId, status } = await sendOrRead(runtime, refund);
-    await runtime.db
-      .updateTable('refunds')
-      .set({ providerId, status, ...(status === 'processed' && { checkAt: null }) })
-      .where('reference', '=', reference)
-      .execute();
+    const response = await sendOrReadRefund(runtime, refund);
+    await transact(runtime, (tx) => recordResponse(tx, refund, response));
   },
 };
 

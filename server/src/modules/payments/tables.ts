@@ -28,6 +28,7 @@ declare module '../../platform/database' {
     };
     refunds: {
       reference: string;
+      kind: Generated<'refund' | 'dispute'>;
       paymentRef: string;
       chargeId: string;
       businessId: string;
@@ -35,6 +36,10 @@ declare module '../../platform/database' {
       amountKobo: number;
       reason: string;
       status: Generated<RefundStatus>;
+      stuck: Generated<boolean>;
+      requestedBy: string | null;
+      providerRef: string;
+      queuedAt: Date;
       providerId: string | null;
       attempts: Generated<number>;
       checkAt: Date | null;

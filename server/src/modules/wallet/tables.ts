@@ -28,5 +28,14 @@ declare module '../../platform/database' {
       riderChargesKobo: number;
       refundsKobo: number;
     };
+    ledgerDays: {
+      businessId: string;
+      day: string;
+      salesKobo: number;
+      feesKobo: number;
+      refundsKobo: number;
+      adsKobo: number;
+      payoutsKobo: number;
+    };
   }
 }

@@ -1,0 +1,65 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { MutationButton } from '@/components/shared/MutationButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Notice } from '@/components/ui/Notice';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { NO_RESPONSE_STATUS } from '@/lib/backend/request-errors';
+import { usePaymentRefunds } from '@/lib/endpoints/refunds';
+
+import { RefundItem } from './RefundItem';
+import { RefundSheet } from './RefundSheet';
+
+/** A payment's refunds. It renders nothing while there are none and the user cannot make one. */
+export function RefundsCard({ paymentRef }: { paymentRef: string }): ReactNode {
+  const { branchId } = useWorkplace();
+  const hasRefundPermission = usePermission('refund');
+  const { data, error, refetch } = usePaymentRefunds({ branchId, paymentRef });
+  const refundSheet = useDisclosure();
+
+  if (!data) {
+    // The offline banner already explains a request that got no response.
+    if (!error || error.status === NO_RESPONSE_STATUS) return null;
+    return (
+      <Notice
+        tone="bad"
+        message="Refunds did not load."
+        control={<Button label="Try again" shape="compact" fill="white" onPress={refetch} />}
+      />
+    );
+  }
+
+  const canRefund = hasRefundPermission && data.refundableKobo > 0;
+  if (data.refunds.length === 0 && !canRefund) return null;
+  return (
+    <>
+      <Card title="Refunds">
+        {data.refunds.map((refund, index) => (
+          <Fragment key={refund.id}>
+            {index > 0 && <Divider />}
+            <RefundItem refund={refund} />
+          </Fragment>
+        ))}
+        {canRefund && (
+          <MutationButton
+            label="Refund the customer"
+            icon="arrow-undo-outline"
+            shape="compact"
+            fill="grey"
+            onPress={refundSheet.open}
+          />
+        )}
+      </Card>
+      {refundSheet.isOpen && (
+        <RefundSheet
+          paymentRef={paymentRef}
+          refundableKobo={data.refundableKobo}
+          onClose={refundSheet.close}
+        />
+      )}
+    </>
+  );
+}
