@@ -69,12 +69,18 @@ create table revenue_days (
   service_fees_kobo bigint not null,
   rider_charges_kobo bigint not null,
   refunds_kobo bigint not null,
+  -- Element 1 is the Lagos hour from 00:00.
+  hourly_gross_kobo bigint[] not null default array_fill(0, '{24}'),
   primary key (branch_id, day)
 );
 create index on revenue_days (business_id, day);
 
 create function add_to_revenue() returns trigger language plpgsql as $$
+declare
+  hour_index integer := extract(hour from new.created_at at time zone interval '+01:00') + 1;
+  hourly_gross bigint[] := array_fill(0, '{24}');
 begin
+  if new.type = 'sale' then hourly_gross[hour_index] := new.amount_kobo; end if;
   insert into revenue_days as total values (
     new.branch_id,
     (new.created_at at time zone interval '+01:00')::date,
@@ -83,14 +89,16 @@ begin
     case when new.type = 'sale' then new.amount_kobo else 0 end,
     case when new.reason in ('service_fee', 'fee_reversal') then -new.amount_kobo else 0 end,
     case when new.reason = 'rider' then -new.amount_kobo else 0 end,
-    case when new.type = 'refund' then -new.amount_kobo else 0 end
+    case when new.type = 'refund' then -new.amount_kobo else 0 end,
+    hourly_gross
   )
   on conflict (branch_id, day) do update set
     sales = total.sales + excluded.sales,
     gross_kobo = total.gross_kobo + excluded.gross_kobo,
     service_fees_kobo = total.service_fees_kobo + excluded.service_fees_kobo,
     rider_charges_kobo = total.rider_charges_kobo + excluded.rider_charges_kobo,
-    refunds_kobo = total.refunds_kobo + excluded.refunds_kobo;
+    refunds_kobo = total.refunds_kobo + excluded.refunds_kobo,
+    hourly_gross_kobo[hour_index] = total.hourly_gross_kobo[hour_index] + excluded.gross_kobo;
   return null;
 end $$;
 

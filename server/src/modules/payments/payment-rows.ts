@@ -91,3 +91,12 @@ export async function scheduleCheck(
     .where('status', '!=', 'paid')
     .execute();
 }
+
+/** For account deletion. It scans `payments`, because an index on `businessId` would slow every order. */
+export async function erasePayerDetails(tx: Tx, businessId: string): Promise<void> {
+  await tx.db
+    .updateTable('payments')
+    .set({ payerName: '', payerEmail: null })
+    .where('businessId', '=', businessId)
+    .execute();
+}
