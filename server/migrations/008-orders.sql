@@ -28,6 +28,8 @@ create table orders (
   payment_ref text not null references payments,
   paid boolean not null default false,
   accept_by timestamptz,
+  -- When to send a manager an SMS or e-mail about this order, if it is still waiting.
+  escalate_at timestamptz,
   accepted_at timestamptz,
   prep_minutes integer check (prep_minutes between 5 and 180),
   ready_by timestamptz,
@@ -50,3 +52,14 @@ create table orders (
 );
 create index on orders (branch_id, tab, sort_at, number);
 create index on orders (accept_by) where status = 'new' and accept_by is not null;
+
+-- Written once per order. An index on orders itself would be rewritten at every status change.
+create table order_search_terms (
+  branch_id uuid not null,
+  term text collate "C" not null,
+  -- Negated, so that one ascending scan lists a customer's newest order first.
+  negated_number integer not null,
+  previous_term text collate "C" not null,
+  order_id uuid not null,
+  primary key (branch_id, term, negated_number)
+);

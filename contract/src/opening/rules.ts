@@ -2,6 +2,11 @@ import type { Branch, ReadinessItem } from '../businesses/schemas';
 import type { Moment } from '../core/lagos-time';
 import { defineRefusals } from '../core/refusal';
 
+export const PAUSE_MINUTES = [15, 30, 60] as const;
+
+/** This many lapsed orders in a row pause the branch. */
+export const MISSED_ORDER_LIMIT = 3;
+
 export const openingRefusal = defineRefusals({ not_ready: 409, branch_closed: 409 });
 
 export function missingReadiness(items: ReadinessItem[], tickedIds: string[]): ReadinessItem[] {

@@ -61,18 +61,28 @@ export const orderSchema = orderSummarySchema.extend({
 });
 export type Order = z.input<typeof orderSchema>;
 
+export const deliveryAddressSchema = point.extend({
+  address: requiredText(300, 'Give the delivery address.'),
+  instructions: text(500).optional(),
+});
+export type DeliveryAddress = z.infer<typeof deliveryAddressSchema>;
+
+export const itemRemovalSchema = z.object({
+  version: z.int32().describe('The version of the order that `itemIndex` refers to'),
+  itemIndex: z.int32().nonnegative(),
+  qty: basketLineSchema.shape.qty,
+  restock: z.boolean(),
+});
+export type ItemRemoval = z.infer<typeof itemRemovalSchema>;
+
 export const newOrderSchema = z.object({
   id,
   branchId: id,
   customer: customerSchema,
   lines: z.array(basketLineSchema).min(1).max(100),
   note: text(500).optional(),
-  delivery: point
-    .extend({
-      address: requiredText(300, 'Give the delivery address.'),
-      instructions: text(500).optional(),
-      feeKobo: koboAmount(),
-    })
+  delivery: deliveryAddressSchema
+    .extend({ feeKobo: koboAmount() })
     .optional()
     .describe('Leave out for pickup'),
 });
@@ -82,4 +92,5 @@ export const orderRefusal = defineRefusals({
   order_moved_on: 409,
   order_unpaid: 409,
   order_lapsed: 409,
+  address_locked: 409,
 });

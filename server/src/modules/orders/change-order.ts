@@ -1,3 +1,4 @@
+import type { Refusal } from '@rumfa/contract/core/refusal';
 import { orderUpdated } from '@rumfa/contract/orders/events';
 import { orderRefusal, type TimelineEntry } from '@rumfa/contract/orders/schemas';
 import {
@@ -20,11 +21,17 @@ export function statusAfter(order: OrderRow, move: OrderMove): OrderStatus {
   if (order.status === 'new' && !order.paid) {
     throw orderRefusal('order_unpaid', `Order #${order.number} has not been paid for yet.`);
   }
-  const state = ORDER_STATUS_NAMES[order.status].toLowerCase();
   // A customer who withdraws is not told the names of staff.
-  const by = move !== 'withdraw' && order.timeline.at(-1)?.by;
-  const who = by ? ` ${by} made the last change.` : '';
-  throw orderRefusal('order_moved_on', `Order #${order.number} is now ${state}.${who}`);
+  throw createMovedOnRefusal(move === 'withdraw' ? { ...order, timeline: [] } : order);
+}
+
+export function createMovedOnRefusal({ number, status, timeline }: OrderRow): Refusal {
+  const lastEditor = timeline.at(-1)?.by;
+  const attribution = lastEditor ? ` ${lastEditor} made the last change.` : '';
+  return orderRefusal(
+    'order_moved_on',
+    `Order #${number} is now ${ORDER_STATUS_NAMES[status].toLowerCase()}.${attribution}`,
+  );
 }
 
 /** Every change to a locked order goes through here: it adds to the timeline and tells listeners. */

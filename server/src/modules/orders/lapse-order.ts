@@ -3,8 +3,10 @@ import { sql } from 'kysely';
 
 import type { Job } from '../../platform/jobs';
 import { transact } from '../../platform/runtime';
+import { lockBranch } from '../businesses/change-branch';
 import { endWithRefund } from './end-order';
-import { lockOrder } from './queries';
+import { pauseAfterMissedOrders } from './pause-after-missed-orders';
+import { lockOrder, readOrder } from './queries';
 import type { OrderRow } from './tables';
 
 export function hasLapsed(order: OrderRow, now: Date): boolean {
@@ -21,9 +23,12 @@ export const lapseOrderJob: Job = {
       .where('acceptBy', '<=', now),
   run: (runtime, orderId) =>
     transact(runtime, async (tx) => {
+      // The branch lock also serialises simultaneous lapses, so each one counts those before it.
+      const branch = await lockBranch(tx, (await readOrder(tx, { orderId })).branchId);
       const order = await lockOrder(tx, { orderId });
       if (!hasLapsed(order, tx.now)) return;
       const reason = `Not accepted within ${ACCEPT_WINDOW_MINUTES} minutes`;
       await endWithRefund(tx, order, 'reject', { reason, by: null });
+      await pauseAfterMissedOrders(tx, branch);
     }),
 };

@@ -11,6 +11,7 @@ import { recordCharge } from '../payments/record-charge';
 import { refundPayment } from '../payments/refund-payment';
 import { changeOrder } from './change-order';
 import { endWithRefund } from './end-order';
+import { ESCALATION_DELAY_MINUTES } from './escalate-order';
 import { lockOrder } from './queries';
 
 export const orderPayable: Payable = {
@@ -33,7 +34,7 @@ export const orderPayable: Payable = {
     const order = await changeOrder(
       tx,
       unpaid,
-      { paid: true, acceptBy },
+      { paid: true, acceptBy, escalateAt: addMinutes(tx.now, ESCALATION_DELAY_MINUTES) },
       { what: 'Paid', by: null },
     );
     if (branch.status === 'closed') {

@@ -2,6 +2,7 @@ import { idTaken } from '@rumfa/contract/core/refusal';
 import { openingRefusal, tradingState } from '@rumfa/contract/opening/rules';
 import { orderUpdated } from '@rumfa/contract/orders/events';
 import type { NewOrder } from '@rumfa/contract/orders/schemas';
+import { sql } from 'kysely';
 
 import { tellBranch } from '../../platform/announce';
 import { json } from '../../platform/database';
@@ -11,6 +12,7 @@ import { holdBranch } from '../businesses/change-branch';
 import { requestPayment } from '../payments/payment-rows';
 import { priceLines } from '../products/price-lines';
 import { findOrder } from './queries';
+import { buildSearchTerms } from './search-terms';
 import type { OrderRow } from './tables';
 
 const FIRST_NUMBER = 1001;
@@ -58,6 +60,14 @@ export async function placeOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
             .doUpdateSet((eb) => ({ lastNumber: eb('orderCounters.lastNumber', '+', 1) })),
         )
         .returning('lastNumber'),
+    )
+    .with(
+      'searchTerms',
+      () => sql`(
+      insert into order_search_terms (branch_id, order_id, negated_number, term, previous_term)
+      select ${branchId}, ${id}, -last_number, term, "previousTerm"
+      from counter, jsonb_to_recordset(${json(buildSearchTerms(customer))}) as terms (term text, "previousTerm" text)
+    )`,
     )
     .insertInto('orders')
     .values((eb) => ({

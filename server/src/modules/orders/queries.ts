@@ -2,7 +2,7 @@ import { instant } from '@rumfa/contract/core/fields';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
 import type { OrderTab } from '@rumfa/contract/orders/status';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import type { Tables } from '../../platform/database';
@@ -38,7 +38,7 @@ export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
     .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
-const SUMMARY_COLUMNS = [
+export const SUMMARY_COLUMNS = [
   'id',
   'branchId',
   'number',
@@ -75,19 +75,27 @@ export function listOrders(
 }
 
 type ActiveTab = Exclude<OrderTab, 'done'>;
+const ACTIVE_TABS: ActiveTab[] = ['new', 'preparing', 'ready', 'out_for_delivery'];
 
-/** Counts the paid orders that still need work. */
-export async function countActiveOrders(
+/** The paid orders that still need work. */
+export function selectActiveOrders(
   { db }: Reader,
+  branchId: string | Expression<string>,
+): SelectQueryBuilder<Tables, 'orders', object> {
+  return db
+    .selectFrom('orders')
+    .where('branchId', '=', branchId)
+    .where('tab', 'in', ACTIVE_TABS)
+    .where('paid', '=', true);
+}
+
+export async function countActiveOrders(
+  reader: Reader,
   branchId: string,
 ): Promise<Record<ActiveTab, number>> {
   const counts = { new: 0, preparing: 0, ready: 0, out_for_delivery: 0 };
-  const rows = await db
-    .selectFrom('orders')
+  const rows = await selectActiveOrders(reader, branchId)
     .select((eb) => ['tab', eb.fn.countAll<number>().as('count')])
-    .where('branchId', '=', branchId)
-    .where('tab', 'in', Object.keys(counts) as ActiveTab[])
-    .where('paid', '=', true)
     .groupBy('tab')
     .$narrowType<{ tab: ActiveTab }>()
     .execute();

@@ -8,6 +8,13 @@ import type { Json, Tables } from '../../platform/database';
 declare module '../../platform/database' {
   interface Tables {
     orderCounters: { branchId: string; lastNumber: number };
+    orderSearchTerms: {
+      branchId: string;
+      term: string;
+      negatedNumber: number;
+      previousTerm: string;
+      orderId: string;
+    };
     orders: {
       id: string;
       businessId: string;
@@ -31,6 +38,7 @@ declare module '../../platform/database' {
       paymentRef: string;
       paid: Generated<boolean>;
       acceptBy: Date | null;
+      escalateAt: Date | null;
       acceptedAt: Date | null;
       prepMinutes: number | null;
       readyBy: Date | null;

@@ -1,0 +1,22 @@
+import type { OrderState, OrderStatus } from './status';
+
+const ENDED_STATUSES: OrderStatus[] = ['completed', 'rejected', 'cancelled'];
+
+export function hasOrderEnded({ status }: Pick<OrderState, 'status'>): boolean {
+  return ENDED_STATUSES.includes(status);
+}
+
+/** The last unit cannot be removed: that is a rejection or a cancellation. */
+export function canRemoveItem(order: OrderState & { items: { qty: number }[] }): boolean {
+  const isInKitchen = order.paid && !hasOrderEnded(order) && order.status !== 'out_for_delivery';
+  return isInKitchen && countUnits(order.items) > 1;
+}
+
+/** The server also refuses the change while a delivery is live. */
+export function canEditAddress(order: OrderState): boolean {
+  return order.fulfilment === 'delivery' && !hasOrderEnded(order);
+}
+
+export function countUnits(items: { qty: number }[]): number {
+  return items.reduce((sum, { qty }) => sum + qty, 0);
+}

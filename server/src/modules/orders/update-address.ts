@@ -1,0 +1,23 @@
+import { canEditAddress } from '@rumfa/contract/orders/edit-rules';
+import { type DeliveryAddress, orderRefusal } from '@rumfa/contract/orders/schemas';
+
+import type { Tx } from '../../platform/runtime';
+import { changeOrder } from './change-order';
+import type { OrderRow } from './tables';
+
+export async function updateAddress(
+  tx: Tx,
+  order: OrderRow,
+  { address, lat, lng, instructions }: DeliveryAddress,
+  by: string,
+): Promise<OrderRow> {
+  if (!canEditAddress(order)) {
+    throw orderRefusal('address_locked', `Order #${order.number} is not waiting to be delivered.`);
+  }
+  return changeOrder(
+    tx,
+    order,
+    { address, addressLat: lat, addressLng: lng, instructions: instructions || null },
+    { what: 'Delivery details corrected', by },
+  );
+}
