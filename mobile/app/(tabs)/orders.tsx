@@ -1,1 +1,10 @@
-export { OrdersPage as default } from '@/components/features/orders/OrdersPage';
+import { orderTabSchema } from '@rumfa/contract/orders/status';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { OrdersPage } from '@/components/features/orders/OrdersPage';
+
+export default function OrdersRoute(): ReactNode {
+  const { tab } = useLocalSearchParams();
+  return <OrdersPage tab={orderTabSchema.safeParse(tab).data ?? 'new'} />;
+}

@@ -3,11 +3,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Settings of this device. They hold no personal data and outlive a sign-out. */
 export interface PreferencesState {
   lastPrepMinutes: number;
+  keepsScreenAwake: boolean;
   /** The server's clock minus the device's. Persisted, so that deadlines are right offline too. */
   clockOffsetMs: number;
 }
 
-const initialState: PreferencesState = { lastPrepMinutes: 20, clockOffsetMs: 0 };
+const initialState: PreferencesState = {
+  lastPrepMinutes: 20,
+  keepsScreenAwake: true,
+  clockOffsetMs: 0,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

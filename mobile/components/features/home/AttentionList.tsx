@@ -1,6 +1,7 @@
 import { formatNaira } from '@rumfa/contract/core/money';
 import { countOf } from '@rumfa/contract/core/words';
 import type { Dashboard } from '@rumfa/contract/home/endpoints';
+import { countUnits } from '@rumfa/contract/orders/edit-rules';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -14,8 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 
 function describeOrder({ items, totalKobo }: OrderSummary): string {
-  const itemCount = items.reduce((sum, { qty }) => sum + qty, 0);
-  return `${countOf(itemCount, 'item')} · ${formatNaira(totalKobo)}`;
+  return `${countOf(countUnits(items), 'item')} · ${formatNaira(totalKobo)}`;
 }
 
 export function AttentionList({

@@ -1,4 +1,3 @@
-import { lagosTime } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { router } from 'expo-router';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 
 import { FULFILMENT_LABELS, getOrderBadge } from './order-labels';
 import { OrderStatusIcon } from './OrderStatusIcon';
+import { ReadyTime } from './ReadyTime';
 
 export function OrderCard({
   order,
@@ -44,9 +44,7 @@ export function OrderCard({
         <Text numberOfLines={2}>
           {order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}
         </Text>
-        {order.status === 'preparing' && order.readyBy !== null && (
-          <Text variant="strong">Ready by {lagosTime(order.readyBy)}</Text>
-        )}
+        <ReadyTime order={order} />
       </Pressable>
       {children}
     </Card>

@@ -1,36 +1,38 @@
-import { lagosTime } from '@rumfa/contract/core/lagos-time';
 import type { Order } from '@rumfa/contract/orders/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
 import { Badge } from '@/components/ui/Badge';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
-import { useDisclosure } from '@/hooks/use-disclosure';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useOrderDetail } from '@/lib/endpoints/orders';
 
+import { OrderEditButtons } from './edit/OrderEditButtons';
 import { FULFILMENT_LABELS, getOrderBadge } from './order-labels';
-import { hasOrderActions, OrderActions } from './OrderActions';
+import {
+  type ActionSheetName,
+  hasOrderActions,
+  OrderActions,
+  OrderActionSheet,
+} from './OrderActions';
 import { OrderCustomerCard } from './OrderCustomerCard';
 import { OrderItemsCard } from './OrderItemsCard';
 import { OrderStatusIcon } from './OrderStatusIcon';
-import { RejectOrderSheet } from './RejectOrderSheet';
+import { PrintTicketButton } from './PrintTicketButton';
+import { ReadyTime } from './ReadyTime';
 
-function describeStatus({ status, paid, readyBy, rejectReason }: Order): string | undefined {
+function describeStatus({ status, paid, rejectReason }: Order): string | undefined {
   if (status === 'new') return paid ? 'Refunded if not accepted in time' : 'Do not prepare it yet';
-  if (status === 'preparing' && readyBy) return `Ready by ${lagosTime(readyBy)}`;
   return rejectReason ?? undefined;
 }
 
 export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
   const { branchId } = useWorkplace();
   const orderQuery = useOrderDetail({ branchId, orderId });
-  const acceptSheet = useDisclosure();
-  const rejectSheet = useDisclosure();
+  const [openSheetName, setOpenSheetName] = useState<ActionSheetName | null>(null);
   const order = orderQuery.data;
 
   if (!order) {
@@ -43,14 +45,10 @@ export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
   return (
     <StackPage
       title={`Order #${order.number}`}
+      action={order.paid && <PrintTicketButton order={order} />}
       footer={
         hasOrderActions(order) && (
-          <OrderActions
-            order={order}
-            shape="block"
-            onAccept={acceptSheet.open}
-            onReject={rejectSheet.open}
-          />
+          <OrderActions order={order} shape="block" onOpenSheet={setOpenSheetName} />
         )
       }
     >
@@ -60,13 +58,21 @@ export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
           title={FULFILMENT_LABELS[order.fulfilment]}
           caption={describeStatus(order)}
           trailing={<Badge {...getOrderBadge(order)} />}
-        />
+        >
+          <ReadyTime order={order} />
+        </Row>
         <OrderItemsCard order={order} />
         <OrderCustomerCard order={order} />
+        <OrderEditButtons order={order} />
         <TimelineCard entries={order.timeline} />
       </PageScroll>
-      {acceptSheet.isOpen && <AcceptOrderSheet order={order} onClose={acceptSheet.close} />}
-      {rejectSheet.isOpen && <RejectOrderSheet order={order} onClose={rejectSheet.close} />}
+      {openSheetName && (
+        <OrderActionSheet
+          name={openSheetName}
+          order={order}
+          onClose={() => setOpenSheetName(null)}
+        />
+      )}
     </StackPage>
   );
 }

@@ -1,19 +1,22 @@
-import type { OrderSummary } from '@rumfa/contract/orders/schemas';
+import { tradingState } from '@rumfa/contract/opening/rules';
 import { type OrderTab, orderTabSchema } from '@rumfa/contract/orders/status';
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
-import { PagedList } from '@/components/shared/PagedList';
+import { PauseNotice } from '@/components/shared/opening/PauseNotice';
 import { ChipTabs } from '@/components/ui/ChipTabs';
+import { IconButton } from '@/components/ui/IconButton';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
 import { TabPage } from '@/components/ui/TabPage';
-import { useWorkplace } from '@/hooks/use-workplace';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useServerTime } from '@/hooks/use-server-time';
+import { usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { useBranchDetail } from '@/lib/endpoints/businesses';
 import { useDashboard } from '@/lib/endpoints/home';
 import { useOrderList } from '@/lib/endpoints/orders';
 
-import { OrderActions } from './OrderActions';
-import { OrderCard } from './OrderCard';
-import { RejectOrderSheet } from './RejectOrderSheet';
+import { OrderList } from './OrderList';
+import { PauseOrdersSheet } from './PauseOrdersSheet';
 
 const TABS: Record<OrderTab, { label: string; emptyState: StatusMessageProps }> = {
   new: {
@@ -58,44 +61,48 @@ const TABS: Record<OrderTab, { label: string; emptyState: StatusMessageProps }> 
   },
 };
 
-export function OrdersPage(): ReactNode {
+export function OrdersPage({ tab }: { tab: OrderTab }): ReactNode {
   const { branchId, branchName } = useWorkplace();
-  const [tab, setTab] = useState<OrderTab>('new');
-  const [orderToAccept, setOrderToAccept] = useState<OrderSummary | null>(null);
-  const [orderToReject, setOrderToReject] = useState<OrderSummary | null>(null);
+  const now = useServerTime();
+  const canPause = usePermission('opening');
+  const pauseSheet = useDisclosure();
+  const branch = useBranchDetail({ branchId }).data;
   const orderCounts = useDashboard({ branchId }).data?.orderCounts;
   const ordersQuery = useOrderList({ branchId, query: { tab } });
+  const branchState = branch && tradingState(branch, now);
   const tabOptions = orderTabSchema.options.map((value) => ({
     value,
     label: TABS[value].label,
     count: value === 'done' ? undefined : orderCounts?.[value],
   }));
 
+  const actions = (
+    <>
+      {canPause && branchState === 'open' && (
+        <IconButton icon="pause-outline" label="Pause new orders" onPress={pauseSheet.open} />
+      )}
+      <IconButton
+        icon="search-outline"
+        label="Search orders"
+        onPress={() => router.push('/orders/search')}
+      />
+    </>
+  );
   return (
-    <TabPage overline={branchName} title="Orders">
-      <ChipTabs label="Order stage" options={tabOptions} value={tab} onChange={setTab} />
-      <PagedList
+    <TabPage overline={branchName} title="Orders" actions={actions}>
+      <ChipTabs
+        label="Order stage"
+        options={tabOptions}
+        value={tab}
+        onChange={(newTab) => router.setParams({ tab: newTab })}
+      />
+      <OrderList
         key={tab}
         query={ordersQuery}
         emptyState={TABS[tab].emptyState}
-        renderItem={(order) => (
-          <OrderCard order={order}>
-            <OrderActions
-              key={order.id}
-              order={order}
-              shape="compact"
-              onAccept={() => setOrderToAccept(order)}
-              onReject={() => setOrderToReject(order)}
-            />
-          </OrderCard>
-        )}
+        header={branch && branchState === 'paused' && <PauseNotice branch={branch} />}
       />
-      {orderToAccept && (
-        <AcceptOrderSheet order={orderToAccept} onClose={() => setOrderToAccept(null)} />
-      )}
-      {orderToReject && (
-        <RejectOrderSheet order={orderToReject} onClose={() => setOrderToReject(null)} />
-      )}
+      {pauseSheet.isOpen && <PauseOrdersSheet branchId={branchId} onClose={pauseSheet.close} />}
     </TabPage>
   );
 }

@@ -10,6 +10,7 @@ import { selectWorkplace, WorkplaceContext } from '@/lib/workplace-context';
 
 import { AccountLoadingPage } from './AccountLoadingPage';
 import { WorkplaceBanners } from './WorkplaceBanners';
+import { WorkplaceEffects } from './WorkplaceEffects';
 
 /** Routes to the sign-in flow until the user has a session, a name and a branch. */
 export function SessionNavigator(): ReactNode {
@@ -24,6 +25,7 @@ export function SessionNavigator(): ReactNode {
     <WorkplaceContext value={{ account, workplace }}>
       <View className="flex-1 bg-canvas">
         {workplace && <WorkplaceBanners />}
+        {workplace && <WorkplaceEffects />}
         <Stack screenOptions={STACK_SCREEN_OPTIONS}>
           <Stack.Protected guard={workplace !== undefined}>
             <Stack.Screen name="(tabs)" />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 import { OfflineBanner } from './OfflineBanner';
+import { WaitingOrderBanner } from './WaitingOrderBanner';
 
 /** Rendered above every signed-in page. It also applies the top inset, so pages do not. */
 export function WorkplaceBanners(): ReactNode {
@@ -12,6 +13,7 @@ export function WorkplaceBanners(): ReactNode {
     <View style={{ paddingTop: insets.top }}>
       <OfflineBanner />
       <NotificationPermissionBanner />
+      <WaitingOrderBanner />
     </View>
   );
 }

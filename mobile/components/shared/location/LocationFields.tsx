@@ -4,12 +4,10 @@ import { type ReactNode, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { TextField } from '@/components/ui/TextField';
-import { usePorts } from '@/lib/ports/ports-context';
 
 import { CurrentLocationButton } from './CurrentLocationButton';
-import { MapMarkerIcon } from './MapMarkerIcon';
+import { PinField } from './PinField';
 import { PlaceSuggestions } from './PlaceSuggestions';
 
 interface LocationFieldsProps {
@@ -20,7 +18,6 @@ interface LocationFieldsProps {
 
 /** Address entry: an area with autocomplete, the street, and a movable pin. */
 export function LocationFields({ value, errors, onChange }: LocationFieldsProps): ReactNode {
-  const { MapView } = usePorts();
   const { area = '', address = '', lat, lng } = value;
   const [isSearching, setIsSearching] = useState(false);
   const missingPinError =
@@ -57,24 +54,10 @@ export function LocationFields({ value, errors, onChange }: LocationFieldsProps)
         error={errors?.address?.message}
       />
       {lat !== undefined && lng !== undefined && (
-        <FieldFrame
-          label="Pin on the map"
-          hint="Tap the map to move the pin to the door. Riders go there."
-        >
-          <View className="h-48 overflow-hidden rounded-16">
-            <MapView
-              markers={[
-                {
-                  id: 'pin',
-                  position: { lat, lng },
-                  label: 'Pin',
-                  icon: <MapMarkerIcon icon="location" fill="dark" />,
-                },
-              ]}
-              onSelectPosition={(position) => onChange({ ...value, ...position })}
-            />
-          </View>
-        </FieldFrame>
+        <PinField
+          position={{ lat, lng }}
+          onChange={(position) => onChange({ ...value, ...position })}
+        />
       )}
     </View>
   );

@@ -1,21 +1,40 @@
 import type { Branch } from '@rumfa/contract/businesses/schemas';
-import { lagosTime } from '@rumfa/contract/core/lagos-time';
+import {
+  addMinutes,
+  DAY_MINUTES,
+  describeMoment,
+  lagosTime,
+} from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
+import { tradingState, type TradingState } from '@rumfa/contract/opening/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import type { GlyphName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
+import type { Tone } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useServerTime } from '@/hooks/use-server-time';
 import { usePermission } from '@/hooks/use-workplace';
 import { useBranchClose } from '@/lib/endpoints/opening';
 
-function describeOpening({ status, closesAt }: Branch): string {
-  if (status === 'closed') return 'Not taking orders';
-  return closesAt ? `Taking orders until ${lagosTime(closesAt)}` : 'Taking orders day and night';
+const STATE_STYLES: Record<TradingState, { title: string; icon: GlyphName; tone: Tone }> = {
+  open: { title: 'Open', icon: 'storefront', tone: 'good' },
+  paused: { title: 'Paused', icon: 'pause', tone: 'caution' },
+  closing: { title: 'Closing', icon: 'moon', tone: 'caution' },
+  closed: { title: 'Closed', icon: 'storefront-outline', tone: 'neutral' },
+};
+
+function describeState(state: TradingState, closesAt: string | null, now: number): string {
+  if (state === 'closing') return 'Closes when the last order is done';
+  if (state !== 'open') return 'Not taking orders';
+  if (!closesAt) return 'Taking orders day and night';
+  const closesWithinDay = new Date(closesAt) < addMinutes(now, DAY_MINUTES);
+  return `Taking orders until ${closesWithinDay ? lagosTime(closesAt) : describeMoment(closesAt, now)}`;
 }
 
 export function OpeningCard({
@@ -26,10 +45,12 @@ export function OpeningCard({
   activeOrderCount: number;
 }): ReactNode {
   const isOnline = useIsOnline();
+  const now = useServerTime();
   const canOpen = usePermission('opening');
   const branchClose = useBranchClose();
   const closeSheet = useDisclosure();
-  const isOpen = branch.status === 'open';
+  const state = tradingState(branch, now);
+  const { title, icon, tone } = STATE_STYLES[state];
 
   async function closeBranch(): Promise<void> {
     if (await branchClose.mutate({ branchId: branch.id })) closeSheet.close();
@@ -44,19 +65,14 @@ export function OpeningCard({
   return (
     <>
       <Row
-        title={isOpen ? 'Open' : 'Closed'}
-        caption={describeOpening(branch)}
-        leading={
-          <IconDisc
-            icon={isOpen ? 'storefront' : 'storefront-outline'}
-            tone={isOpen ? 'good' : 'neutral'}
-          />
-        }
+        title={title}
+        caption={describeState(state, branch.closesAt, now)}
+        leading={<IconDisc icon={icon} tone={tone} />}
         control={
           canOpen && (
             <Toggle
               label="Open for orders"
-              value={isOpen}
+              value={branch.status === 'open'}
               disabled={!isOnline || branchClose.isPending}
               onChange={toggleBranch}
             />

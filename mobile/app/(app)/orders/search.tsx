@@ -1,0 +1,1 @@
+export { OrderSearchPage as default } from '@/components/features/orders/OrderSearchPage';

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { KeepAwakeWhileOpen } from './KeepAwakeWhileOpen';
+import { useOrderPrefetch } from './use-order-prefetch';
+
+/** Background work that runs while a branch is selected. It draws nothing. */
+export function WorkplaceEffects(): ReactNode {
+  useOrderPrefetch();
+  return <KeepAwakeWhileOpen />;
+}
