@@ -10,4 +10,4 @@ create table collections (
   -- The sort key of the staff's list. It is null for a public page payment until that is paid.
   listed_at timestamptz
 );
-create index on collections (branch_id, listed_at, id) where listed_at is not null;
+create index on collections (branch_id, listed_at, id);

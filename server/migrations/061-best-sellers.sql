@@ -42,3 +42,17 @@ end $$;
 create trigger stage_order_items after update of status on orders for each row
   when (new.status = 'completed' and old.status <> 'completed')
   execute function stage_order_items();
+
+-- The last timeline entry holds the completion time on the application's clock.
+create function stage_booking() returns trigger language plpgsql as $$
+begin
+  insert into staged_item_sales values (
+    new.business_id, new.branch_id, new.service_id, 'service', new.service_name,
+    1, new.price_kobo, (new.timeline -> -1 ->> 'at')::timestamptz
+  );
+  return null;
+end $$;
+
+create trigger stage_booking after update of status on bookings for each row
+  when (new.status = 'completed' and old.status <> 'completed')
+  execute function stage_booking();

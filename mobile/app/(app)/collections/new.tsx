@@ -1,0 +1,1 @@
+export { NewCollectionPage as default } from '@/components/features/collections/NewCollectionPage';

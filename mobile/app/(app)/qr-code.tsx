@@ -1,0 +1,1 @@
+export { QrCodePage as default } from '@/components/features/public-pages/QrCodePage';

@@ -1,0 +1,1 @@
+export { RevenuePage as default } from '@/components/features/reports/RevenuePage';

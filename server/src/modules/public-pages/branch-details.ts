@@ -1,0 +1,68 @@
+import { shiftOn, type Timetable } from '@rumfa/contract/businesses/hours';
+import { formatPhone } from '@rumfa/contract/core/contact';
+import { html, type Markup } from '@rumfa/contract/core/html';
+import { datesBetween, formatDate, lagosTime, shiftDate } from '@rumfa/contract/core/lagos-time';
+import { getThumbnailUrl } from '@rumfa/contract/media/schemas';
+
+import { renderLabelledValues } from './layout';
+import type { Storefront } from './storefront';
+
+export function describeHours(timetable: Timetable, date: string): string {
+  const shift = shiftOn(timetable, date);
+  if (!shift) return 'Closed';
+  const [opensAt, closesAt] = [shift.start, shift.end].map(lagosTime);
+  return opensAt === closesAt ? 'Open 24 hours' : `${opensAt}–${closesAt}`;
+}
+
+/** Lists the seven days from `today`, so that dated exceptions appear in place of their weekday. */
+export function renderHours(timetable: Timetable, today: string): Markup {
+  const entries = datesBetween(today, shiftDate(today, 1, 'week')).map((date) => {
+    const dayName = date === today ? 'Today' : formatDate(date, 'dddd');
+    const exceptionLabel = timetable.exceptions.find((exception) => exception.date === date)?.label;
+    return {
+      label: exceptionLabel ? `${dayName} (${exceptionLabel})` : dayName,
+      value: describeHours(timetable, date),
+    };
+  });
+  return html`<section class="card">
+    <h2>Opening hours</h2>
+    ${renderLabelledValues(entries)}
+  </section>`;
+}
+
+/** Shows thumbnails, so a full-size photo is downloaded only when it is tapped. */
+export function renderPhotos(photoUrls: string[]): Markup {
+  const items = photoUrls.map(
+    (url, index) =>
+      html`<li>
+        <a href="${url}"
+          ><img
+            src="${getThumbnailUrl(url)}"
+            alt="Photo ${index + 1}"
+            width="108"
+            height="108"
+            loading="lazy"
+        /></a>
+      </li>`,
+  );
+  return html`<ul class="photos" aria-label="Photos">
+    ${items}
+  </ul>`;
+}
+
+export function renderContact({ business, branch }: Storefront): Markup {
+  const { address, area, phone, whatsapp, email } = branch;
+  return html`<section class="card">
+    <h2>About us</h2>
+    ${business.description && html`<p>${business.description}</p>`}
+    <div>
+      <h3>${address}</h3>
+      <p class="caption">${area}</p>
+    </div>
+    <div class="actions">
+      <a class="button grey" href="tel:${phone}">Call ${formatPhone(phone)}</a>
+      ${whatsapp && html`<a class="button grey" href="whatsapp://send?phone=${whatsapp.replace('+', '')}">WhatsApp</a>`}
+      ${email && html`<a class="button grey" href="mailto:${email}">E-mail</a>`}
+    </div>
+  </section>`;
+}
