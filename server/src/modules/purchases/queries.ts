@@ -33,7 +33,12 @@ async function findPurchase(
       .executeTakeFirst();
     return order && { ...order, link: createOrderLink(order) };
   }
-  return undefined;
+  const booking = await db
+    .selectFrom('bookings')
+    .select([...COLUMNS, 'serviceName'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return booking && { ...booking, link: { type, id, label: `Booking: ${booking.serviceName}` } };
 }
 
 /** Throws `not_found` unless the purchase matches each id given in `scope`. */

@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+
+import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
+import { notificationEndpoints as endpoints } from '@rumfa/contract/notifications/endpoints';
+import { signIn } from '@rumfa/dev/actors/merchant';
+import { readAllPages } from '@rumfa/dev/customer/visit';
+import { notify } from '@rumfa/server/modules/notifications/notify';
+import { transact } from '@rumfa/server/platform/runtime';
+import { expect, test } from 'vitest';
+
+import { newMember, newOwner } from '../support/shop';
+import { listenAs, serverForTests } from './harness';
+
+const stack = await serverForTests();
+
+function sendNotifications(
+  { businessId, branchId },
+  titles: string[],
+  { type = 'order', runtime = stack.server.runtime } = {},
+) {
+  return transact(runtime, async (tx) => {
+    for (const title of titles)
+      await notify(tx, { type, businessId, branchId, targetId: randomUUID(), title });
+  });
+}
+
+function listNotifications({ call }) {
+  return readAllPages((cursor) =>
+    call(endpoints.notificationList, { query: { cursor, limit: 2 } }),
+  );
+}
+
+async function getUnreadCount({ call }) {
+  return (await call(endpoints.notificationSummary, {})).unreadCount;
+}
+
+async function issueDeviceToken({ call }) {
+  return (await call(endpoints.deviceTokenIssue, {})).deviceToken;
+}
+
+function getPushes({ branchId }) {
+  return stack.pushed.filter(({ message }) => message.branchId === branchId);
+}
+
+test('the history is paged newest first', async () => {
+  const owner = await newOwner(stack);
+  await sendNotifications(owner, ['First', 'Second', 'Third']);
+
+  expect((await listNotifications(owner)).map(({ title }) => title)).toEqual([
+    'Third',
+    'Second',
+    'First',
+  ]);
+});
+
+test('the unread count is capped at 100', async () => {
+  const owner = await newOwner(stack);
+  await sendNotifications(owner, Array(101).fill('New order'));
+
+  expect(await getUnreadCount(owner)).toBe(100);
+});
+
+test('marking one notification as read leaves the others unread', async () => {
+  const owner = await newOwner(stack);
+  await sendNotifications(owner, ['First', 'Second']);
+  const [newest] = await listNotifications(owner);
+  await owner.call(endpoints.notificationMarkRead, { notificationId: newest.id });
+
+  expect(await listNotifications(owner)).toMatchObject([{ read: true }, { read: false }]);
+  expect(await getUnreadCount(owner)).toBe(1);
+});
+
+test("another user's notification cannot be marked as read", async () => {
+  const owner = await newOwner(stack);
+  const manager = await newMember(stack, owner, 'manager');
+  await sendNotifications(owner, ['New order']);
+  const [{ id }] = await listNotifications(owner);
+
+  await expect(
+    manager.call(endpoints.notificationMarkRead, { notificationId: id }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
+test('marking all as read does not cover later notifications', async () => {
+  const owner = await newOwner(stack);
+  await sendNotifications(owner, ['First', 'Second']);
+  await owner.call(endpoints.notificationMarkAllRead, {});
+  await sendNotifications(owner, ['Third']);
+
+  expect(await listNotifications(owner)).toMatchObject([
+    { read: false },
+    { read: true },
+    { read: true },
+  ]);
+  expect(await getUnreadCount(owner)).toBe(1);
+});
+
+test("marking all as read leaves a colleague's notifications unread", async () => {
+  const owner = await newOwner(stack);
+  const manager = await newMember(stack, owner, 'manager');
+  await sendNotifications(owner, ['New order']);
+  await owner.call(endpoints.notificationMarkAllRead, {});
+
+  expect(await getUnreadCount(manager)).toBe(1);
+});
+
+test("marking as read is emitted to the user's other devices", async () => {
+  const owner = await newOwner(stack);
+  await sendNotifications(owner, ['New order']);
+  const listener = await listenAs(stack, (await signIn(stack, owner.contact)).token);
+  await owner.call(endpoints.notificationMarkAllRead, {});
+
+  await expect.poll(() => listener.heard('notification:read')).toHaveLength(1);
+});
+
+test('a session keeps one device token', async () => {
+  const owner = await newOwner(stack);
+
+  expect(await issueDeviceToken(owner)).toBe(await issueDeviceToken(owner));
+});
+
+test('a push carries the id of the stored notification', async () => {
+  const owner = await newOwner(stack);
+  const deviceToken = await issueDeviceToken(owner);
+  await sendNotifications(owner, ['New order']);
+  const [{ id }] = await listNotifications(owner);
+
+  await expect
+    .poll(() => getPushes(owner))
+    .toMatchObject([
+      {
+        deviceTokens: [deviceToken],
+        message: { id, businessId: owner.businessId, title: 'New order' },
+      },
+    ]);
+});
+
+test('a signed-out device gets no push', async () => {
+  const owner = await newOwner(stack);
+  const activeToken = await issueDeviceToken(owner);
+  const otherDevice = await signIn(stack, owner.contact);
+  await issueDeviceToken(otherDevice);
+  await otherDevice.call(identityEndpoints.sessionEnd, { body: { everywhere: false } });
+  await sendNotifications(owner, ['New order']);
+
+  await expect.poll(() => getPushes(owner)).toMatchObject([{ deviceTokens: [activeToken] }]);
+});
+
+test('without a push sender, notify runs one query', async () => {
+  const owner = await newOwner(stack);
+  const { db, ports } = stack.server.runtime;
+  const queryIds = new Set();
+  const countingDb = db.withPlugin({
+    transformQuery({ node, queryId }) {
+      queryIds.add(queryId);
+      return node;
+    },
+    transformResult: async ({ result }) => result,
+  });
+  await sendNotifications(owner, ['New order'], {
+    runtime: { ...stack.server.runtime, db: countingDb, ports: { ...ports, push: undefined } },
+  });
+
+  expect(queryIds.size).toBe(1);
+});
