@@ -3,7 +3,7 @@ const SERVER_LAYERS = [
   'webhooks|marketplace|public-pages|reports|home|opening|branches|account-deletion|chat|explore|refunds|dispatch|operations',
   'orders|bookings|ads|collections',
   'payments|deliveries|payouts|reels|reviews',
-  'wallet|products|services|staff',
+  'wallet|products|services|staff|purchases',
   'notifications',
   'businesses',
   'identity|media|addresses',

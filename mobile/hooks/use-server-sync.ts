@@ -3,14 +3,12 @@ import { SECOND_MS } from '@rumfa/contract/core/lagos-time';
 import { useEffect, useRef } from 'react';
 
 import { usePorts } from '@/lib/ports/ports-context';
-import { api } from '@/lib/store/api';
-import { CACHE_TAGS, getTagsInvalidatedByEvent } from '@/lib/store/cache-tags';
+import { api, refetchAllQueries } from '@/lib/store/api';
+import { getTagsInvalidatedByEvent } from '@/lib/store/cache-tags';
 import { type ConnectionState, updateConnection } from '@/lib/store/connection-slice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/store-hooks';
 
 import { useIsForeground } from './use-is-foreground';
-
-const REFETCH_ALL = api.util.invalidateTags([...CACHE_TAGS]);
 
 /** The account query is always subscribed, so refetching it tests whether the server is reachable. */
 const PROBE_SERVER = api.util.invalidateTags(['account']);
@@ -35,11 +33,8 @@ function useSocketConnection(token: string | null): void {
     if (!token) return;
     // The server sends accessChanged after every connect, which covers events missed meanwhile.
     const removeListener = realtime.addListener((eventName, payload) => {
-      dispatch(
-        eventName === accessChanged.name
-          ? REFETCH_ALL
-          : api.util.invalidateTags(getTagsInvalidatedByEvent(eventName, payload)),
-      );
+      if (eventName === accessChanged.name) void dispatch(refetchAllQueries());
+      else dispatch(api.util.invalidateTags(getTagsInvalidatedByEvent(eventName, payload)));
     });
     const closeConnection = realtime.openConnection(token, (isSocketConnected) => {
       dispatch(updateConnection({ isSocketConnected }));
@@ -75,13 +70,16 @@ function usePolling(): void {
   const wasActiveRef = useRef(isActive);
 
   useEffect(() => {
-    if (isActive && !wasActiveRef.current) dispatch(REFETCH_ALL);
+    if (isActive && !wasActiveRef.current) void dispatch(refetchAllQueries());
     wasActiveRef.current = isActive;
   }, [dispatch, isActive]);
 
   useEffect(() => {
     if (!isForeground) return;
-    const timer = setInterval(() => dispatch(isOnline ? REFETCH_ALL : PROBE_SERVER), intervalMs);
+    const timer = setInterval(
+      () => (isOnline ? dispatch(refetchAllQueries()) : dispatch(PROBE_SERVER)),
+      intervalMs,
+    );
     return () => clearInterval(timer);
   }, [dispatch, isForeground, isOnline, intervalMs]);
 }

@@ -14,6 +14,7 @@ const NEW_ORDER: OrderSummary = {
   version: 2,
   status: 'new',
   fulfilment: 'pickup',
+  deliveryStatus: null,
   paid: true,
   customerName: 'Tunde Bakare',
   items: [{ name: 'Party jollof', qty: 2 }],

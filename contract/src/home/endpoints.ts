@@ -12,6 +12,7 @@ const dashboardSchema = z.object({
     .describe('Empty for staff, who do not see revenue'),
   orderCounts: z.record(orderTabSchema.exclude(['done']), z.int()).describe('Paid orders by tab'),
   waitingOrders: z.array(orderSummarySchema).describe('The most urgent paid orders to answer'),
+  hasProducts: z.boolean(),
   lowStock: z.array(z.object({ id, name: z.string(), left: z.int() })),
 });
 export type Dashboard = z.input<typeof dashboardSchema>;

@@ -1,4 +1,7 @@
+import { type DeliveryStatus, isDeliveryLive } from '../deliveries/status';
 import type { OrderState, OrderStatus } from './status';
+
+type DeliverableOrder = OrderState & { deliveryStatus: DeliveryStatus | null };
 
 const ENDED_STATUSES: OrderStatus[] = ['completed', 'rejected', 'cancelled'];
 
@@ -12,9 +15,12 @@ export function canRemoveItem(order: OrderState & { items: { qty: number }[] }):
   return isInKitchen && countUnits(order.items) > 1;
 }
 
-/** The server also refuses the change while a delivery is live. */
-export function canEditAddress(order: OrderState): boolean {
-  return order.fulfilment === 'delivery' && !hasOrderEnded(order);
+export function hasLiveDelivery({ deliveryStatus }: DeliverableOrder): boolean {
+  return deliveryStatus !== null && isDeliveryLive(deliveryStatus);
+}
+
+export function canEditAddress(order: DeliverableOrder): boolean {
+  return order.fulfilment === 'delivery' && !hasOrderEnded(order) && !hasLiveDelivery(order);
 }
 
 export function countUnits(items: { qty: number }[]): number {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, instant, point, requiredText, text, wholeNumber } from '../core/fields';
 import { koboAmount } from '../core/money';
 import { defineRefusals } from '../core/refusal';
+import { deliveryStatusSchema } from '../deliveries/status';
 import { customerSchema } from '../marketplace/customer';
 import { basketLineSchema, pricedLineSchema } from '../products/schemas';
 import { fulfilmentSchema, orderStatusSchema } from './status';
@@ -32,6 +33,7 @@ export const orderSummarySchema = z.object({
   version: z.int(),
   status: orderStatusSchema,
   fulfilment: fulfilmentSchema,
+  deliveryStatus: deliveryStatusSchema.nullable().describe("The latest delivery's status"),
   paid: z.boolean(),
   customerName: z.string(),
   items: z.array(pricedLineSchema.pick({ name: true, qty: true })),

@@ -6,6 +6,10 @@ import { Text } from './Text';
 
 const MAX_COUNT = 99;
 
+export function formatCount(count: number): string {
+  return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
 /** Hidden from screen readers: the control that it decorates includes the count in its label. */
 export function CountBadge({ count, className }: { count: number; className: string }): ReactNode {
   if (count === 0) return null;
@@ -18,7 +22,7 @@ export function CountBadge({ count, className }: { count: number; className: str
       )}
     >
       <Text variant="tabLabel" color="paper" maxFontSizeMultiplier={1.2}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatCount(count)}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { refusal } from '@rumfa/contract/core/refusal';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
@@ -15,14 +16,21 @@ export async function moveToDraftsDirectory(fileUri: string): Promise<string> {
 }
 
 export const deviceLocalFiles: LocalFiles = {
-  uploadFile: ({ url, headers, fileUri, signal, onProgress }) =>
-    new File(fileUri).upload(url, {
+  async uploadFile({ url, headers, fileUri, signal, onProgress }) {
+    const file = new File(fileUri);
+    if (!file.exists)
+      throw refusal(
+        'invalid_input',
+        'That file is no longer on this phone. Remove it and add it again.',
+      );
+    return file.upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       headers,
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
-    }),
+    });
+  },
 
   async deleteFile(fileUri) {
     const file = new File(fileUri);

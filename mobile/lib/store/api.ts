@@ -21,3 +21,14 @@ export const api = createApi({
   refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
   endpoints: () => ({}),
 });
+
+export function waitForRunningQueries(): AppThunk<Promise<unknown>> {
+  return (dispatch) => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+}
+
+export function refetchAllQueries(): AppThunk<Promise<unknown>> {
+  return (dispatch) => {
+    dispatch(api.util.invalidateTags([...CACHE_TAGS]));
+    return dispatch(waitForRunningQueries());
+  };
+}

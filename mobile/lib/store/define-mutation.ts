@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { NO_RESPONSE_STATUS, type RequestError } from '@/lib/backend/request-errors';
 import { showToast } from '@/lib/toast';
 
-import { api } from './api';
+import { api, waitForRunningQueries } from './api';
 import type { CacheTag } from './cache-tags';
 import type { EndpointInput } from './fetch-and-cache';
 import { sendRequest } from './send-request';
@@ -60,7 +60,7 @@ export function defineMutation<E extends Endpoint>(
     ): Promise<AnswerOf<E> | null> {
       setIsPending(true);
       const { data, error } = await dispatch(initiate(input, { track: false }));
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+      await dispatch(waitForRunningQueries());
       setIsPending(false);
       if (!error) return data as AnswerOf<E>;
       onError(error as RequestError);

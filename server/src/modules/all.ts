@@ -7,7 +7,6 @@ import { branches } from './branches/module';
 import { businesses } from './businesses/module';
 import { chat } from './chat/module';
 import { collections } from './collections/module';
-import { deliveries } from './deliveries/module';
 import { dispatch } from './dispatch/module';
 import { explore } from './explore/module';
 import { home } from './home/module';
@@ -39,7 +38,6 @@ export const modules: Module[] = [
   businesses,
   chat,
   collections,
-  deliveries,
   dispatch,
   explore,
   home,

@@ -11,6 +11,7 @@ export interface SmsSender {
 export interface PushMessage {
   id: string;
   type: string;
+  businessId: string;
   branchId: string | null;
   targetId: string;
   title: string;

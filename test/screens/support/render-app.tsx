@@ -1,7 +1,9 @@
 import { jest } from '@jest/globals';
 import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import type { Workplace } from '@rumfa/contract/businesses/schemas';
+import { chatEndpoints } from '@rumfa/contract/chat/endpoints';
 import { homeEndpoints } from '@rumfa/contract/home/endpoints';
+import { notificationEndpoints } from '@rumfa/contract/notifications/endpoints';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -21,6 +23,8 @@ export function createWorkplacePorts(workplace: Partial<Workplace> = {}) {
   });
   ports.backend.setResponse(businessEndpoints.branchDetail, BRANCH);
   ports.backend.setResponse(homeEndpoints.dashboard, DASHBOARD);
+  ports.backend.setResponse(chatEndpoints.chatSummary, { unreadCount: 0 });
+  ports.backend.setResponse(notificationEndpoints.notificationSummary, { unreadCount: 0 });
   return ports;
 }
 

@@ -20,11 +20,13 @@ function describeOrder({ items, totalKobo }: OrderSummary): string {
 
 export function AttentionList({
   dashboard: { waitingOrders, lowStock },
+  pendingBookingCount,
 }: {
   dashboard: Dashboard;
+  pendingBookingCount: number;
 }): ReactNode {
   const [orderToAccept, setOrderToAccept] = useState<OrderSummary | null>(null);
-  const isEmpty = waitingOrders.length === 0 && lowStock.length === 0;
+  const isEmpty = waitingOrders.length === 0 && lowStock.length === 0 && pendingBookingCount === 0;
 
   return (
     <Section title="Needs you">
@@ -44,6 +46,14 @@ export function AttentionList({
           onPress={() => router.push(`/orders/${order.id}`)}
         />
       ))}
+      {pendingBookingCount > 0 && (
+        <LinkRow
+          icon="calendar-outline"
+          title={countOf(pendingBookingCount, 'booking request')}
+          caption="Confirm or decline"
+          onPress={() => router.push('/bookings/requests')}
+        />
+      )}
       {lowStock.map(({ id, name, left }) => (
         <LinkRow
           key={id}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatCount } from '@/components/ui/CountBadge';
 import type { GlyphName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +24,7 @@ export function CountTile({ icon, label, count, onPress }: CountTileProps): Reac
     >
       <View className="flex-row flex-wrap items-center justify-between">
         <IconDisc icon={icon} tone={count ? 'brand' : 'neutral'} size={36} />
-        <Text variant="section">{count ?? '–'}</Text>
+        <Text variant="section">{count === undefined ? '–' : formatCount(count)}</Text>
       </View>
       <Text variant="caption">{label}</Text>
     </Pressable>

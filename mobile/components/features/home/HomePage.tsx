@@ -1,41 +1,61 @@
 import { formatLagos } from '@rumfa/contract/core/lagos-time';
-import { formatNaira } from '@rumfa/contract/core/money';
-import { countOf } from '@rumfa/contract/core/words';
+import { tradingState } from '@rumfa/contract/opening/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OpeningCard } from '@/components/shared/opening/OpeningCard';
+import { PauseNotice } from '@/components/shared/opening/PauseNotice';
 import { QueryFallback } from '@/components/shared/QueryFallback';
-import { FeatureCard } from '@/components/ui/FeatureCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { TabPage } from '@/components/ui/TabPage';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
+import { useBookingSummary } from '@/lib/endpoints/bookings';
 import { useBranchDetail } from '@/lib/endpoints/businesses';
+import { useChatSummary } from '@/lib/endpoints/chat';
 import { useDashboard } from '@/lib/endpoints/home';
+import { useNotificationSummary } from '@/lib/endpoints/notifications';
+import { refetchAllQueries } from '@/lib/store/api';
+import { useAppDispatch } from '@/lib/store/store-hooks';
 
 import { AttentionList } from './AttentionList';
 import { BranchSwitcher } from './BranchSwitcher';
 import { CountTile } from './CountTile';
+import { NextSteps } from './NextSteps';
+import { OpeningCard } from './OpeningCard';
+import { RevenueCard } from './RevenueCard';
 
 export function HomePage(): ReactNode {
+  const dispatch = useAppDispatch();
   const { branchId, businessName } = useWorkplace();
   const now = useServerTime();
   const branchQuery = useBranchDetail({ branchId });
   const dashboardQuery = useDashboard({ branchId });
+  const bookingSummary = useBookingSummary({ branchId }).data;
+  const chatSummary = useChatSummary({ branchId }).data;
+  const notificationSummary = useNotificationSummary({}).data;
   const branch = branchQuery.data;
   const dashboard = dashboardQuery.data;
 
   return (
-    <TabPage overline={formatLagos(now, 'dddd, D MMMM')} title={businessName}>
+    <TabPage
+      overline={formatLagos(now, 'dddd, D MMMM')}
+      title={businessName}
+      actions={
+        <IconButton
+          icon="notifications-outline"
+          label="Notifications"
+          count={notificationSummary?.unreadCount}
+          onPress={() => router.push('/notifications')}
+        />
+      }
+    >
       <View className="-mt-2 px-5 pb-2">
         <BranchSwitcher />
       </View>
       {branch && dashboard ? (
-        <PageScroll
-          onRefresh={() => Promise.all([branchQuery.refetch(), dashboardQuery.refetch()])}
-        >
+        <PageScroll onRefresh={() => dispatch(refetchAllQueries())}>
           <OpeningCard
             branch={branch}
             activeOrderCount={Object.values(dashboard.orderCounts).reduce(
@@ -43,22 +63,39 @@ export function HomePage(): ReactNode {
               0,
             )}
           />
-          {dashboard.today && (
-            <FeatureCard
-              label="Today's revenue"
-              amount={formatNaira(dashboard.today.takingsKobo)}
-              caption={`${countOf(dashboard.today.sales, 'sale')} · ${formatNaira(dashboard.today.netKobo)} net`}
-            />
-          )}
+          {tradingState(branch, now) === 'paused' && <PauseNotice branch={branch} />}
+          {dashboard.today && <RevenueCard {...dashboard.today} />}
           <View className="flex-row gap-3">
             <CountTile
               icon="receipt-outline"
               label="Pending orders"
               count={dashboard.orderCounts.new}
-              onPress={() => router.navigate('/orders')}
+              onPress={() => router.navigate('/orders?tab=new')}
+            />
+            <CountTile
+              icon="calendar-outline"
+              label="Bookings today"
+              count={bookingSummary?.todayCount}
+              onPress={() => router.navigate('/bookings')}
+            />
+            <CountTile
+              icon="chatbubbles-outline"
+              label="Unread messages"
+              count={chatSummary?.unreadCount}
+              onPress={() => router.navigate('/inbox')}
             />
           </View>
-          <AttentionList dashboard={dashboard} />
+          <AttentionList
+            dashboard={dashboard}
+            pendingBookingCount={bookingSummary?.pendingCount ?? 0}
+          />
+          {bookingSummary && (
+            <NextSteps
+              branch={branch}
+              hasProducts={dashboard.hasProducts}
+              hasServices={bookingSummary.hasServices}
+            />
+          )}
         </PageScroll>
       ) : (
         <QueryFallback query={branch ? dashboardQuery : branchQuery} />

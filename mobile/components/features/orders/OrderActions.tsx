@@ -1,10 +1,15 @@
+import { canRequestRider } from '@rumfa/contract/deliveries/status';
+import { hasLiveDelivery, hasOrderEnded } from '@rumfa/contract/orders/edit-rules';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
-import { canMove, type OrderState } from '@rumfa/contract/orders/status';
+import { canMove } from '@rumfa/contract/orders/status';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RequestRiderSheet } from '@/components/shared/deliveries/RequestRiderSheet';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
+import { Button } from '@/components/ui/Button';
 import { useOrderComplete, useOrderDispatch, useOrderReady } from '@/lib/endpoints/orders';
 
 import { RejectOrderSheet } from './RejectOrderSheet';
@@ -15,11 +20,15 @@ const FORWARD_MOVES = [
   { move: 'complete', label: 'Complete' },
 ] as const;
 
-const ACTION_SHEETS = { accept: AcceptOrderSheet, reject: RejectOrderSheet };
+const ACTION_SHEETS = {
+  accept: AcceptOrderSheet,
+  reject: RejectOrderSheet,
+  rider: RequestRiderSheet,
+};
 export type ActionSheetName = keyof typeof ACTION_SHEETS;
 
-export function hasOrderActions(order: OrderState): boolean {
-  return canMove(order, 'accept') || FORWARD_MOVES.some(({ move }) => canMove(order, move));
+export function hasOrderActions(order: OrderSummary): boolean {
+  return order.paid && !hasOrderEnded(order);
 }
 
 /** The sheet that `OrderActions` asks for. The page mounts it, because list rows are recycled. */
@@ -41,7 +50,7 @@ interface OrderActionsProps {
   onOpenSheet(name: ActionSheetName): void;
 }
 
-/** The buttons for the next move that the status table allows. */
+/** The buttons for the next move that the status table allows, and for the order's rider. */
 export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): ReactNode {
   const mutations = {
     ready: useOrderReady(),
@@ -72,12 +81,41 @@ export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): 
   const nextMove = FORWARD_MOVES.find(({ move }) => canMove(order, move));
   if (!nextMove) return null;
   const { mutate, isPending } = mutations[nextMove.move];
+  const needsRider = canRequestRider(order, order.deliveryStatus);
+  const isRiderPrimary = order.status !== 'preparing' && (needsRider || hasLiveDelivery(order));
+  const riderButtonProps = {
+    shape,
+    fill: isRiderPrimary ? 'brand' : 'grey',
+    className: 'flex-1',
+  } as const;
+  const isAwaitingRider = isRiderPrimary && order.deliveryStatus === 'requested';
+
   return (
-    <MutationButton
-      label={nextMove.label}
-      shape={shape}
-      isLoading={isPending}
-      onPress={() => mutate({ branchId: order.branchId, orderId: order.id })}
-    />
+    <View className={isRiderPrimary ? 'flex-row-reverse gap-2' : 'flex-row gap-2'}>
+      {needsRider && (
+        <MutationButton
+          {...riderButtonProps}
+          label="Request a rider"
+          onPress={() => onOpenSheet('rider')}
+        />
+      )}
+      {hasLiveDelivery(order) && (
+        <Button
+          {...riderButtonProps}
+          label="Track rider"
+          onPress={() => router.push(`/orders/${order.id}/rider`)}
+        />
+      )}
+      {!isAwaitingRider && (
+        <MutationButton
+          label={nextMove.label}
+          shape={shape}
+          fill={isRiderPrimary ? 'grey' : 'brand'}
+          className="flex-1"
+          isLoading={isPending}
+          onPress={() => mutate({ branchId: order.branchId, orderId: order.id })}
+        />
+      )}
+    </View>
   );
 }

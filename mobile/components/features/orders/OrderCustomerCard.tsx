@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CallButton } from '@/components/shared/CallButton';
+import { MessageCustomerButton } from '@/components/shared/chat/MessageCustomerButton';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 
 export function OrderCustomerCard({
-  order: { customerName, customerPhone, address, instructions },
+  order: { id, customerName, customerPhone, address, instructions },
 }: {
   order: Order;
 }): ReactNode {
@@ -21,6 +22,7 @@ export function OrderCustomerCard({
           <Text variant="heading">{customerName}</Text>
           {customerPhone ? <Text variant="caption">{formatPhone(customerPhone)}</Text> : null}
         </View>
+        <MessageCustomerButton orderId={id} />
         <CallButton name={customerName} phone={customerPhone} />
       </View>
       {address ? (

@@ -1,7 +1,9 @@
 import type { Order } from '@rumfa/contract/orders/schemas';
 import { type ReactNode, useState } from 'react';
 
+import { RiderCard } from '@/components/shared/deliveries/RiderCard';
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
 import { Badge } from '@/components/ui/Badge';
@@ -61,9 +63,11 @@ export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
         >
           <ReadyTime order={order} />
         </Row>
+        <RiderCard order={order} />
         <OrderItemsCard order={order} />
         <OrderCustomerCard order={order} />
         <OrderEditButtons order={order} />
+        {order.paid && <RefundsCard paymentRef={order.paymentRef} />}
         <TimelineCard entries={order.timeline} />
       </PageScroll>
       {openSheetName && (

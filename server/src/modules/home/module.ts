@@ -6,7 +6,7 @@ import type { Module } from '../../platform/module';
 import { route } from '../../platform/routes';
 import type { Runtime } from '../../platform/runtime';
 import { countActiveOrders, listOrders } from '../orders/queries';
-import { listLowStock } from '../products/queries';
+import { listLowStock, productsOf } from '../products/queries';
 
 const MOST_ROWS = 3;
 
@@ -29,16 +29,23 @@ async function readToday(runtime: Runtime, branchId: string): Promise<Dashboard[
 export const home: Module = {
   routes: [
     route(homeEndpoints.dashboard, async ({ caller: { branchId, role } }, runtime) => {
-      const [today, orderCounts, newOrders, lowStock] = await Promise.all([
+      const [today, orderCounts, newOrders, lowStock, anyProduct] = await Promise.all([
         can(role, 'revenue') ? readToday(runtime, branchId) : null,
         countActiveOrders(runtime, branchId),
         listOrders(runtime, branchId, { tab: 'new', limit: MOST_ROWS }),
         can(role, 'catalogue') ? listLowStock(runtime, branchId, MOST_ROWS) : [],
+        productsOf(runtime, branchId)
+          .clearSelect()
+          .select('id')
+          .orderBy('searchName')
+          .limit(1)
+          .executeTakeFirst(),
       ]);
       return {
         today,
         orderCounts,
         waitingOrders: newOrders.items.filter(({ paid }) => paid),
+        hasProducts: anyProduct !== undefined,
         lowStock,
       };
     }),

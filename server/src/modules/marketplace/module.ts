@@ -13,9 +13,10 @@ export const marketplace: Module = {
   routes: [
     route(endpoints.listingList, ({ query }, runtime) => listListings(runtime, query)),
     route(endpoints.listingDetail, ({ params }, runtime) => readListing(runtime, params.branchId)),
-    route(endpoints.listingProducts, ({ params, query }, runtime) =>
-      listProducts(runtime, params.branchId, query),
-    ),
+    route(endpoints.listingProducts, async ({ params, query }, runtime) => {
+      await readListing(runtime, params.branchId);
+      return listProducts(runtime, params.branchId, query);
+    }),
     changeRoute(endpoints.customerOrderPlace, ({ body }, tx) => placeOrder(tx, body)),
     route(endpoints.customerOrderDetail, ({ params }, runtime) => readOrder(runtime, params)),
     changeRoute(endpoints.customerOrderCancel, async ({ params }, tx) => {

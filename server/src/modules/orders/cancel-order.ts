@@ -1,4 +1,5 @@
 import type { Tx } from '../../platform/runtime';
+import { cancelLiveDelivery } from '../deliveries/live-delivery';
 import { moveStock } from '../products/move-stock';
 import { endWithRefund } from './end-order';
 import type { OrderRow } from './tables';
@@ -10,6 +11,7 @@ export async function cancelAcceptedOrder(
   { reason, restock }: { reason: string; restock: boolean },
   by: string,
 ): Promise<OrderRow> {
+  await cancelLiveDelivery(tx, order.id);
   const cancelledOrder = await endWithRefund(tx, order, 'cancel', { reason, by });
   if (restock)
     await moveStock(

@@ -45,6 +45,7 @@ export const SUMMARY_COLUMNS = [
   'version',
   'status',
   'fulfilment',
+  'deliveryStatus',
   'paid',
   'customerName',
   'items',

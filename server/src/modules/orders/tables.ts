@@ -1,3 +1,4 @@
+import type { DeliveryStatus } from '@rumfa/contract/deliveries/status';
 import type { TimelineEntry } from '@rumfa/contract/orders/schemas';
 import type { Fulfilment, OrderStatus, OrderTab } from '@rumfa/contract/orders/status';
 import type { PricedLine } from '@rumfa/contract/products/schemas';
@@ -35,6 +36,8 @@ declare module '../../platform/database' {
       addressLng: number | null;
       instructions: string | null;
       status: Generated<OrderStatus>;
+      /** Maintained by a trigger on `deliveries`. */
+      deliveryStatus: GeneratedAlways<DeliveryStatus | null>;
       paymentRef: string;
       paid: Generated<boolean>;
       acceptBy: Date | null;

@@ -1,4 +1,4 @@
-import { canEditAddress } from '@rumfa/contract/orders/edit-rules';
+import { canEditAddress, hasLiveDelivery } from '@rumfa/contract/orders/edit-rules';
 import { type DeliveryAddress, orderRefusal } from '@rumfa/contract/orders/schemas';
 
 import type { Tx } from '../../platform/runtime';
@@ -11,6 +11,8 @@ export async function updateAddress(
   { address, lat, lng, instructions }: DeliveryAddress,
   by: string,
 ): Promise<OrderRow> {
+  if (hasLiveDelivery(order))
+    throw orderRefusal('address_locked', 'Cancel the rider first, then correct the address.');
   if (!canEditAddress(order)) {
     throw orderRefusal('address_locked', `Order #${order.number} is not waiting to be delivered.`);
   }

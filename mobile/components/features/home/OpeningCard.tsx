@@ -62,6 +62,15 @@ export function OpeningCard({
     else void closeBranch();
   }
 
+  if (branch.archived) {
+    return (
+      <Row
+        title="This business has closed"
+        caption="Customers can no longer find it."
+        leading={<IconDisc icon="archive-outline" tone="neutral" />}
+      />
+    );
+  }
   return (
     <>
       <Row
