@@ -1,5 +1,5 @@
 import type { Point } from '@rumfa/contract/core/fields';
-import { type MouseEvent, type ReactNode, useId, useState } from 'react';
+import { type MouseEvent, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -7,23 +7,49 @@ import { COLORS } from '@/constants/theme';
 import { getBoundingRegion } from '@/lib/map-region';
 import type { MapViewProps } from '@/lib/ports/maps';
 
-const METRES_PER_DEGREE = 111_200;
-const GRID_SPACINGS_METRES = [100, 250, 500, 1000, 2500, 5000, 25_000];
-const MAX_GRID_SPACING_METRES = 250_000;
-const MIN_GRID_SPACING_PIXELS = 40;
+import { StreetPattern } from './StreetPattern';
 
-/** Draws the markers to scale on a metre grid. The preview loads no map tiles. */
-export function SchematicMapView({ markers, onSelectPosition }: MapViewProps): ReactNode {
-  const patternId = useId();
+const METRES_PER_DEGREE = 111_200;
+const SCALE_STEPS_METRES = [100, 250, 500, 1000, 2500, 5000, 10_000, 25_000, 50_000, 100_000];
+const MAX_SCALE_METRES = 250_000;
+const MIN_SCALE_PIXELS = 36;
+const SCALE_BARS_PER_TILE = 4;
+
+function ScaleBar({ metres, pixels }: { metres: number; pixels: number }): ReactNode {
+  return (
+    <View style={styles.scaleBar}>
+      <View
+        style={{
+          width: pixels,
+          height: 5,
+          borderWidth: 1.5,
+          borderTopWidth: 0,
+          borderColor: COLORS.ink,
+        }}
+      />
+      <Text variant="tabLabel" color="ink">
+        {metres < 1000 ? `${metres} m` : `${metres / 1000} km`}
+      </Text>
+    </View>
+  );
+}
+
+/** Draws the markers and the path to scale. The preview loads no map tiles. */
+export function SchematicMapView({
+  markers,
+  path = [],
+  onSelectPosition,
+}: MapViewProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 320, height: 200 });
   const region = getBoundingRegion(markers.map(({ position }) => position));
+  const [initialCentre] = useState({ lat: region.latitude, lng: region.longitude });
   // Near the equator a degree of longitude is within 3% of a degree of latitude.
   const pixelsPerDegree = Math.min(width / region.longitudeDelta, height / region.latitudeDelta);
   const pixelsPerMetre = pixelsPerDegree / METRES_PER_DEGREE;
-  const gridMetres =
-    GRID_SPACINGS_METRES.find((metres) => metres * pixelsPerMetre >= MIN_GRID_SPACING_PIXELS) ??
-    MAX_GRID_SPACING_METRES;
-  const gridPixels = gridMetres * pixelsPerMetre;
+  const scaleMetres =
+    SCALE_STEPS_METRES.find((metres) => metres * pixelsPerMetre >= MIN_SCALE_PIXELS) ??
+    MAX_SCALE_METRES;
+  const scalePixels = scaleMetres * pixelsPerMetre;
 
   function projectPoint({ lat, lng }: Point): { left: number; top: number } {
     return {
@@ -40,7 +66,7 @@ export function SchematicMapView({ markers, onSelectPosition }: MapViewProps): R
     });
   }
 
-  const origin = projectPoint({ lat: 0, lng: 0 });
+  const pathPoints = path.map(projectPoint).map(({ left, top }) => `${left},${top}`);
   return (
     <View
       style={StyleSheet.absoluteFill}
@@ -54,29 +80,20 @@ export function SchematicMapView({ markers, onSelectPosition }: MapViewProps): R
         onClick={reportClick}
         style={{ background: COLORS.paper }}
       >
-        <pattern
-          id={patternId}
-          patternUnits="userSpaceOnUse"
-          viewBox="0 0 120 120"
-          x={origin.left % (gridPixels * 3)}
-          y={origin.top % (gridPixels * 3)}
-          width={gridPixels * 3}
-          height={gridPixels * 3}
-        >
-          {Array.from({ length: 9 }, (_, index) => (
-            <rect
-              key={index}
-              x={(index % 3) * 40 + 2}
-              y={Math.floor(index / 3) * 40 + 2}
-              width={36}
-              height={36}
-              rx={4}
-              fill={index === 4 ? COLORS['good-soft'] : COLORS.rule}
-            />
-          ))}
-        </pattern>
-        <rect width="100%" height="100%" fill={`url(#${patternId})`} />
+        <StreetPattern
+          tilePixels={scalePixels * SCALE_BARS_PER_TILE}
+          origin={projectPoint(initialCentre)}
+        />
+        <polyline
+          points={pathPoints.join(' ')}
+          fill="none"
+          stroke={COLORS.ink}
+          strokeWidth={3}
+          strokeDasharray="5 8"
+          strokeLinecap="round"
+        />
       </svg>
+      <ScaleBar metres={scaleMetres} pixels={scalePixels} />
       {markers.map(({ id, position, label, icon }) => (
         <div
           key={id}
@@ -93,12 +110,22 @@ export function SchematicMapView({ markers, onSelectPosition }: MapViewProps): R
           {icon}
         </div>
       ))}
-      <View style={{ position: 'absolute', left: 12, bottom: 10, pointerEvents: 'none' }}>
-        <Text variant="tabLabel" color="ink">
-          {gridMetres < 1000 ? `${gridMetres} m` : `${gridMetres / 1000} km`}
-        </Text>
-        <View style={{ width: gridPixels, height: 2, backgroundColor: COLORS.ink }} />
-      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scaleBar: {
+    position: 'absolute',
+    left: 12,
+    bottom: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 12,
+    backgroundColor: COLORS.paper,
+    pointerEvents: 'none',
+  },
+});

@@ -2,7 +2,6 @@ import { formatNaira } from '@rumfa/contract/core/money';
 import type { Delivery } from '@rumfa/contract/deliveries/schemas';
 import { isDeliveryAborted, isDeliveryLive } from '@rumfa/contract/deliveries/status';
 import type { Order } from '@rumfa/contract/orders/schemas';
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,7 +14,7 @@ import type { GlyphName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { Totals, type TotalsLine } from '@/components/ui/Totals';
-import { showToast } from '@/lib/toast';
+import { openLink } from '@/lib/links';
 
 interface ContactLineProps {
   icon: GlyphName;
@@ -45,10 +44,6 @@ function getChargeLine({ status, feeKobo, isBilled }: Delivery): TotalsLine {
   return { label: 'Quoted price', value: formatNaira(feeKobo) };
 }
 
-function openTrackingPage(url: string): void {
-  openBrowserAsync(url).catch(() => showToast('bad', 'The tracking page could not be opened.'));
-}
-
 function PartnerDetails({ delivery }: { delivery: Delivery }): ReactNode {
   const { status, externalId, trackingUrl } = delivery;
   const referenceLines = externalId ? [{ label: 'Trip number', value: externalId }] : [];
@@ -62,7 +57,7 @@ function PartnerDetails({ delivery }: { delivery: Delivery }): ReactNode {
           icon="open-outline"
           shape="compact"
           fill="grey"
-          onPress={() => openTrackingPage(trackingUrl)}
+          onPress={() => openLink(trackingUrl)}
         />
       ) : null}
     </>

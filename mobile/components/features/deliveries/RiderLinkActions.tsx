@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useWorkplace } from '@/hooks/use-workplace';
-import { showToast } from '@/lib/toast';
+import { copyLink, shareLink } from '@/lib/links';
 
 export function RiderLinkActions({
   riderLink,
@@ -14,19 +13,6 @@ export function RiderLinkActions({
   orderNumber: number;
 }): ReactNode {
   const { businessName } = useWorkplace();
-
-  async function copyLink(): Promise<void> {
-    if (await setStringAsync(riderLink))
-      showToast('good', 'Link copied. Send it only to the rider.');
-    else showToast('bad', 'The link could not be copied. Try again.');
-  }
-
-  function shareLink(): void {
-    Share.share({ message: `${businessName} delivery, order #${orderNumber}: ${riderLink}` }).catch(
-      copyLink,
-    );
-  }
-
   return (
     <View className="flex-row gap-2">
       <Button
@@ -34,15 +20,14 @@ export function RiderLinkActions({
         accessibleLabel="Copy link"
         shape="block"
         fill="grey"
-        className="flex-1"
-        onPress={copyLink}
+        onPress={() => copyLink(riderLink)}
       />
       <Button
         label="Send link to rider"
         icon="share-outline"
         shape="block"
-        className="flex-[3]"
-        onPress={shareLink}
+        className="flex-1"
+        onPress={() => shareLink(riderLink, `${businessName} delivery, order #${orderNumber}:`)}
       />
     </View>
   );
