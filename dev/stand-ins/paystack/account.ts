@@ -21,6 +21,46 @@ export interface HeldRefund {
   status: 'pending' | 'processing' | 'processed' | 'failed' | 'needs-attention';
 }
 
+export interface RecipientRecord {
+  id: number;
+  recipient_code: string;
+  name: string;
+  bank_code: string;
+  account_number: string;
+}
+
+export const PENDING_TRANSFER_STATUSES = ['pending', 'otp', 'received'] as const;
+/** Paystack sends no event for the other statuses. */
+const TRANSFER_EVENT_STATUSES = ['success', 'failed', 'reversed'];
+
+export interface TransferRecord {
+  id: number;
+  reference: string;
+  amount: number;
+  /** The narration that the sender gave. It never says why a transfer failed. */
+  reason?: string;
+  recipient: RecipientRecord;
+  status:
+    | (typeof PENDING_TRANSFER_STATUSES)[number]
+    | 'success'
+    | 'failed'
+    | 'reversed'
+    | 'abandoned'
+    | 'blocked'
+    | 'rejected';
+}
+
+export interface DisputeRecord {
+  id: number;
+  transaction_reference: string;
+  refund_amount: number;
+  resolution: 'merchant-accepted' | 'declined';
+}
+
+export function serializeTransfer(transfer: TransferRecord): object {
+  return { ...transfer, currency: 'NGN', failures: null, transferred_at: null };
+}
+
 export function signedWebhook(
   event: string,
   data: object,
@@ -47,12 +87,19 @@ export class PaystackAccount {
     lastId: 4_000_000_000,
     charges: {} as Record<string, HeldCharge>,
     refunds: [] as HeldRefund[],
+    disputes: [] as DisputeRecord[],
+    recipients: [] as RecipientRecord[],
+    transfers: [] as TransferRecord[],
   };
   webhookUrl = '';
   /** How many times each event is delivered: 0 loses it, 2 doubles it. */
   webhookCopies = 1;
   /** Accounts on Paystack's older refund API drop the reference that we send. */
   keepsRefundReferences = true;
+  /** When true, new transfers are refused because the platform's own balance is too low. */
+  hasLowBalance = false;
+  /** When true, every API call is answered with 429. */
+  isRateLimited = false;
 
   nextId(): number {
     return (this.records.lastId += 1);
@@ -78,7 +125,48 @@ export class PaystackAccount {
     await this.announce(`refund.${status}`, {
       status,
       transaction_reference,
-      amount: String(amount),
+      amount: refund.id % 2 === 0 ? amount : String(amount),
     });
+  }
+
+  findTransfer(reference: string): TransferRecord | undefined {
+    return this.records.transfers.find((transfer) => transfer.reference === reference);
+  }
+
+  async setTransferStatus(reference: string, status: TransferRecord['status']): Promise<void> {
+    const transfer = this.findTransfer(reference);
+    if (!transfer) throw new Error(`Paystack has no transfer with reference ${reference}.`);
+    transfer.status = status;
+    if (TRANSFER_EVENT_STATUSES.includes(status))
+      await this.announce(`transfer.${status}`, serializeTransfer(transfer));
+  }
+
+  /** Opens a dispute on the charge `reference` and resolves it. By default the whole charge is lost. */
+  async disputeCharge(
+    reference: string,
+    outcome: Partial<Pick<DisputeRecord, 'refund_amount' | 'resolution'>> = {},
+  ): Promise<DisputeRecord> {
+    const charge = this.records.charges[reference];
+    if (charge?.status !== 'success')
+      throw new Error(`Paystack has no paid charge with reference ${reference}.`);
+    const { refund_amount = charge.amount, resolution = 'merchant-accepted' } = outcome;
+    const dispute = {
+      id: this.nextId(),
+      transaction_reference: reference,
+      refund_amount,
+      resolution,
+    };
+    this.records.disputes.push(dispute);
+
+    const eventData = {
+      ...dispute,
+      transaction_reference: null,
+      transaction: describeCharge(charge),
+    };
+    const unresolvedData = { ...eventData, status: 'awaiting-merchant-feedback', resolution: null };
+    await this.announce('charge.dispute.create', unresolvedData);
+    await this.announce('charge.dispute.remind', unresolvedData);
+    await this.announce('charge.dispute.resolve', { ...eventData, status: 'resolved' });
+    return dispute;
   }
 }

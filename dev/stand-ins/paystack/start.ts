@@ -5,8 +5,10 @@ import { LOCAL_SECRETS } from '../../local-settings';
 import { type Outage, sufferOutages } from '../outage';
 import { PaystackAccount } from './account';
 import { refuse } from './answers';
+import { serveBanks } from './bank-api';
 import { serveCharges } from './charge-api';
 import { serveCheckout } from './checkout-page';
+import { serveTransfers } from './transfer-api';
 
 export interface PaystackStandIn {
   url: string;
@@ -27,8 +29,12 @@ export async function startPaystack(port = 0): Promise<PaystackStandIn> {
     api.addHook('onRequest', async ({ headers }, reply) => {
       if (headers.authorization !== `Bearer ${LOCAL_SECRETS.PAYSTACK_SECRET_KEY}`)
         return refuse(reply, 401, 'Invalid key');
+      if (account.isRateLimited)
+        return refuse(reply.header('x-ratelimit-reset', 60), 429, 'Rate limit exceeded');
     });
     serveCharges(api, account);
+    serveBanks(api);
+    serveTransfers(api, account);
   });
   standIn.url = await http.listen({ host: '127.0.0.1', port });
   return standIn;
