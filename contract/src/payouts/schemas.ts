@@ -9,6 +9,10 @@ export const MIN_PAYOUT_KOBO = 100_000;
 export const MIN_TRANSFER_KOBO = 10_000;
 export const ACCOUNT_NUMBER_LENGTH = 10;
 
+export function getMinPayoutKobo(isClosing: boolean): number {
+  return isClosing ? MIN_TRANSFER_KOBO : MIN_PAYOUT_KOBO;
+}
+
 export const bankSchema = z.object({ code: z.string(), name: z.string() });
 export type Bank = z.infer<typeof bankSchema>;
 
@@ -55,7 +59,7 @@ export const newPayoutSchema = z
     closing: z.boolean().default(false).describe('Pays out the whole balance and ends trading'),
   })
   .superRefine(({ amountKobo, closing }, context) => {
-    const minKobo = closing ? MIN_TRANSFER_KOBO : MIN_PAYOUT_KOBO;
+    const minKobo = getMinPayoutKobo(closing);
     if (amountKobo >= minKobo) return;
     context.addIssue({
       code: 'custom',

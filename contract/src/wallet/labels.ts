@@ -1,4 +1,5 @@
 import { formatDate } from '../core/lagos-time';
+import { formatNaira } from '../core/money';
 import type { PaymentPurpose } from '../payments/schemas';
 import type { TxnReason, TxnStatus } from './ledger';
 import type { StatementPeriod, WalletTxn } from './schemas';
@@ -40,6 +41,10 @@ export function describeSale({
   if (!purpose) return '';
   const subject = orderNumber === null ? PURPOSE_LABELS[purpose] : `Order #${orderNumber}`;
   return payerName ? `${subject} · ${payerName}` : subject;
+}
+
+export function formatSignedNaira(amountKobo: number): string {
+  return `${amountKobo > 0 ? '+' : ''}${formatNaira(amountKobo)}`;
 }
 
 export function describePeriod({ firstDate, lastDate }: StatementPeriod): string {

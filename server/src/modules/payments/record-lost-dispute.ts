@@ -29,7 +29,6 @@ export async function recordLostDispute(
     status: 'processed',
     checkAt: null,
   });
-  await reverseSale(tx, payment, { reason: 'dispute', amountKobo, ref: reference });
   await notify(tx, {
     type: 'refund',
     businessId: payment.businessId,
@@ -37,4 +36,5 @@ export async function recordLostDispute(
     targetId: reference,
     title: `A customer's bank took back ${formatNaira(amountKobo)} after a dispute`,
   });
+  await reverseSale(tx, payment, { reason: 'dispute', amountKobo, ref: reference });
 }

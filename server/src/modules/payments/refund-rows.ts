@@ -56,11 +56,15 @@ export async function updateRefund(
 }
 
 /** Counts the refunds that customers are still owed, including stuck ones. */
-export async function countRefundsInProgress({ db }: Reader, businessId: string): Promise<number> {
+export async function countRefundsInProgress(
+  { db }: Reader,
+  { businessId, branchId }: { businessId: string; branchId: string },
+): Promise<number> {
   const { count } = await db
     .selectFrom('refunds')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('businessId', '=', businessId)
+    .where('branchId', '=', branchId)
     .where('status', '<>', sql.lit('processed'))
     .executeTakeFirstOrThrow();
   return count;

@@ -5,6 +5,7 @@ import { type NewPayout, payoutRefusal } from '@rumfa/contract/payouts/schemas';
 import { startJob } from '../../platform/jobs';
 import { lockRequestId } from '../../platform/locks';
 import type { Tx } from '../../platform/runtime';
+import { endTrading } from '../businesses/end-trading';
 import { readBalances } from '../wallet/balances';
 import { lockBalance } from '../wallet/ledger';
 import { markBankAccountUsed } from './bank-accounts';
@@ -56,6 +57,8 @@ export async function requestPayout(
     return existingPayout;
   }
 
+  // Branches are locked before the wallet. A refusal below rolls this back.
+  if (closing) await endTrading(tx, businessId);
   await assertPayable(tx, businessId, amountKobo);
   if (closing) await assertFinalBalance(tx, businessId, amountKobo);
   const bankDetails = await markBankAccountUsed(tx, { businessId, bankAccountId });
