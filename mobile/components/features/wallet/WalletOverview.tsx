@@ -1,0 +1,97 @@
+import { describeMoment, lagosDate, lagosTime } from '@rumfa/contract/core/lagos-time';
+import { formatNaira } from '@rumfa/contract/core/money';
+import { CLEARING_HOURS } from '@rumfa/contract/wallet/ledger';
+import type { WalletSummary } from '@rumfa/contract/wallet/schemas';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FeatureCard } from '@/components/ui/FeatureCard';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { Totals } from '@/components/ui/Totals';
+import { usePayoutInProgress } from '@/hooks/use-payout-in-progress';
+import { useServerTime } from '@/hooks/use-server-time';
+
+function describeClearingTime(
+  { firstAt, lastAt }: WalletSummary['clearing'][number],
+  now: number,
+): string {
+  if (!firstAt || !lastAt) return 'Not completed yet';
+  const isToday = lagosDate(firstAt) === lagosDate(now);
+  const start = isToday ? `Today, ${lagosTime(firstAt)}` : describeMoment(firstAt, now);
+  return lagosTime(firstAt) === lagosTime(lastAt) ? start : `${start}–${lagosTime(lastAt)}`;
+}
+
+export function WalletOverview({
+  summary: { availableKobo, pendingKobo, clearing },
+}: {
+  summary: WalletSummary;
+}): ReactNode {
+  const now = useServerTime();
+  const payout = usePayoutInProgress();
+
+  return (
+    <>
+      <FeatureCard
+        label="Available balance"
+        amount={formatNaira(availableKobo)}
+        caption={`${formatNaira(pendingKobo)} pending`}
+        action={
+          <Button
+            label="Request payout"
+            shape="compactPill"
+            onPress={() => router.push('/payouts/new')}
+          />
+        }
+      />
+      {availableKobo < 0 && (
+        <Notice
+          tone="bad"
+          message="Your balance is below zero, so payouts and ads are on hold. Keep selling: new sales pay it off."
+        />
+      )}
+      {payout && (
+        <LinkRow
+          icon="time-outline"
+          tone="caution"
+          title="Payout processing"
+          caption={`${formatNaira(payout.amountKobo)} to ${payout.bankName}`}
+          onPress={() => router.push(`/payouts/${payout.id}`)}
+        />
+      )}
+      {clearing.length > 0 && (
+        <Card title="What clears when">
+          <Totals
+            lines={clearing.map((group) => ({
+              label: describeClearingTime(group, now),
+              value: formatNaira(group.amountKobo),
+            }))}
+          />
+          <Text variant="caption">
+            A sale is available {CLEARING_HOURS} hours after you complete it.
+          </Text>
+        </Card>
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          label="Payout history"
+          shape="compactPill"
+          fill="white"
+          className="flex-1"
+          onPress={() => router.push('/payouts')}
+        />
+        <Button
+          label="Statements"
+          shape="compactPill"
+          fill="white"
+          className="flex-1"
+          onPress={() => router.push('/statements')}
+        />
+      </View>
+    </>
+  );
+}
