@@ -9,16 +9,37 @@ interface Draft<Value> {
   deleteValue(): void;
 }
 
-/** The signed-in user's persisted draft under `key`. `Value` must be JSON-serializable. */
-export function useDraft<Value>(key: string): Draft<Value> {
+export interface DraftGroup<Value> {
+  /** The keys do not include the group's prefix. */
+  draftsByKey: Record<string, Value>;
+  saveDraft(key: string, value: Value): void;
+  deleteDraft(key: string): void;
+}
+
+/** The signed-in user's persisted drafts under `keyPrefix`. `Value` must be JSON-serializable. */
+export function useDraftGroup<Value>(keyPrefix: string): DraftGroup<Value> {
   const dispatch = useAppDispatch();
   const userId = useAccount().user.id;
-  const value = useAppSelector((state) => state.drafts.draftsByUserId[userId]?.[key]);
+  const userDrafts = useAppSelector((state) => state.drafts.draftsByUserId[userId]);
+  const entries = Object.entries(userDrafts ?? {})
+    .filter(([key]) => key.startsWith(keyPrefix))
+    .map(([key, value]) => [key.slice(keyPrefix.length), value]);
 
   return {
-    value: value as Value | undefined,
+    draftsByKey: Object.fromEntries(entries),
     // The store freezes what it holds, and react-hook-form mutates its values in place.
-    saveValue: (newValue) => dispatch(saveDraft({ userId, key, value: structuredClone(newValue) })),
-    deleteValue: () => dispatch(deleteDraft({ userId, key })),
+    saveDraft: (key, value) =>
+      dispatch(saveDraft({ userId, key: keyPrefix + key, value: structuredClone(value) })),
+    deleteDraft: (key) => dispatch(deleteDraft({ userId, key: keyPrefix + key })),
+  };
+}
+
+/** The signed-in user's persisted draft under `key`. */
+export function useDraft<Value>(key: string): Draft<Value> {
+  const { draftsByKey, saveDraft: saveByKey, deleteDraft: deleteByKey } = useDraftGroup<Value>('');
+  return {
+    value: draftsByKey[key],
+    saveValue: (value) => saveByKey(key, value),
+    deleteValue: () => deleteByKey(key),
   };
 }

@@ -17,7 +17,8 @@ async function downscalePhoto(file: File): Promise<string> {
     height: bitmap.height * scale,
   });
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL('image/jpeg', 0.8);
+  // The fragment makes the URI unique when one file is picked twice, as it is on a phone.
+  return `${canvas.toDataURL('image/jpeg', 0.8)}#${crypto.randomUUID()}`;
 }
 
 function BrowserPhotoViewer({ uris, initialIndex, onClose }: PhotoViewerProps): ReactNode {

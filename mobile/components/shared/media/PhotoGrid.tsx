@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { resolveMediaUri } from '@/lib/media-uri';
@@ -56,12 +57,17 @@ export function PhotoGrid({ uris, maxCount, onChange, ...frameProps }: PhotoGrid
           <Pressable
             key={index}
             role="button"
-            aria-label={`${frameProps.label} ${index + 1} of ${uris.length}`}
+            aria-label={`${frameProps.label} ${index + 1} of ${uris.length}${isMediaUrl(uri) ? '' : ', not uploaded yet'}`}
             aria-expanded={index === selectedIndex}
             onPress={() => setSelectedIndex(index === selectedIndex ? -1 : index)}
             className={`rounded-22 border-2 p-0.5 active:opacity-70 ${index === selectedIndex ? 'border-ink' : 'border-transparent'}`}
           >
             <Thumbnail uri={uri} size={TILE_SIZE} />
+            {!isMediaUrl(uri) && (
+              <View className="absolute bottom-1.5 right-1.5">
+                <IconDisc icon="cloud-upload-outline" size={28} />
+              </View>
+            )}
           </Pressable>
         ))}
         {uris.length < maxCount && (

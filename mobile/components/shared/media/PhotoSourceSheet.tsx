@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { PermissionPanel } from '@/components/ui/PermissionPanel';
@@ -38,16 +38,24 @@ export function PhotoSourceSheet({ maxCount, onPick, onClose }: PhotoSourceSheet
   const { photos, openSettings } = usePorts();
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const [pickedUris, setPickedUris] = useState<string[]>([]);
+
+  // An effect event, because an upload may change the caller's photo list while the picker is open.
+  const deliverPhotos = useEffectEvent((uris: string[]) => {
+    onPick(uris);
+    onClose();
+  });
+  useEffect(() => {
+    if (pickedUris.length > 0) deliverPhotos(pickedUris);
+  }, [pickedUris]);
 
   // The sheet stays mounted meanwhile: iOS cannot present a picker while a modal is being dismissed.
   async function pickPhotos(source: PhotoSource): Promise<void> {
     setActiveSource(source);
     const result = await photos.pickPhotos(source, maxCount).catch(reportUnreadablePhoto);
     setActiveSource(null);
-    if (result === 'denied') return setDeniedSource(source);
-    if (result.length === 0) return;
-    onPick(result);
-    onClose();
+    if (result === 'denied') setDeniedSource(source);
+    else setPickedUris(result);
   }
 
   const denied = deniedSource && SOURCES[deniedSource];

@@ -1,11 +1,14 @@
 import { mediaEndpoints } from '@rumfa/contract/media/endpoints';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useUpload } from '@/hooks/use-upload';
+
+/** A failed upload marks the app offline, so retrying on every reconnect could loop forever. */
+const MAX_AUTOMATIC_ATTEMPTS = 3;
 
 interface PhotoUploaderProps {
   fileUri: string;
@@ -15,13 +18,17 @@ interface PhotoUploaderProps {
 /** Uploads one local photo whenever the app is online. Key it by `fileUri`. */
 export function PhotoUploader({ fileUri, onUploaded }: PhotoUploaderProps): ReactNode {
   const isOnline = useIsOnline();
+  const automaticAttemptsRef = useRef(0);
   const { startUpload, progress, error, data } = useUpload(mediaEndpoints.mediaUpload);
 
   function uploadPhoto(): void {
     if (progress === null) void startUpload({ query: { kind: 'photo' } }, fileUri);
   }
 
-  const handleOnline = useEffectEvent(uploadPhoto);
+  const handleOnline = useEffectEvent(() => {
+    automaticAttemptsRef.current += 1;
+    if (automaticAttemptsRef.current <= MAX_AUTOMATIC_ATTEMPTS) uploadPhoto();
+  });
   useEffect(() => {
     if (isOnline) handleOnline();
   }, [isOnline]);
