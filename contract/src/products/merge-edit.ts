@@ -63,6 +63,7 @@ function mergeVariations(
   { base, edited, current }: Versions<Variation[]>,
   conflicts: EditConflict[],
 ): Variation[] {
+  if (isEqual(edited, base)) return current;
   const variationIds = new Set([...edited, ...current].map(({ id }) => id));
   return [...variationIds].flatMap((variationId) => {
     const hasId = ({ id }: Variation): boolean => id === variationId;

@@ -11,17 +11,18 @@ export function stockHolder<Holder extends Stocked>(
   return variation && variation.stock !== null ? variation : product;
 }
 
-function countsOf(product: Stocked): (number | null)[] {
-  const choices = product.variations.length > 0 ? product.variations.map(({ id }) => id) : [null];
-  return choices.map((choice) => stockHolder(product, choice).stock);
+/** The distinct holders of the stock that an order for `product` can draw on. */
+export function listStockHolders(product: Stocked): { stock: number | null }[] {
+  if (product.variations.length === 0) return [product];
+  return [...new Set(product.variations.map(({ id }) => stockHolder(product, id)))];
 }
 
 export function isAvailable(product: Stocked): boolean {
-  return product.switchedOn && countsOf(product).some((count) => count !== 0);
+  return product.switchedOn && listStockHolders(product).some(({ stock }) => stock !== 0);
 }
 
 /** The smallest count that a customer could draw on, while that is at or below the threshold. */
 export function lowStockLeft(product: Stocked & Pick<ProductFields, 'lowStockAt'>): number | null {
-  const least = Math.min(...countsOf(product).map((count) => count ?? Infinity));
+  const least = Math.min(...listStockHolders(product).map(({ stock }) => stock ?? Infinity));
   return least <= product.lowStockAt ? least : null;
 }

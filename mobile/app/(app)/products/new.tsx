@@ -1,1 +1,1 @@
-export { ProductEditorPage as default } from '@/components/features/products/ProductEditorPage';
+export { NewProductPage as default } from '@/components/features/products/editor/ProductEditorPage';

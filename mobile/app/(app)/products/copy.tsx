@@ -1,0 +1,1 @@
+export { CopyCataloguePage as default } from '@/components/features/products/bulk/CopyCataloguePage';

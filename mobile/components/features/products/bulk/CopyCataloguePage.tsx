@@ -1,0 +1,96 @@
+import type { Workplace } from '@rumfa/contract/businesses/schemas';
+import { countOf } from '@rumfa/contract/core/words';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { MutationButton } from '@/components/shared/MutationButton';
+import { StackPage } from '@/components/shared/StackPage';
+import { Card } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { Notice } from '@/components/ui/Notice';
+import { PageScroll } from '@/components/ui/PageScroll';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { Text } from '@/components/ui/Text';
+import { useAccount, useWorkplace } from '@/hooks/use-workplace';
+import { useCatalogueCopy } from '@/lib/endpoints/products';
+import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
+
+export function CopyCataloguePage(): ReactNode {
+  const { businessId, branchId, branchName } = useWorkplace();
+  const otherBranches = useAccount().workplaces.filter(
+    (workplace) => workplace.businessId === businessId && workplace.branchId !== branchId,
+  );
+  const catalogueCopy = useCatalogueCopy();
+  const [selectedBranchId, setSelectedBranchId] = useState<string>();
+  const targetBranch =
+    otherBranches.find((branch) => branch.branchId === selectedBranchId) ?? otherBranches[0];
+
+  async function copyProducts(target: Workplace): Promise<void> {
+    const result = await catalogueCopy.mutate({
+      branchId,
+      body: { targetBranchId: target.branchId },
+    });
+    if (!result) return;
+    showToast(
+      'good',
+      result.addedCount === 0
+        ? `${target.branchName} already has every product.`
+        : `Copied ${countOf(result.addedCount, 'product')} to ${target.branchName}.`,
+    );
+    navigateBack();
+  }
+
+  if (!targetBranch) {
+    return (
+      <StackPage title="Copy products">
+        <StatusMessage
+          icon="storefront-outline"
+          title="No other branch yet"
+          message="Add a branch, then copy your products to it."
+          action={{ label: 'Go to branches', onPress: () => router.push('/branches') }}
+        />
+      </StackPage>
+    );
+  }
+  return (
+    <StackPage
+      title="Copy products"
+      footer={
+        <MutationButton
+          label="Copy products"
+          shape="block"
+          isLoading={catalogueCopy.isPending}
+          onPress={() => copyProducts(targetBranch)}
+        />
+      }
+    >
+      <PageScroll>
+        <Card title={`From ${branchName} to`}>
+          <View role="radiogroup" aria-label="Branch to copy to">
+            {otherBranches.map((branch) => (
+              <CheckRow
+                key={branch.branchId}
+                role="radio"
+                label={branch.branchName}
+                isChecked={branch === targetBranch}
+                onPress={() => setSelectedBranchId(branch.branchId)}
+              />
+            ))}
+          </View>
+        </Card>
+        <Card title="What is copied">
+          <Text>
+            Every product, with its price, photos, variations and options. Products that{' '}
+            {targetBranch.branchName} already has stay as they are.
+          </Text>
+          <Notice
+            icon="cube-outline"
+            message="Stock is not copied. A product that you count starts at 0, and goes on sale when you enter its stock there."
+          />
+        </Card>
+      </PageScroll>
+    </StackPage>
+  );
+}

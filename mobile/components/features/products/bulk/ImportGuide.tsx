@@ -1,0 +1,56 @@
+import { IMPORT_LIMITS } from '@rumfa/contract/products/catalogue-endpoints';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+
+const EXAMPLE_ROWS = [
+  ['Name', 'Variation', 'Price', 'Stock'],
+  ['Moi moi', '', '800', '40'],
+  ['Zobo', 'Cup', '1,000', ''],
+  ['Zobo', 'Litre', '2,500', '12'],
+];
+
+export function ImportGuide(): ReactNode {
+  return (
+    <>
+      <Card title="Lay out your spreadsheet">
+        <View className="overflow-hidden rounded-12 border border-edge">
+          {EXAMPLE_ROWS.map((cells, rowIndex) => (
+            <View
+              key={rowIndex}
+              accessible
+              className={clsx(
+                'flex-row gap-1 px-3 py-2',
+                rowIndex === 0 ? 'bg-brand-soft' : 'border-t border-rule',
+              )}
+            >
+              {cells.map((cell, columnIndex) => (
+                <Text
+                  key={columnIndex}
+                  variant={rowIndex === 0 ? 'chip' : 'caption'}
+                  className="flex-1"
+                >
+                  {cell}
+                </Text>
+              ))}
+            </View>
+          ))}
+        </View>
+        <Text>
+          A new product needs a Name and a Price. You can also add Category, Variation, Stock, Low
+          stock at and Available, in any order.
+        </Text>
+      </Card>
+      <Card title="Save it as “CSV UTF-8”">
+        <Text>
+          A file can have up to {IMPORT_LIMITS.rows} rows and {IMPORT_LIMITS.megabytes} MB. To
+          change products that you already sell, export them first and edit that file.
+        </Text>
+        <Text>You will see what is added and changed before anything is saved.</Text>
+      </Card>
+    </>
+  );
+}
