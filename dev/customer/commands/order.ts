@@ -1,9 +1,11 @@
 import { formatNaira } from '@rumfa/contract/core/money';
+import { foldForSearch } from '@rumfa/contract/core/words';
 import { marketplaceEndpoints } from '@rumfa/contract/marketplace/endpoints';
+import type { BasketLine, Product } from '@rumfa/contract/products/schemas';
 import type { Command } from 'commander';
 
 import { payAtCheckout } from '../../actors/customer';
-import { type Basket, DELIVERY_TO_IKATE, placeOrder } from '../../actors/orders';
+import { DELIVERY_TO_IKATE, placeOrder } from '../../actors/orders';
 import { usualLine } from '../../actors/products';
 import type { Call } from '../../api-client';
 import { startVisit, titleOf, visitCommand, type VisitOptions } from '../visit';
@@ -14,12 +16,45 @@ interface OrderOptions extends VisitOptions {
   note?: string;
 }
 
-async function chooseLine(
+/** `[quantity] product [+ variation or option]... [: note]` */
+const ITEM_PATTERN = /^(?:(\d+)\s*x?\s+)?([^:]*)(?::(.*))?$/i;
+
+/** Resolves `choiceNames` to ids, and keeps the default wherever none of them applies. */
+function selectChoices(
+  product: Product,
+  choiceNames: string[],
+): Pick<BasketLine, 'variationId' | 'optionIds'> {
+  const choices = [
+    ...product.variations,
+    ...product.optionGroups.flatMap(({ options }) => options),
+  ];
+  const chosenIds = choiceNames.map((choiceName) => {
+    const choice = choices.find(({ name }) => foldForSearch(name).includes(choiceName));
+    if (!choice)
+      throw new Error(`${product.name} has no variation or option like "${choiceName}".`);
+    return choice.id;
+  });
+  const defaultLine = usualLine(product);
+  const chosenOptions = product.optionGroups.flatMap(({ options }) => {
+    const optionIds = options.some(({ id }) => chosenIds.includes(id))
+      ? chosenIds
+      : defaultLine.optionIds;
+    return options.filter(({ id }) => optionIds?.includes(id));
+  });
+  return {
+    variationId:
+      product.variations.find(({ id }) => chosenIds.includes(id))?.id ?? defaultLine.variationId,
+    optionIds: chosenOptions.map(({ id }) => id),
+  };
+}
+
+async function buildLine(
   marketplace: Call,
   branchId: string,
-  wish: string,
-): Promise<Basket['lines'][number]> {
-  const [, qty = '1', search] = /^(?:(\d+)\s*x?\s+)?(.*)$/i.exec(wish) ?? [];
+  itemText: string,
+): Promise<BasketLine> {
+  const [, qty = '1', names = '', note] = ITEM_PATTERN.exec(itemText) ?? [];
+  const [search, ...choiceNames] = names.split('+').map(foldForSearch);
   const { items } = await marketplace(marketplaceEndpoints.listingProducts, {
     branchId,
     query: { search },
@@ -27,20 +62,25 @@ async function chooseLine(
   const product = items.find(({ available }) => available);
   if (!product)
     throw new Error(`That branch has no available product${search ? ` like "${search}"` : ''}.`);
-  return usualLine(product, Number(qty));
+  return { productId: product.id, qty: Number(qty), note, ...selectChoices(product, choiceNames) };
 }
 
 export default function addOrderCommands(program: Command, marketplace: Call): void {
   visitCommand(program, 'order')
     .description('place an order and pay for it')
-    .argument('[items...]', 'such as "2 jollof" zobo (default: the first product on offer)')
+    .argument(
+      '[items...]',
+      'such as zobo "2 jollof + large + plantain: less pepper" (default: the first product on offer)',
+    )
     .option('--delivery', 'have it delivered nearby')
     .option('--note <text>', 'a note for the kitchen')
     .option('--unpaid', 'print the checkout link and do not pay')
-    .action(async (wishes: string[], options: OrderOptions) => {
+    .action(async (itemTexts: string[], options: OrderOptions) => {
       const { branch, customer } = await startVisit(marketplace, options);
       const lines = await Promise.all(
-        (wishes.length > 0 ? wishes : ['']).map((wish) => chooseLine(marketplace, branch.id, wish)),
+        (itemTexts.length > 0 ? itemTexts : ['']).map((itemText) =>
+          buildLine(marketplace, branch.id, itemText),
+        ),
       );
       const nearby = {
         address: `7 Unity Close, ${branch.area}`,

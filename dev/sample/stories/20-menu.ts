@@ -1,27 +1,50 @@
+import { catalogueEndpoints } from '@rumfa/contract/products/catalogue-endpoints';
+import { productEndpoints } from '@rumfa/contract/products/endpoints';
+
+import { uploadIllustration } from '../../actors/media';
+import type { Merchant } from '../../actors/merchant';
 import { addProduct } from '../../actors/products';
+import { DISH_ILLUSTRATIONS } from '../menu/dish-illustrations';
+import { type Dish, GRILL_DISHES, RESTAURANT_DISHES } from '../menu/dishes';
 import type { Story } from '../world';
 
-const MENU = [
-  { name: 'Party jollof', categoryName: 'Rice', priceKobo: 350_000 },
-  { name: 'Ofada rice', categoryName: 'Rice', priceKobo: 420_000 },
-  { name: 'Ẹ̀wà àgọ̀yìn', categoryName: 'Beans', priceKobo: 250_000 },
-  { name: 'Moi moi', categoryName: 'Sides', priceKobo: 80_000 },
-  { name: 'Zobo', categoryName: 'Drinks', priceKobo: 100_000 },
-  { name: 'Peppered turkey', categoryName: 'Grills', priceKobo: 300_000, stock: 2 },
-];
+async function addDish(
+  url: string,
+  merchant: Merchant,
+  { illustration, ...fields }: Dish,
+): Promise<void> {
+  const photoUrl = await uploadIllustration(
+    { url, token: merchant.token },
+    DISH_ILLUSTRATIONS[illustration],
+  );
+  await addProduct(merchant, { ...fields, images: [photoUrl] });
+}
 
-const GRILL_MENU = [
-  { name: 'Beef suya', categoryName: 'Suya', priceKobo: 200_000 },
-  { name: 'Chicken suya', categoryName: 'Suya', priceKobo: 250_000 },
-  { name: 'Masa', categoryName: 'Sides', priceKobo: 50_000 },
-  { name: 'Kunu', categoryName: 'Drinks', priceKobo: 70_000 },
-];
+/** A copy starts each tracked count at 0, so the target's stock is entered afterwards. */
+async function copyMenu({ call, branchId }: Merchant, targetBranchId: string): Promise<void> {
+  await call(catalogueEndpoints.catalogueCopy, { branchId, body: { targetBranchId } });
+  const { items } = await call(productEndpoints.productList, {
+    branchId: targetBranchId,
+    query: { stockLevel: 'low' },
+  });
+  for (const product of items) {
+    const stock = RESTAURANT_DISHES.find(({ name }) => name === product.name)?.stock;
+    await call(productEndpoints.productUpdate, {
+      branchId: targetBranchId,
+      productId: product.id,
+      body: { stock },
+    });
+  }
+}
 
 const menu: Story = {
-  async setUp({ restaurantBranches, stall }) {
-    for (const dish of GRILL_MENU) await addProduct(stall, dish);
-    for (const branch of restaurantBranches)
-      for (const dish of MENU) await addProduct(branch, dish);
+  async setUp({ stack, restaurant, restaurantBranches, stall }) {
+    await Promise.all([
+      ...RESTAURANT_DISHES.map((dish) => addDish(stack.url, restaurant, dish)),
+      ...GRILL_DISHES.map((dish) => addDish(stack.url, stall, dish)),
+    ]);
+    for (const { branchId } of restaurantBranches)
+      if (branchId !== restaurant.branchId) await copyMenu(restaurant, branchId);
   },
 };
 export default menu;
