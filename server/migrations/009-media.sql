@@ -9,6 +9,7 @@ create table media (
 );
 create index on media (check_at) where check_at is not null;
 create index on media (user_id);
+create index on media (business_id);
 
 create table media_uses (
   -- The id of the product, branch, business, message or reel that shows the file.

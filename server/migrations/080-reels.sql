@@ -13,7 +13,7 @@ create table reels (
   check ((linked_type is null) = (linked_id is null)),
   check (status <> 'rejected' or reject_reason is not null)
 );
-create index on reels (branch_id, created_at, id) where status <> 'removed';
+create index on reels (branch_id, created_at, id);
 create index on reels (created_at, id) where status = 'live';
 create index on reels (id) where status = 'processing';
 

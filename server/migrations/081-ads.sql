@@ -31,6 +31,8 @@ create index on ad_campaigns (branch_id) where status = 'active';
 
 -- Narrows the feed's search for ads to the branches near the viewer.
 create index on branches (lat, lng) where not archived;
+-- Lets billing find the campaigns of archived branches, which it ends.
+create index on branches (id) where archived;
 
 -- One row for each day that was charged. spend_kobo is 0 once the day is paid back.
 create table ad_days (

@@ -15,7 +15,7 @@ const adTargetTypeSchema = z.enum(['reel', 'product', 'service']);
 export type AdTargetType = z.infer<typeof adTargetTypeSchema>;
 
 const adTargetSchema = catalogueItemSchema
-  .omit({ priceKobo: true })
+  .omit({ priceLabel: true })
   .extend({ type: adTargetTypeSchema });
 export type AdTarget = z.infer<typeof adTargetSchema>;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineEndpoints } from '../core/endpoint';
 
-const mediaKindSchema = z.enum(['photo', 'private_photo']);
+const mediaKindSchema = z.enum(['photo', 'private_photo', 'video']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 export const mediaEndpoints = defineEndpoints({

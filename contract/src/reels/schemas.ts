@@ -11,7 +11,7 @@ export type CatalogueRef = z.infer<typeof catalogueRefSchema>;
 /** A product or a service, as a reel or an ad shows it. */
 export const catalogueItemSchema = catalogueRefSchema.extend({
   name: z.string(),
-  priceKobo: z.int(),
+  priceLabel: z.string().describe('The price as customers read it, with its unit'),
   imageUrl: z.string().nullable(),
   availability: z.enum(['available', 'unavailable', 'deleted']),
 });

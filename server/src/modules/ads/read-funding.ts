@@ -8,14 +8,13 @@ export function readAdFunding({ db, now }: Runtime, businessId: string): Promise
   const tomorrow = shiftDate(lagosDate(now()), 1);
   return db
     .selectFrom('adCampaigns')
-    .innerJoin('branches', 'branches.id', 'adCampaigns.branchId')
     .select([
       sql<number>`count(*)`.as('activeCount'),
       sql<number>`coalesce(sum(daily_budget_kobo), 0)`.as('dailyBudgetKobo'),
     ])
-    .where('branches.businessId', '=', businessId)
-    .where('branches.archived', '=', false)
-    .where('adCampaigns.status', '=', sql.lit('active'))
+    .where('businessId', '=', businessId)
+    .where('billAt', 'is not', null)
+    .where('status', '=', 'active')
     .where('startDate', '<=', tomorrow)
     .where('endDate', '>=', tomorrow)
     .executeTakeFirstOrThrow();

@@ -45,6 +45,22 @@ export async function releaseMedia(tx: Tx, recordIds: string[]): Promise<void> {
     where url in (select url from released)`.execute(tx.db);
 }
 
+/**
+ * A file left unused is deleted a day later. Record ids are made by clients and come from several
+ * tables, so they are matched only within `businessId`.
+ */
+async function deleteUses(tx: Tx, businessId: string, recordIds: string[]): Promise<void> {
+  await sql`
+    with released as (
+      delete from media_uses using media
+      where record_id = any(${recordIds}) and media.url = media_uses.url
+        and media.business_id = ${businessId}
+      returning media.url
+    )
+    update media set check_at = ${addMinutes(tx.now, DAY_MINUTES)}
+    where url in (select url from released)`.execute(tx.db);
+}
+
 /** Sets which files each record uses. Refuses a URL that belongs to another user or business. */
 export async function setMediaUses(
   tx: Tx,
@@ -53,8 +69,9 @@ export async function setMediaUses(
 ): Promise<void> {
   const uses = records.flatMap(({ id, urls }) => urls.map((url) => ({ recordId: id, url })));
   const urls = uses.map(({ url }) => url);
-  await releaseMedia(
+  await deleteUses(
     tx,
+    mediaUser.businessId,
     records.map(({ id }) => id),
   );
   if (uses.length === 0) return;
@@ -64,4 +81,14 @@ export async function setMediaUses(
     select distinct * from unnest(${uses.map(({ recordId }) => recordId)}::uuid[], ${urls}::text[])`.execute(
     tx.db,
   );
+}
+
+/** Ends every use of the business's files, and makes them due for deletion at once. */
+export async function releaseBusinessMedia(tx: Tx, businessId: string): Promise<void> {
+  await sql`
+    with released as (
+      update media set check_at = ${tx.now} where business_id = ${businessId}
+      returning url
+    )
+    delete from media_uses where url in (select url from released)`.execute(tx.db);
 }
