@@ -1,0 +1,1 @@
+export { AdsPage as default } from '@/components/features/ads/AdsPage';

@@ -1,0 +1,1 @@
+export { ReelsPage as default } from '@/components/features/reels/ReelsPage';

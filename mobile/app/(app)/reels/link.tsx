@@ -1,0 +1,1 @@
+export { ReelLinkPage as default } from '@/components/features/reels/ReelLinkPage';

@@ -1,0 +1,1 @@
+export { ReelEditorPage as default } from '@/components/features/reels/ReelEditorPage';

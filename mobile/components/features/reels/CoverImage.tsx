@@ -1,0 +1,19 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { resolveMediaUri } from '@/lib/media-uri';
+import { usePorts } from '@/lib/ports/ports-context';
+
+/** Fills its parent. `uri` is a media URL or a local file URI. */
+export function CoverImage({ uri }: { uri: string }): ReactNode {
+  const { backend } = usePorts();
+  return (
+    <Image
+      alt=""
+      source={resolveMediaUri(backend, uri)}
+      recyclingKey={uri}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
