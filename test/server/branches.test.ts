@@ -6,6 +6,7 @@ import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import { branchUpdated } from '@rumfa/contract/businesses/events';
 import { accessChanged } from '@rumfa/contract/core/events';
 import { marketplaceEndpoints } from '@rumfa/contract/marketplace/endpoints';
+import { addService, addStaffBooking } from '@rumfa/dev/actors/bookings';
 import { payAtCheckout } from '@rumfa/dev/actors/customer';
 import { openForOrders } from '@rumfa/dev/actors/merchant';
 import { addBranch } from '@rumfa/dev/actors/profile';
@@ -81,6 +82,13 @@ test('a branch with an active order cannot be archived', async () => {
   await shop.paidOrder();
 
   await expect(archiveBranch(shop)).rejects.toThrow('1 active order');
+});
+
+test('a branch with a future booking cannot be archived', async () => {
+  const shop = await openShopWithSecondBranch();
+  await addStaffBooking(shop, await addService(shop), { start: '2027-03-02T13:00:00Z' });
+
+  await expect(archiveBranch(shop)).rejects.toThrow('1 open booking');
 });
 
 test('an archived branch leaves the marketplace', async () => {

@@ -8,7 +8,7 @@ import { foundBusiness, signIn } from '@rumfa/dev/actors/merchant';
 import { expect, test } from 'vitest';
 
 import { newContact, newOwner } from '../support/shop';
-import { serverForTests } from './harness';
+import { outcomesOf, serverForTests } from './harness';
 
 const stack = await serverForTests();
 
@@ -37,6 +37,12 @@ test('a repeated request makes one business, and no one else can claim its id', 
   expect(second.branchId).toBe(first.branchId);
   expect((await person.call(businessEndpoints.accountDetail, {})).workplaces).toHaveLength(1);
   await expect(newOwner(stack, { id })).rejects.toMatchObject({ code: 'id_taken' });
+});
+
+test('one account cannot own an eleventh business', async () => {
+  const person = await signIn(stack, newContact());
+  const outcomes = await outcomesOf(Array.from({ length: 11 }, () => foundBusiness(person)));
+  expect(outcomes.filter((outcome) => outcome !== 'ok')).toEqual(['business_limit']);
 });
 
 test('opening needs every required item, and names the one that is missing', async () => {

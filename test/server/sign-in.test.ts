@@ -131,3 +131,24 @@ test('an idle session expires, and one in use does not', async () => {
     status: 401,
   });
 });
+
+test("a new code confirms the user's session", async () => {
+  const { call, contact, userId } = await signIn(stack, newContact());
+  stack.clock.advance(60);
+  await call(identityEndpoints.codeConfirm, { body: await askForCode(contact) });
+
+  const sessions = await stack.server.runtime.db
+    .selectFrom('sessions')
+    .select('codeEnteredAt')
+    .where('userId', '=', userId)
+    .execute();
+  expect(sessions).toEqual([{ codeEnteredAt: stack.clock.now() }]);
+});
+
+test("a code sent to another phone does not confirm the user's session", async () => {
+  const { call } = await signIn(stack, newContact());
+
+  await expect(
+    call(identityEndpoints.codeConfirm, { body: await askForCode() }),
+  ).rejects.toMatchObject({ code: 'code_wrong' });
+});

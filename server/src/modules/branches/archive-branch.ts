@@ -1,9 +1,10 @@
 import { branchRefusal } from '@rumfa/contract/branches/schemas';
 import { countOf } from '@rumfa/contract/core/words';
-import { sum } from 'es-toolkit';
+import { compact, sum } from 'es-toolkit';
 
 import type { BranchMember } from '../../platform/callers';
 import type { Tx } from '../../platform/runtime';
+import { countUpcomingBookings } from '../bookings/queries';
 import { lockBranch } from '../businesses/change-branch';
 import { lockBusiness, lockTradingBusiness } from '../businesses/change-business';
 import { listBranches } from '../businesses/queries';
@@ -11,13 +12,21 @@ import { setBranchArchived } from '../businesses/set-branch-archived';
 import type { BranchRow } from '../businesses/tables';
 import { countActiveOrders } from '../orders/queries';
 
-async function requireNoOutstandingWork(tx: Tx, branch: BranchRow): Promise<void> {
-  const orderCount = sum(Object.values(await countActiveOrders(tx, branch.id)));
-  if (orderCount > 0)
-    throw branchRefusal(
-      'work_outstanding',
-      `${branch.name} has ${countOf(orderCount, 'active order')} to finish or cancel first.`,
-    );
+async function requireNoOutstandingWork(
+  tx: Tx,
+  { id: branchId, businessId, name }: BranchRow,
+): Promise<void> {
+  const orderCount = sum(Object.values(await countActiveOrders(tx, branchId)));
+  const bookingCount = await countUpcomingBookings(tx, { businessId, branchId });
+  const outstandingWork = compact([
+    orderCount > 0 && countOf(orderCount, 'active order'),
+    bookingCount > 0 && countOf(bookingCount, 'open booking'),
+  ]);
+  if (outstandingWork.length === 0) return;
+  throw branchRefusal(
+    'work_outstanding',
+    `${name} has ${outstandingWork.join(' and ')} to finish or cancel first.`,
+  );
 }
 
 export async function archiveBranch(

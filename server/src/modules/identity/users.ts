@@ -1,7 +1,9 @@
 import type { Contact } from '@rumfa/contract/core/contact';
 import { type Refusal, refusal } from '@rumfa/contract/core/refusal';
+import { getUserAddress, parseAddress } from '@rumfa/contract/identity/contact-address';
 
 import type { Reader, Tx } from '../../platform/runtime';
+import { recheckAccess } from '../../platform/sockets';
 import type { UserRow } from './tables';
 
 function createDeletedUserRefusal(): Refusal {
@@ -46,4 +48,12 @@ export function changeUser(
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(createDeletedUserRefusal);
+}
+
+/** Foreign keys cascade the deletion to sessions, memberships, notifications and device tokens. */
+export async function deleteUser(tx: Tx, user: UserRow): Promise<void> {
+  const contact = parseAddress(getUserAddress(user));
+  await tx.db.deleteFrom('signInChallenges').where('contact', '=', contact).execute();
+  await tx.db.deleteFrom('users').where('id', '=', user.id).execute();
+  recheckAccess(tx, user.id);
 }
