@@ -1,49 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  CATEGORY_NAMES,
-  categorySchema,
-  newBusinessSchema,
-} from '@rumfa/contract/businesses/schemas';
-import { formatPhone } from '@rumfa/contract/core/contact';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 
-import { FormChips } from '@/components/shared/form/FormChips';
-import { FormText } from '@/components/shared/form/FormText';
-import { LocationFields } from '@/components/shared/location/LocationFields';
+import { DeleteAccountSheet } from '@/components/shared/account/DeleteAccountSheet';
 import { OnboardingStep } from '@/components/shared/OnboardingStep';
 import { SignOutSheet } from '@/components/shared/SignOutSheet';
 import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useRequestId } from '@/hooks/use-request-id';
-import { useAccount } from '@/hooks/use-workplace';
-import { useBusinessCreate } from '@/lib/endpoints/businesses';
-import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
 
-const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({
-  value,
-  label: CATEGORY_NAMES[value],
-}));
+import { NewBusinessFields } from './NewBusinessFields';
+import { useNewBusinessForm } from './use-new-business-form';
 
+/** The only page of a user who works nowhere, so it also offers sign-out and account deletion. */
 export function CreateBusinessPage(): ReactNode {
-  const { user } = useAccount();
-  const businessCreate = useBusinessCreate();
+  const { control, isPending, createBusiness } = useNewBusinessForm();
   const signOutSheet = useDisclosure();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(newBusinessSchema),
-    defaultValues: {
-      id: useRequestId(),
-      name: '',
-      description: '',
-      phone: user.phone ? formatPhone(user.phone) : '',
-      location: { area: '', address: '' },
-    },
-  });
-  const createBusiness = handleSubmit(
-    (body) => businessCreate.mutate({ body }, createFormErrorHandler(setError)),
-    showValidationToast,
-  );
+  const deleteSheet = useDisclosure();
 
   return (
     <OnboardingStep
@@ -52,47 +23,24 @@ export function CreateBusinessPage(): ReactNode {
       backLabel="Sign out"
       onBack={signOutSheet.open}
     >
-      <FormText control={control} name="name" label="Business name" autoCapitalize="words" />
-      <FormChips
-        control={control}
-        name="category"
-        label="Kind of business"
-        options={CATEGORY_OPTIONS}
-      />
-      <FormText
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What are you known for?"
-        multiline
-      />
-      <FormText
-        control={control}
-        name="phone"
-        label="Business phone"
-        inputMode="tel"
-        autoComplete="tel"
-      />
-      <Section title="Your first branch">
-        <Controller
-          control={control}
-          name="location"
-          render={({ field, formState }) => (
-            <LocationFields
-              value={field.value}
-              errors={formState.errors.location}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Section>
+      <NewBusinessFields control={control} />
       <Button
         label="Create business"
         className="mt-2"
-        isLoading={businessCreate.isPending}
+        isLoading={isPending}
         onPress={createBusiness}
       />
+      <Text variant="caption" className="text-center">
+        Here to join a team? Ask the owner to invite you, and the invitation will appear here.
+      </Text>
+      <Button
+        label="Delete my account"
+        shape="compactPill"
+        fill="none"
+        onPress={deleteSheet.open}
+      />
       {signOutSheet.isOpen && <SignOutSheet onClose={signOutSheet.close} />}
+      {deleteSheet.isOpen && <DeleteAccountSheet forfeitKobo={0} onClose={deleteSheet.close} />}
     </OnboardingStep>
   );
 }

@@ -7,6 +7,8 @@ import { WorkplaceContext } from '@/lib/workplace-context';
 /** Exposes only the first step that the user has not completed. */
 export function SignInLayout(): ReactNode {
   const { account } = use(WorkplaceContext);
+  const hasName = Boolean(account?.user.name);
+  const isInvited = Boolean(account?.invitations.length);
   return (
     <Stack screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Protected guard={account === undefined}>
@@ -16,7 +18,10 @@ export function SignInLayout(): ReactNode {
       <Stack.Protected guard={account?.user.name === ''}>
         <Stack.Screen name="name" />
       </Stack.Protected>
-      <Stack.Protected guard={Boolean(account?.user.name)}>
+      <Stack.Protected guard={hasName && isInvited}>
+        <Stack.Screen name="invitation" />
+      </Stack.Protected>
+      <Stack.Protected guard={hasName && !isInvited}>
         <Stack.Screen name="business" />
       </Stack.Protected>
     </Stack>

@@ -1,0 +1,1 @@
+export { AddBusinessPage as default } from '@/components/features/businesses/AddBusinessPage';

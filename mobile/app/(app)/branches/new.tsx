@@ -1,0 +1,1 @@
+export { NewBranchPage as default } from '@/components/features/branches/NewBranchPage';

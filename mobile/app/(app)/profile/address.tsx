@@ -1,0 +1,1 @@
+export { AddressPage as default } from '@/components/features/profile/AddressPage';

@@ -1,0 +1,1 @@
+export { BusinessDetailsPage as default } from '@/components/features/profile/BusinessDetailsPage';

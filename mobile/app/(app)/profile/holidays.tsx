@@ -1,0 +1,1 @@
+export { HolidaysPage as default } from '@/components/features/profile/HolidaysPage';

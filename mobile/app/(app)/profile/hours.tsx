@@ -1,0 +1,1 @@
+export { HoursPage as default } from '@/components/features/profile/HoursPage';

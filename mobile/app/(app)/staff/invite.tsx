@@ -1,0 +1,1 @@
+export { InviteMemberPage as default } from '@/components/features/staff/InviteMemberPage';

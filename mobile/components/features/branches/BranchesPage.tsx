@@ -1,0 +1,67 @@
+import type { BranchSummary } from '@rumfa/contract/branches/schemas';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Thumbnail } from '@/components/shared/media/Thumbnail';
+import { QueryFallback } from '@/components/shared/QueryFallback';
+import { StackPage } from '@/components/shared/StackPage';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { PageScroll } from '@/components/ui/PageScroll';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useWorkplace } from '@/hooks/use-workplace';
+import { useBranchList } from '@/lib/endpoints/branches';
+
+const STATUS_BADGES: Record<BranchSummary['status'], BadgeProps> = {
+  open: { label: 'Open', tone: 'good' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+
+function renderBranchRow(branch: BranchSummary): ReactNode {
+  return (
+    <Row
+      key={branch.id}
+      title={branch.name}
+      caption={`${branch.address}, ${branch.area}`}
+      leading={<Thumbnail uri={branch.photos[0]} size={64} placeholderIcon="storefront-outline" />}
+      trailing={branch.archived ? null : <Badge {...STATUS_BADGES[branch.status]} />}
+      onPress={() => router.push(`/branches/${branch.id}`)}
+    />
+  );
+}
+
+export function BranchesPage(): ReactNode {
+  const { businessId } = useWorkplace();
+  const branchesQuery = useBranchList({ businessId });
+
+  if (!branchesQuery.data) {
+    return (
+      <StackPage title="Branches">
+        <QueryFallback query={branchesQuery} />
+      </StackPage>
+    );
+  }
+  const activeBranches = branchesQuery.data.branches.filter(({ archived }) => !archived);
+  const archivedBranches = branchesQuery.data.branches.filter(({ archived }) => archived);
+  return (
+    <StackPage
+      title="Branches"
+      footer={
+        <Button
+          label="Add a branch"
+          icon="add"
+          shape="block"
+          onPress={() => router.push('/branches/new')}
+        />
+      }
+    >
+      <PageScroll onRefresh={branchesQuery.refetch}>
+        {activeBranches.map(renderBranchRow)}
+        {archivedBranches.length > 0 && (
+          <Section title="Archived">{archivedBranches.map(renderBranchRow)}</Section>
+        )}
+      </PageScroll>
+    </StackPage>
+  );
+}
