@@ -23,6 +23,7 @@ export const bookingSummarySchema = z.object({
   resourceId: id.nullable(),
   resourceName: z.string().nullable(),
   customerName: z.string(),
+  customerPhone: z.string().nullable(),
   start: instant,
   end: instant,
   status: bookingStatusSchema,
@@ -37,7 +38,6 @@ export type BookingSummary = z.input<typeof bookingSummarySchema>;
 export const bookingSchema = bookingSummarySchema.extend({
   version: z.int(),
   customerId: z.string().nullable().describe('Empty for a booking that staff entered'),
-  customerPhone: z.string().nullable(),
   note: z.string().nullable(),
   rateKobo: z.int().describe("The service's price when the booking was made"),
   paymentRef: z.string().nullable().describe('Empty when nothing is paid in advance'),

@@ -1,0 +1,1 @@
+export { ServicesPage as default } from '@/components/features/services/ServicesPage';

@@ -1,0 +1,1 @@
+export { ServiceEditorPage as default } from '@/components/features/services/ServiceEditorPage';

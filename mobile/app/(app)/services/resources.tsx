@@ -1,0 +1,1 @@
+export { ResourcesPage as default } from '@/components/features/services/ResourcesPage';

@@ -1,0 +1,33 @@
+import { type Stay, staySchema } from '@rumfa/contract/bookings/schemas';
+import { formatDate } from '@rumfa/contract/core/lagos-time';
+import { countOf } from '@rumfa/contract/core/words';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+
+import { getFewestRoomsLeft, useRoomTypeNights } from './room-nights';
+
+interface StayAvailabilityProps {
+  serviceId: string;
+  stay: Stay;
+  excludedBookingId?: string;
+}
+
+function RoomsLeftNotice({ serviceId, stay, excludedBookingId }: StayAvailabilityProps): ReactNode {
+  const { data, error } = useRoomTypeNights({ from: stay.checkIn, to: stay.checkOut, excludedBookingId }, serviceId);
+  if (!data) return <Notice tone="neutral" icon="bed-outline" message={error?.message ?? 'Checking the rooms…'} />;
+  const [roomType] = data;
+  if (!roomType) return null;
+  const fullNight = roomType.nights.find(({ roomsLeft }) => roomsLeft === 0);
+  return fullNight ? (
+    <Notice tone="bad" icon="bed-outline" message={`Full on the night of ${formatDate(fullNight.date, 'ddd D MMM')}.`} />
+  ) : (
+    <Notice tone="good" icon="bed-outline" message={`${countOf(getFewestRoomsLeft(roomType), 'room')} left until check-out on ${formatDate(stay.checkOut, 'ddd D MMM')}.`} />
+  );
+}
+
+/** Says whether a room is free on every night of `stay`, or why `stay` is invalid. */
+export function StayAvailability(props: StayAvailabilityProps): ReactNode {
+  const message = staySchema.safeParse(props.stay).error?.issues[0]?.message;
+  return message ? <Notice tone="bad" icon="alert-circle-outline" message={message} /> : <RoomsLeftNotice {...props} />;
+}

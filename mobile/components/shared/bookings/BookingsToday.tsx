@@ -1,0 +1,83 @@
+import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
+import { isConfirmed } from '@rumfa/contract/bookings/status';
+import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
+import { countOf } from '@rumfa/contract/core/words';
+import { isNightly } from '@rumfa/contract/services/pricing';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { QueryFallback } from '@/components/shared/QueryFallback';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useServerTime } from '@/hooks/use-server-time';
+import { usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { useBookingSummary } from '@/lib/endpoints/bookings';
+
+import { BookingRow } from './BookingRow';
+import { groupStays } from './stay-groups';
+import { useAllServices, useCalendarData } from './use-calendar-data';
+
+const MAX_APPOINTMENT_ROWS = 3;
+
+function openCalendar(): void {
+  router.navigate('/bookings');
+}
+
+function StayCounts({ stays, today }: { stays: BookingSummary[]; today: string }): ReactNode {
+  return (
+    <Pressable role="button" onPress={openCalendar} className="flex-row rounded-22 bg-paper px-2 py-4 active:opacity-60">
+      {groupStays(stays, today, today).map((group) => (
+        <View key={group.title} className="flex-1 items-center">
+          <Text variant="amount">{group.stays.length}</Text>
+          <Text variant="label">{group.title}</Text>
+        </View>
+      ))}
+    </Pressable>
+  );
+}
+
+function NextAppointments({ bookings, now }: { bookings: BookingSummary[]; now: number }): ReactNode {
+  const upcoming = bookings.filter((booking) => !isNightly(booking) && isConfirmed(booking) && Date.parse(booking.end) > now);
+  if (upcoming.length === 0) {
+    return <LinkRow icon="calendar-outline" tone="neutral" title="No more appointments today" caption="Open the calendar" onPress={openCalendar} />;
+  }
+  return upcoming.slice(0, MAX_APPOINTMENT_ROWS).map((booking) => <BookingRow key={booking.id} booking={booking} />);
+}
+
+function BookingReminders(): ReactNode {
+  const { branchId } = useWorkplace();
+  const { pendingCount = 0, overdueCount = 0 } = useBookingSummary({ branchId }).data ?? {};
+  return (
+    <>
+      {pendingCount > 0 && <LinkRow icon="time-outline" tone="caution" title={countOf(pendingCount, 'booking request')} caption="Confirm or decline" onPress={() => router.push('/bookings/list?tab=requests')} />}
+      {overdueCount > 0 && <LinkRow icon="checkmark-done-outline" title={`${countOf(overdueCount, 'booking')} to finish`} caption="Complete them so that their money clears" onPress={() => router.push('/bookings/list?tab=confirmed')} />}
+    </>
+  );
+}
+
+/** Today's stays or next appointments, and the bookings that need attention. */
+export function BookingsToday(): ReactNode {
+  const { category } = useWorkplace();
+  const canEditServices = usePermission('catalogue');
+  const now = useServerTime();
+  const today = lagosDate(now);
+  const servicesQuery = useAllServices();
+  const calendarQuery = useCalendarData({ from: today, to: shiftDate(today, 1) });
+  const services = servicesQuery.data;
+  const bookings = calendarQuery.data?.bookings;
+
+  if (!services || !bookings) return <QueryFallback query={services ? calendarQuery : servicesQuery} />;
+  if (services.length === 0) {
+    return canEditServices ? <LinkRow icon="calendar-outline" title={category === 'hotel' ? 'Add your rooms' : 'Add your services'} caption="Customers can then book you" onPress={() => router.push('/services/new')} /> : null;
+  }
+  const hasRooms = services.some(isNightly);
+  return (
+    <Section title={hasRooms ? 'Front desk' : 'Next appointments'}>
+      {hasRooms && <StayCounts stays={bookings.filter(isNightly)} today={today} />}
+      {!services.every(isNightly) && <NextAppointments bookings={bookings} now={now} />}
+      <BookingReminders />
+    </Section>
+  );
+}
