@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { calendarEndpoints, type SlotList } from '@rumfa/contract/bookings/calendar-endpoints';
 import { bookingEndpoints, type CustomerBooking } from '@rumfa/contract/bookings/endpoints';
-import type { Booking, TimeBlock } from '@rumfa/contract/bookings/schemas';
+import type { Booking, BookingSummary, TimeBlock } from '@rumfa/contract/bookings/schemas';
 import type { InputOf } from '@rumfa/contract/core/endpoint';
 import { shiftDate } from '@rumfa/contract/core/lagos-time';
 import { serviceEndpoints } from '@rumfa/contract/services/endpoints';
@@ -60,15 +60,43 @@ export function addTimeBlock(
   });
 }
 
+/** The first available service whose name contains `search`. */
+export async function findService(
+  marketplace: Call,
+  branchId: string,
+  search = '',
+): Promise<Service> {
+  const { items } = await marketplace(serviceEndpoints.listingServices, {
+    branchId,
+    query: { search },
+  });
+  const service = items.find(({ available }) => available);
+  if (!service)
+    throw new Error(`That branch has no available service${search && ` like "${search}"`}.`);
+  return service;
+}
+
+export async function fetchDayBookings(
+  { call, branchId }: Merchant,
+  date: string,
+): Promise<BookingSummary[]> {
+  const { items } = await call(calendarEndpoints.calendarBookingList, {
+    branchId,
+    query: { from: date, to: shiftDate(date, 1), limit: 100 },
+  });
+  return items;
+}
+
 export async function fetchSlots(
   marketplace: Call,
   service: Service,
   date: string,
+  durationMin?: number,
 ): Promise<SlotList['slots']> {
   const { slots } = await marketplace(calendarEndpoints.listingSlots, {
     branchId: service.branchId,
     serviceId: service.id,
-    query: { from: date, to: shiftDate(date, 1) },
+    query: { from: date, to: shiftDate(date, 1), durationMin },
   });
   return slots;
 }

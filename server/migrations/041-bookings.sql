@@ -37,7 +37,6 @@ create table bookings (
     check (balance_kobo >= 0),
   -- The advance payment. Payments of a balance are found by payments.subject_id.
   payment_ref text references payments,
-  refund_request_ids uuid[] not null default '{}',
   end_reason text,
   timeline jsonb not null,
   created_at timestamptz not null,

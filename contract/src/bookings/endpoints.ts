@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { defineEndpoints } from '../core/endpoint';
-import { calendarDate, id, instant, text } from '../core/fields';
+import { calendarDate, id, text } from '../core/fields';
 import { koboAmount } from '../core/money';
 import { pageOf, pageQuery } from '../core/paging';
 import { reasonSchema } from '../orders/schemas';
 import {
   bookingSchema,
   bookingSummarySchema,
+  boundedInstant,
   newCustomerBookingSchema,
   newStaffBookingSchema,
   roomNumberSchema,
@@ -82,7 +83,7 @@ export const bookingEndpoints = defineEndpoints({
     path: '/branches/:branchId/bookings/:bookingId/reschedule',
     summary: 'Move a booking, keeping its length, price and payment',
     body: z.object({
-      start: instant.describe(
+      start: boundedInstant.describe(
         "A free slot's start, or for a stay any time on the new check-in date",
       ),
       resourceId: id
@@ -136,13 +137,6 @@ export const bookingEndpoints = defineEndpoints({
     path: '/branches/:branchId/bookings/:bookingId/checkout',
     summary: 'Get a Paystack checkout link for the balance',
     response: z.object({ checkoutUrl: z.string(), amountKobo: z.int() }),
-  },
-  bookingRefund: {
-    ...action,
-    access: 'refund',
-    path: '/branches/:branchId/bookings/:bookingId/refund',
-    summary: 'Refund part or all of what was paid through Paystack',
-    body: z.object({ id, amountKobo: koboAmount(1), reason: reasonSchema }),
   },
   customerBookingCreate: {
     method: 'POST',

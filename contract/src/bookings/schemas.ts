@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timetableSchema } from '../businesses/hours';
 import { phone } from '../core/contact';
 import { calendarDate, id, instant, requiredText, text } from '../core/fields';
-import { addMinutes, DAY_MINUTES, daysBetween } from '../core/lagos-time';
+import { addMinutes, DAY_MINUTES, daysBetween, lagosDate } from '../core/lagos-time';
 import { defineRefusals } from '../core/refusal';
 import { customerSchema } from '../marketplace/customer';
 import { orderSchema } from '../orders/schemas';
@@ -13,6 +13,12 @@ import { bookingStatusSchema } from './status';
 /** The longest date range, stay or time block. */
 export const MAX_RANGE_DAYS = 92;
 export const MAX_DAYS_AHEAD = 365;
+
+/** An instant in a request, limited to the years that `calendarDate` allows. */
+export const boundedInstant = instant.refine(
+  (date) => calendarDate.safeParse(lagosDate(date)).success,
+  'That date is out of range.',
+);
 
 export const bookingSummarySchema = z.object({
   id,
@@ -45,6 +51,9 @@ export const bookingSchema = bookingSummarySchema.extend({
   venuePaidKobo: z.int(),
   balanceKobo: z.int().describe('Still to be paid'),
   refundableKobo: z.int(),
+  paidPaymentRefs: z
+    .array(z.string())
+    .describe('The advance payment and any payments of a balance'),
   cancelWindowHr: z.int(),
   endReason: z.string().nullable().describe('Why it was declined or cancelled'),
   timeline: orderSchema.shape.timeline,
@@ -67,7 +76,9 @@ export type Stay = z.infer<typeof staySchema>;
 const newBookingFields = z.object({
   id,
   serviceId: id,
-  start: instant.optional().describe("A slot's start. Required unless the service is a room type"),
+  start: boundedInstant
+    .optional()
+    .describe("A slot's start. Required unless the service is a room type"),
   durationMin: serviceFields.shape.durationMin.optional().describe('For a `per_hour` service'),
   resourceId: id.optional().describe('By default, the first free resource'),
   stay: staySchema.optional().describe('Required for a room type'),
@@ -93,8 +104,8 @@ export type NewStaffBooking = z.infer<typeof newStaffBookingSchema>;
 export const roomNumberSchema = requiredText(20, 'Enter the room number.');
 
 const blockScopeFields = z.object({
-  start: instant,
-  end: instant,
+  start: boundedInstant,
+  end: boundedInstant,
   serviceId: id.nullable().describe('Empty blocks every service'),
   resourceId: id.nullable().describe('Empty blocks every resource'),
   roomCount: serviceFields.shape.capacity

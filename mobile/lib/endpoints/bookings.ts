@@ -25,10 +25,6 @@ export const useBookingCancel = defineMutation(bookingEndpoints.bookingCancel, [
   'booking',
   'refund',
 ]);
-export const useBookingRefund = defineMutation(bookingEndpoints.bookingRefund, [
-  'booking',
-  'refund',
-]);
 export const useBookingReschedule = defineMutation(bookingEndpoints.bookingReschedule, ['booking']);
 export const useBookingReassign = defineMutation(bookingEndpoints.bookingReassign, ['booking']);
 export const useBookingNoShow = defineMutation(bookingEndpoints.bookingNoShow, ['booking']);

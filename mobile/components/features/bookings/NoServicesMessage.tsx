@@ -10,8 +10,16 @@ export function NoServicesMessage(): ReactNode {
     <StatusMessage
       icon="calendar-outline"
       title="No bookings yet"
-      message={canEditServices ? 'Add what customers can book: a treatment, a table or a room.' : 'Bookings show here once a manager adds a service.'}
-      action={canEditServices ? { label: 'Add a service', onPress: () => router.push('/services/new') } : undefined}
+      message={
+        canEditServices
+          ? 'Add what customers can book: a treatment, a table or a room.'
+          : 'Bookings show here once a manager adds a service.'
+      }
+      action={
+        canEditServices
+          ? { label: 'Add a service', onPress: () => router.push('/services/new') }
+          : undefined
+      }
     />
   );
 }

@@ -23,17 +23,35 @@ export function RequestActions({ booking, shape, onDecline }: RequestActionsProp
   const bookingConfirm = useBookingConfirm();
 
   async function confirmBooking(): Promise<void> {
-    if (!(await bookingConfirm.mutate({ branchId: booking.branchId, bookingId: booking.id }))) return;
+    if (!(await bookingConfirm.mutate({ branchId: booking.branchId, bookingId: booking.id })))
+      return;
     void notificationAsync(NotificationFeedbackType.Success);
     showToast('good', `${booking.customerName} is confirmed.`);
   }
 
   return (
     <View className="gap-2">
-      <Text variant="label" color="caution">{booking.respondBy ? `Answer by: ${describeMoment(booking.respondBy, now)}` : 'The time is held while the customer pays.'}</Text>
+      <Text variant="label" color="caution">
+        {booking.respondBy
+          ? `Answer by: ${describeMoment(booking.respondBy, now)}`
+          : 'The time is held while the customer pays.'}
+      </Text>
       <View className="flex-row gap-2">
-        <MutationButton label="Decline" shape={shape} fill="grey" className="flex-1" onPress={onDecline} />
-        <MutationButton label="Confirm" shape={shape} className="flex-[2]" disabled={!isActionAllowed(booking, 'confirm', now)} isLoading={bookingConfirm.isPending} onPress={confirmBooking} />
+        <MutationButton
+          label="Decline"
+          shape={shape}
+          fill="grey"
+          className="flex-1"
+          onPress={onDecline}
+        />
+        <MutationButton
+          label="Confirm"
+          shape={shape}
+          className="flex-[2]"
+          disabled={!isActionAllowed(booking, 'confirm', now)}
+          isLoading={bookingConfirm.isPending}
+          onPress={confirmBooking}
+        />
       </View>
     </View>
   );

@@ -24,7 +24,10 @@ interface ResourcePickerProps {
 export function ResourcePicker({ serviceId, value, onChange }: ResourcePickerProps): ReactNode {
   const resources = useServiceResources(serviceId);
   if (resources.length < 2) return null;
-  const options = [{ value: undefined, label: 'Any' }, ...resources.map(({ id, name }) => ({ value: id, label: name }))];
+  const options = [
+    { value: undefined, label: 'Any' },
+    ...resources.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return (
     <FieldFrame label="Who or where">
       <ChipGroup label="Who or where" options={options} value={value} onChange={onChange} />

@@ -14,20 +14,38 @@ interface StayAvailabilityProps {
 }
 
 function RoomsLeftNotice({ serviceId, stay, excludedBookingId }: StayAvailabilityProps): ReactNode {
-  const { data, error } = useRoomTypeNights({ from: stay.checkIn, to: stay.checkOut, excludedBookingId }, serviceId);
-  if (!data) return <Notice tone="neutral" icon="bed-outline" message={error?.message ?? 'Checking the rooms…'} />;
+  const { data, error } = useRoomTypeNights(
+    { from: stay.checkIn, to: stay.checkOut, excludedBookingId },
+    serviceId,
+  );
+  if (!data)
+    return (
+      <Notice tone="neutral" icon="bed-outline" message={error?.message ?? 'Checking the rooms…'} />
+    );
   const [roomType] = data;
   if (!roomType) return null;
   const fullNight = roomType.nights.find(({ roomsLeft }) => roomsLeft === 0);
   return fullNight ? (
-    <Notice tone="bad" icon="bed-outline" message={`Full on the night of ${formatDate(fullNight.date, 'ddd D MMM')}.`} />
+    <Notice
+      tone="bad"
+      icon="bed-outline"
+      message={`Full on the night of ${formatDate(fullNight.date, 'ddd D MMM')}.`}
+    />
   ) : (
-    <Notice tone="good" icon="bed-outline" message={`${countOf(getFewestRoomsLeft(roomType), 'room')} left until check-out on ${formatDate(stay.checkOut, 'ddd D MMM')}.`} />
+    <Notice
+      tone="good"
+      icon="bed-outline"
+      message={`${countOf(getFewestRoomsLeft(roomType), 'room')} left until check-out on ${formatDate(stay.checkOut, 'ddd D MMM')}.`}
+    />
   );
 }
 
 /** Says whether a room is free on every night of `stay`, or why `stay` is invalid. */
 export function StayAvailability(props: StayAvailabilityProps): ReactNode {
   const message = staySchema.safeParse(props.stay).error?.issues[0]?.message;
-  return message ? <Notice tone="bad" icon="alert-circle-outline" message={message} /> : <RoomsLeftNotice {...props} />;
+  return message ? (
+    <Notice tone="bad" icon="alert-circle-outline" message={message} />
+  ) : (
+    <RoomsLeftNotice {...props} />
+  );
 }

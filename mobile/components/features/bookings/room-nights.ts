@@ -6,10 +6,18 @@ import { useRoomNights } from '@/lib/endpoints/bookings';
 import type { QueryState } from '@/lib/store/define-query';
 
 /** The rooms left per night, for every room type or only for `serviceId`. */
-export function useRoomTypeNights(query: DateRange & { excludedBookingId?: string }, serviceId?: string): QueryState<RoomTypeNights[]> {
+export function useRoomTypeNights(
+  query: DateRange & { excludedBookingId?: string },
+  serviceId?: string,
+): QueryState<RoomTypeNights[]> {
   const { branchId } = useWorkplace();
   const nightsQuery = useRoomNights({ branchId, query });
-  return { ...nightsQuery, data: nightsQuery.data?.roomTypes.filter((roomType) => !serviceId || roomType.serviceId === serviceId) };
+  return {
+    ...nightsQuery,
+    data: nightsQuery.data?.roomTypes.filter(
+      (roomType) => !serviceId || roomType.serviceId === serviceId,
+    ),
+  };
 }
 
 export function getFewestRoomsLeft({ nights }: RoomTypeNights): number {

@@ -22,19 +22,40 @@ export function ResourceSheet({ resource, onSaved, onClose }: ResourceSheetProps
   const requestId = useRequestId();
   const resourceCreate = useResourceCreate();
   const resourceRename = useResourceRename();
-  const { control, handleSubmit } = useForm<Resource>({ resolver: zodResolver(resourceSchema), defaultValues: resource ?? { id: requestId, name: '' } });
+  const { control, handleSubmit } = useForm<Resource>({
+    resolver: zodResolver(resourceSchema),
+    defaultValues: resource ?? { id: requestId, name: '' },
+  });
   const { isSubmitting } = useFormState({ control });
 
   async function saveResource({ id, name }: Resource): Promise<void> {
-    const savedResource = resource ? await resourceRename.mutate({ branchId, resourceId: id, body: { name } }) : await resourceCreate.mutate({ branchId, body: { id, name } });
+    const savedResource = resource
+      ? await resourceRename.mutate({ branchId, resourceId: id, body: { name } })
+      : await resourceCreate.mutate({ branchId, body: { id, name } });
     if (!savedResource) return;
     onSaved?.(savedResource);
     onClose();
   }
 
   return (
-    <Sheet title={resource ? 'Rename' : 'Add a person or place'} onClose={onClose} footer={<MutationButton label="Save" isLoading={isSubmitting} onPress={handleSubmit(saveResource)} />}>
-      <FormText control={control} name="name" label="Name" hint="Such as Bisi, Chair 2 or Window table." autoFocus />
+    <Sheet
+      title={resource ? 'Rename' : 'Add a person or place'}
+      onClose={onClose}
+      footer={
+        <MutationButton
+          label="Save"
+          isLoading={isSubmitting}
+          onPress={handleSubmit(saveResource)}
+        />
+      }
+    >
+      <FormText
+        control={control}
+        name="name"
+        label="Name"
+        hint="Such as Bisi, Chair 2 or Window table."
+        autoFocus
+      />
     </Sheet>
   );
 }

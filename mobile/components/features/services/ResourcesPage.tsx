@@ -17,7 +17,9 @@ import { useResourceDelete, useResourceList } from '@/lib/endpoints/services';
 import { ResourceSheet } from './ResourceSheet';
 
 function describeUsage({ id }: Resource, services: Service[]): string {
-  const names = services.filter(({ resourceIds }) => resourceIds.includes(id)).map(({ name }) => name);
+  const names = services
+    .filter(({ resourceIds }) => resourceIds.includes(id))
+    .map(({ name }) => name);
   return names.join(', ') || 'Not used yet. Tick it in a service.';
 }
 
@@ -36,18 +38,54 @@ export function ResourcesPage(): ReactNode {
   }
 
   return (
-    <StackPage title="People and places" action={<IconButton icon="add" label="Add a person or place" fill="brand" onPress={addSheet.open} />}>
+    <StackPage
+      title="People and places"
+      action={
+        <IconButton icon="add" label="Add a person or place" fill="brand" onPress={addSheet.open} />
+      }
+    >
       <PageScroll onRefresh={resourcesQuery.refetch}>
         {!resources && <QueryFallback query={resourcesQuery} />}
-        {resources?.length === 0 && <StatusMessage icon="people-outline" title="None added yet" message="Add your stylists, chairs or tables, so that two services never book the same one." action={{ label: 'Add the first', onPress: addSheet.open }} />}
+        {resources?.length === 0 && (
+          <StatusMessage
+            icon="people-outline"
+            title="None added yet"
+            message="Add your stylists, chairs or tables, so that two services never book the same one."
+            action={{ label: 'Add the first', onPress: addSheet.open }}
+          />
+        )}
         {resources?.map((resource) => (
-          <Row key={resource.id} title={resource.name} caption={services && describeUsage(resource, services)} control={<IconButton icon="trash-outline" label={`Remove ${resource.name}`} fill="grey" onPress={() => setResourceToDelete(resource)} />} onPress={() => setResourceToRename(resource)} />
+          <Row
+            key={resource.id}
+            title={resource.name}
+            caption={services && describeUsage(resource, services)}
+            control={
+              <IconButton
+                icon="trash-outline"
+                label={`Remove ${resource.name}`}
+                fill="grey"
+                onPress={() => setResourceToDelete(resource)}
+              />
+            }
+            onPress={() => setResourceToRename(resource)}
+          />
         ))}
       </PageScroll>
       {addSheet.isOpen && <ResourceSheet onClose={addSheet.close} />}
-      {resourceToRename && <ResourceSheet resource={resourceToRename} onClose={() => setResourceToRename(null)} />}
+      {resourceToRename && (
+        <ResourceSheet resource={resourceToRename} onClose={() => setResourceToRename(null)} />
+      )}
       {resourceToDelete && (
-        <ConfirmSheet icon="trash-outline" title="Remove from every service?" message={`${resourceToDelete.name} will get no new bookings.`} confirmLabel="Remove" isDestructive isLoading={resourceDelete.isPending} onConfirm={() => deleteResource(resourceToDelete)} onClose={() => setResourceToDelete(null)}>
+        <ConfirmSheet
+          icon="trash-outline"
+          title="Remove from every service?"
+          message={`${resourceToDelete.name} will get no new bookings.`}
+          confirmLabel="Remove"
+          isDestructive
+          isLoading={resourceDelete.isPending}
+          onConfirm={() => deleteResource(resourceToDelete)}
+          onClose={() => setResourceToDelete(null)}
+        >
           <AffectedBookings change={{ deletedResourceId: resourceToDelete.id }} />
         </ConfirmSheet>
       )}

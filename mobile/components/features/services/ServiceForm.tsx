@@ -1,6 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isNightly } from '@rumfa/contract/services/pricing';
-import { DEFAULT_SERVICE_FIELDS, type Service, type ServiceFields, serviceFields } from '@rumfa/contract/services/schemas';
+import {
+  DEFAULT_SERVICE_FIELDS,
+  type Service,
+  type ServiceFields,
+  serviceFields,
+} from '@rumfa/contract/services/schemas';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
@@ -27,20 +32,30 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, setError } = useForm<ServiceFields>({
     resolver: zodResolver(serviceFields),
-    defaultValues: service ?? { ...DEFAULT_SERVICE_FIELDS, name: '', pricingType: category === 'hotel' ? 'per_night' : 'fixed' },
+    defaultValues: service ?? {
+      ...DEFAULT_SERVICE_FIELDS,
+      name: '',
+      pricingType: category === 'hotel' ? 'per_night' : 'fixed',
+    },
     values: service,
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, dirtyFields, isSubmitting } = useFormState({ control });
-  const [pricingType, capacity, resourceIds] = useWatch({ control, name: ['pricingType', 'capacity', 'resourceIds'] });
+  const [pricingType, capacity, resourceIds] = useWatch({
+    control,
+    name: ['pricingType', 'capacity', 'resourceIds'],
+  });
   const isRoomType = isNightly({ pricingType });
   const noun = isRoomType ? 'room type' : 'service';
-  const mayAffectBookings = service && (capacity < service.capacity || 'resourceIds' in dirtyFields);
+  const mayAffectBookings =
+    service && (capacity < service.capacity || 'resourceIds' in dirtyFields);
 
   async function saveService(fields: ServiceFields): Promise<void> {
     const onError = createFormErrorHandler(setError);
     // Only edited fields are sent, so that a save never overwrites someone else's change.
-    const editedFields = Object.fromEntries(Object.entries(fields).filter(([name]) => dirtyFields[name as keyof ServiceFields]));
+    const editedFields = Object.fromEntries(
+      Object.entries(fields).filter(([name]) => dirtyFields[name as keyof ServiceFields]),
+    );
     const savedService = service
       ? await serviceUpdate.mutate({ branchId, serviceId: service.id, body: editedFields }, onError)
       : await serviceCreate.mutate({ branchId, body: { ...fields, id: requestId } }, onError);
@@ -48,7 +63,17 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   }
 
   return (
-    <StackPage title={`${service ? 'Edit' : 'New'} ${noun}`} footer={<MutationButton label={`Save ${noun}`} shape="block" isLoading={isSubmitting} onPress={handleSubmit(saveService, showValidationToast)} />}>
+    <StackPage
+      title={`${service ? 'Edit' : 'New'} ${noun}`}
+      footer={
+        <MutationButton
+          label={`Save ${noun}`}
+          shape="block"
+          isLoading={isSubmitting}
+          onPress={handleSubmit(saveService, showValidationToast)}
+        />
+      }
+    >
       <PageScroll>
         <PricingCard control={control} service={service} />
         {isRoomType ? (
@@ -60,7 +85,9 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
             <ServiceResourcesCard control={control} />
           </>
         )}
-        {mayAffectBookings && <AffectedBookings change={{ service: { id: service.id, capacity, resourceIds } }} />}
+        {mayAffectBookings && (
+          <AffectedBookings change={{ service: { id: service.id, capacity, resourceIds } }} />
+        )}
         <BookingRulesCard control={control} />
         {service && <DeleteServiceButton service={service} label={`Delete ${noun}`} />}
       </PageScroll>

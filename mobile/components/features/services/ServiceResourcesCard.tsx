@@ -21,17 +21,45 @@ export function ServiceResourcesCard({ control }: ServiceCardProps): ReactNode {
   const { value: selectedIds, onChange } = useController({ control, name: 'resourceIds' }).field;
 
   function toggleResource(resourceId: string): void {
-    onChange(selectedIds.includes(resourceId) ? selectedIds.filter((id) => id !== resourceId) : [...selectedIds, resourceId]);
+    onChange(
+      selectedIds.includes(resourceId)
+        ? selectedIds.filter((id) => id !== resourceId)
+        : [...selectedIds, resourceId],
+    );
   }
 
   return (
     <Card title="Capacity">
-      <FieldFrame label="Who or what it needs (optional)" hint="Each booking takes one of those ticked, so other services cannot sell the same stylist, chair or table.">
-        {resourcesQuery.data?.items.map(({ id, name }) => <CheckRow key={id} label={name} isChecked={selectedIds.includes(id)} onPress={() => toggleResource(id)} />) ?? <QueryFallback query={resourcesQuery} />}
-        <MutationButton label="Add a person or place" icon="add" shape="compact" fill="grey" onPress={addSheet.open} />
+      <FieldFrame
+        label="Who or what it needs (optional)"
+        hint="Each booking takes one of those ticked, so other services cannot sell the same stylist, chair or table."
+      >
+        {resourcesQuery.data?.items.map(({ id, name }) => (
+          <CheckRow
+            key={id}
+            label={name}
+            isChecked={selectedIds.includes(id)}
+            onPress={() => toggleResource(id)}
+          />
+        )) ?? <QueryFallback query={resourcesQuery} />}
+        <MutationButton
+          label="Add a person or place"
+          icon="add"
+          shape="compact"
+          fill="grey"
+          onPress={addSheet.open}
+        />
       </FieldFrame>
-      <FormNumber control={control} name="capacity" format="integer" label="Bookings at the same time" hint="The most that you can serve at once." />
-      {addSheet.isOpen && <ResourceSheet onSaved={({ id }) => toggleResource(id)} onClose={addSheet.close} />}
+      <FormNumber
+        control={control}
+        name="capacity"
+        format="integer"
+        label="Bookings at the same time"
+        hint="The most that you can serve at once."
+      />
+      {addSheet.isOpen && (
+        <ResourceSheet onSaved={({ id }) => toggleResource(id)} onClose={addSheet.close} />
+      )}
     </Card>
   );
 }

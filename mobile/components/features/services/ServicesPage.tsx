@@ -23,11 +23,22 @@ function openNewService(): void {
   router.push('/services/new');
 }
 
-const NO_SERVICES: StatusMessageProps = { icon: 'calendar-outline', title: 'No services yet', message: 'Add what customers can book: a treatment, a table or a room.', action: { label: 'Add your first service', onPress: openNewService } };
-const NO_MATCHES: StatusMessageProps = { icon: 'search-outline', title: 'No service matches', message: 'Try a shorter word or another spelling.' };
+const NO_SERVICES: StatusMessageProps = {
+  icon: 'calendar-outline',
+  title: 'No services yet',
+  message: 'Add what customers can book: a treatment, a table or a room.',
+  action: { label: 'Add your first service', onPress: openNewService },
+};
+const NO_MATCHES: StatusMessageProps = {
+  icon: 'search-outline',
+  title: 'No service matches',
+  message: 'Try a shorter word or another spelling.',
+};
 
 function describeService(service: Service): string {
-  const size = isNightly(service) ? countOf(service.capacity, 'room') : `${formatDuration(service.durationMin)} · ${service.capacity} at a time`;
+  const size = isNightly(service)
+    ? countOf(service.capacity, 'room')
+    : `${formatDuration(service.durationMin)} · ${service.capacity} at a time`;
   return service.autoConfirm ? size : `${size} · You confirm`;
 }
 
@@ -39,16 +50,39 @@ export function ServicesPage(): ReactNode {
   const showsResourcesLink = !search && servicesQuery.data?.some((service) => !isNightly(service));
 
   return (
-    <StackPage title={category === 'hotel' ? 'Rooms and services' : 'Services'} action={<IconButton icon="add" label="Add service" fill="brand" onPress={openNewService} />}>
+    <StackPage
+      title={category === 'hotel' ? 'Rooms and services' : 'Services'}
+      action={<IconButton icon="add" label="Add service" fill="brand" onPress={openNewService} />}
+    >
       <View className="px-4 pb-3">
         <SearchBox label="Search services" value={searchText} onChange={setSearchText} />
       </View>
       <PagedList
         query={servicesQuery}
         emptyState={search ? NO_MATCHES : NO_SERVICES}
-        header={showsResourcesLink && <LinkRow icon="people-outline" title="People and places" caption="The stylists, chairs or tables that services share" onPress={() => router.push('/services/resources')} />}
+        header={
+          showsResourcesLink && (
+            <LinkRow
+              icon="people-outline"
+              title="People and places"
+              caption="The stylists, chairs or tables that services share"
+              onPress={() => router.push('/services/resources')}
+            />
+          )
+        }
         renderItem={(service) => (
-          <Row title={service.name} caption={describeService(service)} trailing={service.available ? <Badge label="Available" tone="good" /> : <Badge label="Unavailable" tone="bad" />} onPress={() => router.push(`/services/${service.id}`)}>
+          <Row
+            title={service.name}
+            caption={describeService(service)}
+            trailing={
+              service.available ? (
+                <Badge label="Available" tone="good" />
+              ) : (
+                <Badge label="Unavailable" tone="bad" />
+              )
+            }
+            onPress={() => router.push(`/services/${service.id}`)}
+          >
             <Text variant="strong">{formatServicePrice(service)}</Text>
           </Row>
         )}

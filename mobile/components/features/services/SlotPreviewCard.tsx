@@ -24,22 +24,36 @@ export function SlotPreviewCard({ control }: ServiceCardProps): ReactNode {
   const { branchId } = useWorkplace();
   const now = useServerTime();
   const branch = useBranchDetail({ branchId }).data;
-  const [durationMin, slotMin, bufferMin] = useWatch({ control, name: ['durationMin', 'slotMin', 'bufferMin'] });
+  const [durationMin, slotMin, bufferMin] = useWatch({
+    control,
+    name: ['durationMin', 'slotMin', 'bufferMin'],
+  });
   const timing = timingSchema.safeParse({ durationMin, slotMin, bufferMin }).data;
   if (!branch || !timing) return null;
 
   const preview = buildSlotPreview(timing, branch, new Date(now));
-  if (!preview) return <Notice message="This does not fit into your opening hours, so nobody could book it." />;
+  if (!preview)
+    return <Notice message="This does not fit into your opening hours, so nobody could book it." />;
   const times = preview.starts.map(lagosTime);
   const hiddenCount = times.length - MAX_VISIBLE_STARTS;
   return (
     <Card title="What customers will see">
-      <Text variant="caption">{countOf(times.length, 'start time')} on {formatDate(preview.date, 'dddd, D MMMM')}</Text>
+      <Text variant="caption">
+        {countOf(times.length, 'start time')} on {formatDate(preview.date, 'dddd, D MMMM')}
+      </Text>
       <View className="flex-row flex-wrap gap-2">
-        {times.slice(0, MAX_VISIBLE_STARTS).map((time) => <Badge key={time} label={time} tone="brand" />)}
-        {hiddenCount > 0 && <Badge label={`${hiddenCount} more, until ${times.at(-1)}`} tone="neutral" />}
+        {times.slice(0, MAX_VISIBLE_STARTS).map((time) => (
+          <Badge key={time} label={time} tone="brand" />
+        ))}
+        {hiddenCount > 0 && (
+          <Badge label={`${hiddenCount} more, until ${times.at(-1)}`} tone="neutral" />
+        )}
       </View>
-      {preview.nextStart && <Text variant="caption">A place that is booked at {times[0]} is free again at {lagosTime(preview.nextStart)}.</Text>}
+      {preview.nextStart && (
+        <Text variant="caption">
+          A place that is booked at {times[0]} is free again at {lagosTime(preview.nextStart)}.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -11,8 +11,19 @@ interface SlotPreview {
 }
 
 /** The start times of the next full day that has any. Null when no day in the next week has. */
-export function buildSlotPreview({ durationMin, slotMin, bufferMin }: Pick<ServiceFields, 'durationMin' | 'slotMin' | 'bufferMin'>, timetable: Timetable, now: Date): SlotPreview | null {
-  const service = { id: 'preview', slotMin, bufferMin, capacity: 1, leadTimeMin: 0, resourceIds: [] };
+export function buildSlotPreview(
+  { durationMin, slotMin, bufferMin }: Pick<ServiceFields, 'durationMin' | 'slotMin' | 'bufferMin'>,
+  timetable: Timetable,
+  now: Date,
+): SlotPreview | null {
+  const service = {
+    id: 'preview',
+    slotMin,
+    bufferMin,
+    capacity: 1,
+    leadTimeMin: 0,
+    resourceIds: [],
+  };
   const schedule: Schedule = { service, timetable, occupancies: [], blocks: [], now };
   const tomorrow = shiftDate(lagosDate(now), 1);
 
@@ -20,8 +31,17 @@ export function buildSlotPreview({ durationMin, slotMin, bufferMin }: Pick<Servi
     const slots = listSlots(schedule, date, { durationMin });
     const [firstSlot] = slots;
     if (!firstSlot) continue;
-    const occupancies = [{ serviceId: service.id, resourceId: null, start: firstSlot.start, end: addMinutes(firstSlot.end, bufferMin) }];
-    const nextSlot = listSlots({ ...schedule, occupancies }, date, { durationMin }).find(({ placesLeft }) => placesLeft > 0);
+    const occupancies = [
+      {
+        serviceId: service.id,
+        resourceId: null,
+        start: firstSlot.start,
+        end: addMinutes(firstSlot.end, bufferMin),
+      },
+    ];
+    const nextSlot = listSlots({ ...schedule, occupancies }, date, { durationMin }).find(
+      ({ placesLeft }) => placesLeft > 0,
+    );
     return { date, starts: slots.map(({ start }) => start), nextStart: nextSlot?.start };
   }
   return null;

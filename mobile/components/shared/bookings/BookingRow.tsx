@@ -20,9 +20,18 @@ interface BookingRowProps {
 
 export function BookingRow({ booking, showsDate }: BookingRowProps): ReactNode {
   return (
-    <Row title={booking.customerName} caption={describeBookedService(booking)} control={<CallButton name={booking.customerName} phone={booking.customerPhone} />} onPress={() => router.push(`/bookings/${booking.id}`)}>
+    <Row
+      title={booking.customerName}
+      caption={describeBookedService(booking)}
+      control={<CallButton name={booking.customerName} phone={booking.customerPhone} />}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
-        <Text variant="chip">{showsDate || isNightly(booking) ? formatBookingPeriod(booking) : formatTimeRange(booking)}</Text>
+        <Text variant="chip">
+          {showsDate || isNightly(booking)
+            ? formatBookingPeriod(booking)
+            : formatTimeRange(booking)}
+        </Text>
         <Badge {...getBookingBadge(booking)} />
       </View>
     </Row>

@@ -27,7 +27,11 @@ function openCalendar(): void {
 
 function StayCounts({ stays, today }: { stays: BookingSummary[]; today: string }): ReactNode {
   return (
-    <Pressable role="button" onPress={openCalendar} className="flex-row rounded-22 bg-paper px-2 py-4 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={openCalendar}
+      className="flex-row rounded-22 bg-paper px-2 py-4 active:opacity-60"
+    >
       {groupStays(stays, today, today).map((group) => (
         <View key={group.title} className="flex-1 items-center">
           <Text variant="amount">{group.stays.length}</Text>
@@ -38,12 +42,30 @@ function StayCounts({ stays, today }: { stays: BookingSummary[]; today: string }
   );
 }
 
-function NextAppointments({ bookings, now }: { bookings: BookingSummary[]; now: number }): ReactNode {
-  const upcoming = bookings.filter((booking) => !isNightly(booking) && isConfirmed(booking) && Date.parse(booking.end) > now);
+function NextAppointments({
+  bookings,
+  now,
+}: {
+  bookings: BookingSummary[];
+  now: number;
+}): ReactNode {
+  const upcoming = bookings.filter(
+    (booking) => !isNightly(booking) && isConfirmed(booking) && Date.parse(booking.end) > now,
+  );
   if (upcoming.length === 0) {
-    return <LinkRow icon="calendar-outline" tone="neutral" title="No more appointments today" caption="Open the calendar" onPress={openCalendar} />;
+    return (
+      <LinkRow
+        icon="calendar-outline"
+        tone="neutral"
+        title="No more appointments today"
+        caption="Open the calendar"
+        onPress={openCalendar}
+      />
+    );
   }
-  return upcoming.slice(0, MAX_APPOINTMENT_ROWS).map((booking) => <BookingRow key={booking.id} booking={booking} />);
+  return upcoming
+    .slice(0, MAX_APPOINTMENT_ROWS)
+    .map((booking) => <BookingRow key={booking.id} booking={booking} />);
 }
 
 function BookingReminders(): ReactNode {
@@ -51,8 +73,23 @@ function BookingReminders(): ReactNode {
   const { pendingCount = 0, overdueCount = 0 } = useBookingSummary({ branchId }).data ?? {};
   return (
     <>
-      {pendingCount > 0 && <LinkRow icon="time-outline" tone="caution" title={countOf(pendingCount, 'booking request')} caption="Confirm or decline" onPress={() => router.push('/bookings/list?tab=requests')} />}
-      {overdueCount > 0 && <LinkRow icon="checkmark-done-outline" title={`${countOf(overdueCount, 'booking')} to finish`} caption="Complete them so that their money clears" onPress={() => router.push('/bookings/list?tab=confirmed')} />}
+      {pendingCount > 0 && (
+        <LinkRow
+          icon="time-outline"
+          tone="caution"
+          title={countOf(pendingCount, 'booking request')}
+          caption="Confirm or decline"
+          onPress={() => router.push('/bookings/list?tab=requests')}
+        />
+      )}
+      {overdueCount > 0 && (
+        <LinkRow
+          icon="checkmark-done-outline"
+          title={`${countOf(overdueCount, 'booking')} to finish`}
+          caption="Complete them so that their money clears"
+          onPress={() => router.push('/bookings/list?tab=confirmed')}
+        />
+      )}
     </>
   );
 }
@@ -68,9 +105,17 @@ export function BookingsToday(): ReactNode {
   const services = servicesQuery.data;
   const bookings = calendarQuery.data?.bookings;
 
-  if (!services || !bookings) return <QueryFallback query={services ? calendarQuery : servicesQuery} />;
+  if (!services || !bookings)
+    return <QueryFallback query={services ? calendarQuery : servicesQuery} />;
   if (services.length === 0) {
-    return canEditServices ? <LinkRow icon="calendar-outline" title={category === 'hotel' ? 'Add your rooms' : 'Add your services'} caption="Customers can then book you" onPress={() => router.push('/services/new')} /> : null;
+    return canEditServices ? (
+      <LinkRow
+        icon="calendar-outline"
+        title={category === 'hotel' ? 'Add your rooms' : 'Add your services'}
+        caption="Customers can then book you"
+        onPress={() => router.push('/services/new')}
+      />
+    ) : null;
   }
   const hasRooms = services.some(isNightly);
   return (

@@ -1,5 +1,10 @@
 import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
-import { BOOKING_STATUS_NAMES, type BookingStatus, isAwaitingPayment, isInHouse } from '@rumfa/contract/bookings/status';
+import {
+  BOOKING_STATUS_NAMES,
+  type BookingStatus,
+  isAwaitingPayment,
+  isInHouse,
+} from '@rumfa/contract/bookings/status';
 import { isNightly } from '@rumfa/contract/services/pricing';
 
 import type { BadgeProps } from '@/components/ui/Badge';
@@ -24,6 +29,12 @@ export function getBookingBadge(booking: BookingSummary): BadgeProps {
 }
 
 /** `Knotless braids · Bisi` or `Deluxe room · Room 12`. */
-export function describeBookedService({ serviceName, resourceName, roomNumber }: BookingSummary): string {
-  return [serviceName, resourceName, roomNumber && `Room ${roomNumber}`].filter(Boolean).join(' · ');
+export function describeBookedService({
+  serviceName,
+  resourceName,
+  roomNumber,
+}: BookingSummary): string {
+  return [serviceName, resourceName, roomNumber && `Room ${roomNumber}`]
+    .filter(Boolean)
+    .join(' · ');
 }

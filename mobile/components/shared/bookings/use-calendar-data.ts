@@ -27,7 +27,8 @@ export function useCalendarData({ from, to }: DateRange): QueryState<CalendarDat
   const bookingsQuery = useAllPages(useCalendarBookingList(input));
   const blocksQuery = useAllPages(useTimeBlockList(input));
   return {
-    data: bookingsQuery.data && blocksQuery.data && { bookings: bookingsQuery.data, blocks: blocksQuery.data },
+    data: bookingsQuery.data &&
+      blocksQuery.data && { bookings: bookingsQuery.data, blocks: blocksQuery.data },
     error: bookingsQuery.error ?? blocksQuery.error,
     isFetching: bookingsQuery.isFetching || blocksQuery.isFetching,
     refetch: () => Promise.all([bookingsQuery.refetch(), blocksQuery.refetch()]),

@@ -12,14 +12,14 @@ import { assertActionAllowed, updateBooking } from './update-booking';
 
 const BALANCE_LINK_MINUTES = 60;
 
-/** The advance payment and every payment of a balance, newest first. */
+/** The advance payment and every payment of a balance, oldest first. */
 function listPayments({ db }: Reader, bookingId: string): Promise<PaymentRow[]> {
   return db
     .selectFrom('payments')
     .selectAll()
     .where('subjectId', '=', bookingId)
     .where('purpose', '=', 'booking')
-    .orderBy('createdAt', 'desc')
+    .orderBy('createdAt')
     .orderBy('reference')
     .execute();
 }
@@ -32,12 +32,25 @@ async function lockPayments(tx: Tx, bookingId: string): Promise<PaymentRow[]> {
   return payments;
 }
 
-function getRefundableKobo({ status, amountKobo, refundedKobo }: PaymentRow): number {
-  return status === 'paid' ? amountKobo - refundedKobo : 0;
+export interface PaymentSummary {
+  paidPaymentRefs: string[];
+  refundableKobo: number;
 }
 
-export async function readRefundableKobo(reader: Reader, bookingId: string): Promise<number> {
-  return sumBy(await listPayments(reader, bookingId), getRefundableKobo);
+export async function readPaymentSummary(
+  reader: Reader,
+  bookingId: string,
+): Promise<PaymentSummary> {
+  const paidPayments = (await listPayments(reader, bookingId)).filter(
+    ({ status }) => status === 'paid',
+  );
+  return {
+    paidPaymentRefs: paidPayments.map(({ reference }) => reference),
+    refundableKobo: sumBy(
+      paidPayments,
+      ({ amountKobo, refundedKobo }) => amountKobo - refundedKobo,
+    ),
+  };
 }
 
 export async function refundAllPayments(
@@ -52,36 +65,6 @@ export async function refundAllPayments(
 export async function startClearingPayments(tx: Tx, booking: BookingRow): Promise<void> {
   for (const { reference } of await lockPayments(tx, booking.id))
     await startClearing(tx, reference);
-}
-
-export async function refundBookingAmount(
-  tx: Tx,
-  booking: BookingRow,
-  { id, amountKobo, reason }: { id: string; amountKobo: number; reason: string },
-  by: string,
-): Promise<void> {
-  if (booking.refundRequestIds.includes(id)) return;
-  const payments = await lockPayments(tx, booking.id);
-  const refundableKobo = sumBy(payments, getRefundableKobo);
-  if (amountKobo > refundableKobo)
-    throw paymentRefusal(
-      'refund_too_large',
-      `Only ${formatNaira(refundableKobo)} of this booking is left to refund.`,
-    );
-
-  let remainingKobo = amountKobo;
-  for (const payment of payments) {
-    const shareKobo = Math.min(remainingKobo, getRefundableKobo(payment));
-    if (shareKobo > 0)
-      await refundPayment(tx, payment.reference, { reason, amountKobo: shareKobo });
-    remainingKobo -= shareKobo;
-  }
-  await updateBooking(
-    tx,
-    booking,
-    { refundRequestIds: [...booking.refundRequestIds, id] },
-    { what: `Refunded ${formatNaira(amountKobo)}: ${reason}`, by },
-  );
 }
 
 async function closeUnpaidPayments(tx: Tx, booking: BookingRow): Promise<void> {

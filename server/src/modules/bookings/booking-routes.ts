@@ -6,9 +6,9 @@ import { type Reader, transact, type Tx } from '../../platform/runtime';
 import { holdBranch } from '../businesses/change-branch';
 
 import {
-  readRefundableKobo,
+  type PaymentSummary,
+  readPaymentSummary,
   recordVenuePayment,
-  refundBookingAmount,
   requestBalancePayment,
 } from './booking-payments';
 import { cancelAsCustomer, endBookingWithRefund } from './cancel-booking';
@@ -28,12 +28,12 @@ import { checkInGuest, extendStay } from './stays';
 import { readBookingSummary } from './summary';
 import type { BookingRow } from './tables';
 
-type BookingDetail = BookingView & { refundableKobo: number };
+type BookingDetail = BookingView & PaymentSummary;
 type Action = (booking: BookingRow) => Promise<void>;
 
 async function readBookingDetail(reader: Reader, key: BookingKey): Promise<BookingDetail> {
   const booking = await readBooking(reader, key);
-  return { ...booking, refundableKobo: await readRefundableKobo(reader, booking.id) };
+  return { ...booking, ...(await readPaymentSummary(reader, booking.id)) };
 }
 
 /** Runs `action` on the locked booking and returns the result. */
@@ -85,9 +85,6 @@ export const bookingRoutes: Route[] = [
   ),
   changeRoute(endpoints.bookingVenuePayment, ({ caller, params }, tx) =>
     runAction(tx, params, (booking) => recordVenuePayment(tx, booking, caller.userName)),
-  ),
-  changeRoute(endpoints.bookingRefund, ({ caller, params, body }, tx) =>
-    runAction(tx, params, (booking) => refundBookingAmount(tx, booking, body, caller.userName)),
   ),
   changeRoute(endpoints.bookingReschedule, ({ caller, params, body }, tx) =>
     runScheduleAction(tx, params, (booking) =>

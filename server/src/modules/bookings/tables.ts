@@ -37,7 +37,6 @@ declare module '../../platform/database' {
       venuePaidKobo: Generated<number>;
       balanceKobo: GeneratedAlways<number>;
       paymentRef: string | null;
-      refundRequestIds: Generated<string[]>;
       endReason: string | null;
       timeline: Json<TimelineEntry[]>;
       createdAt: Date;

@@ -26,15 +26,42 @@ export function BlockRoomsSheet({ initialDate, filter, onClose }: BlockSheetProp
     setStartDate(date);
   }
 
-  const scope = { start: lagosInstant(startDate, roomType.checkInTime).toISOString(), end: lagosInstant(endDate, roomType.checkOutTime).toISOString(), serviceId: roomType.id, resourceId: null, roomCount };
+  const scope = {
+    start: lagosInstant(startDate, roomType.checkInTime).toISOString(),
+    end: lagosInstant(endDate, roomType.checkOutTime).toISOString(),
+    serviceId: roomType.id,
+    resourceId: null,
+    roomCount,
+  };
   return (
-    <NewBlockSheet title="Out of service" reasonHint="Such as “Room 12: air conditioner repair”." scope={scope} onClose={onClose}>
-      <SelectField label="Room type" options={roomTypes.map(({ id, name }) => ({ value: id, label: name }))} value={roomType.id} onChange={setServiceId} />
+    <NewBlockSheet
+      title="Out of service"
+      reasonHint="Such as “Room 12: air conditioner repair”."
+      scope={scope}
+      onClose={onClose}
+    >
+      <SelectField
+        label="Room type"
+        options={roomTypes.map(({ id, name }) => ({ value: id, label: name }))}
+        value={roomType.id}
+        onChange={setServiceId}
+      />
       <FieldFrame label="How many rooms">
-        <Stepper label="Rooms" min={1} max={roomType.capacity} value={roomCount} onChange={setRoomCount} />
+        <Stepper
+          label="Rooms"
+          min={1}
+          max={roomType.capacity}
+          value={roomCount}
+          onChange={setRoomCount}
+        />
       </FieldFrame>
       <DateField label="First night" value={startDate} minDate={today} onChange={changeStartDate} />
-      <DateField label="Back in service on" value={endDate} minDate={shiftDate(startDate, 1)} onChange={setEndDate} />
+      <DateField
+        label="Back in service on"
+        value={endDate}
+        minDate={shiftDate(startDate, 1)}
+        onChange={setEndDate}
+      />
     </NewBlockSheet>
   );
 }

@@ -32,8 +32,24 @@ export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps
   }
 
   return (
-    <NewBlockSheet title="Block time" reasonHint="Such as lunch, a day off or generator service." scope={{ start: start.toISOString(), end: end.toISOString(), serviceId, resourceId, roomCount: null }} onClose={onClose}>
-      <SelectField label="What to block" options={targets.map(({ key, label }) => ({ value: key, label }))} value={targetKey} onChange={setTargetKey} />
+    <NewBlockSheet
+      title="Block time"
+      reasonHint="Such as lunch, a day off or generator service."
+      scope={{
+        start: start.toISOString(),
+        end: end.toISOString(),
+        serviceId,
+        resourceId,
+        roomCount: null,
+      }}
+      onClose={onClose}
+    >
+      <SelectField
+        label="What to block"
+        options={targets.map(({ key, label }) => ({ value: key, label }))}
+        value={targetKey}
+        onChange={setTargetKey}
+      />
       <ToggleRow label="All day" value={isAllDay} onChange={setIsAllDay} />
       <FieldPair>
         <DateField label="From" value={startDate} minDate={today} onChange={changeStartDate} />

@@ -29,7 +29,13 @@ interface NewBlockSheetProps {
   onClose(): void;
 }
 
-export function NewBlockSheet({ title, scope, reasonHint, children, onClose }: NewBlockSheetProps): ReactNode {
+export function NewBlockSheet({
+  title,
+  scope,
+  reasonHint,
+  children,
+  onClose,
+}: NewBlockSheetProps): ReactNode {
   const { branchId } = useWorkplace();
   const id = useRequestId();
   const timeBlockCreate = useTimeBlockCreate();
@@ -50,10 +56,30 @@ export function NewBlockSheet({ title, scope, reasonHint, children, onClose }: N
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<MutationButton label="Save block" isLoading={timeBlockCreate.isPending} onPress={saveBlock} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <MutationButton
+          label="Save block"
+          isLoading={timeBlockCreate.isPending}
+          onPress={saveBlock}
+        />
+      }
+    >
       {children}
-      {scopeError ? <Notice tone="bad" icon="alert-circle-outline" message={scopeError} /> : <AffectedBookings change={{ block: scope }} />}
-      <TextField label="Reason" hint={reasonHint} value={reason} onChangeText={setReason} error={isSubmitted ? reasonError : undefined} />
+      {scopeError ? (
+        <Notice tone="bad" icon="alert-circle-outline" message={scopeError} />
+      ) : (
+        <AffectedBookings change={{ block: scope }} />
+      )}
+      <TextField
+        label="Reason"
+        hint={reasonHint}
+        value={reason}
+        onChangeText={setReason}
+        error={isSubmitted ? reasonError : undefined}
+      />
     </Sheet>
   );
 }

@@ -8,5 +8,13 @@ import { describeBlockPeriod } from './describe-block';
 
 export function TimeBlockRow({ block, onPress }: { block: TimeBlock; onPress(): void }): ReactNode {
   const title = useBlockTitle(block);
-  return <LinkRow icon="ban-outline" tone="neutral" title={title} caption={`${describeBlockPeriod(block)} · ${block.reason}`} onPress={onPress} />;
+  return (
+    <LinkRow
+      icon="ban-outline"
+      tone="neutral"
+      title={title}
+      caption={`${describeBlockPeriod(block)} · ${block.reason}`}
+      onPress={onPress}
+    />
+  );
 }

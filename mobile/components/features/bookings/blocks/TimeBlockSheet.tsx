@@ -13,7 +13,13 @@ import { showToast } from '@/lib/toast';
 import { useBlockTitle } from '../calendar/use-calendar-filters';
 import { describeBlockPeriod } from './describe-block';
 
-export function TimeBlockSheet({ block, onClose }: { block: TimeBlock; onClose(): void }): ReactNode {
+export function TimeBlockSheet({
+  block,
+  onClose,
+}: {
+  block: TimeBlock;
+  onClose(): void;
+}): ReactNode {
   const { branchId } = useWorkplace();
   const canRemove = usePermission('blocks');
   const title = useBlockTitle(block);
@@ -26,11 +32,28 @@ export function TimeBlockSheet({ block, onClose }: { block: TimeBlock; onClose()
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={canRemove && <MutationButton label="Remove block" fill="dark" isLoading={timeBlockDelete.isPending} onPress={removeBlock} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        canRemove && (
+          <MutationButton
+            label="Remove block"
+            fill="dark"
+            isLoading={timeBlockDelete.isPending}
+            onPress={removeBlock}
+          />
+        )
+      }
+    >
       <View className="items-center gap-2">
         <IconDisc icon="ban-outline" tone="neutral" size={64} />
-        <Text variant="heading" className="text-center">{describeBlockPeriod(block)}</Text>
-        <Text variant="lead" className="text-center">{block.reason}</Text>
+        <Text variant="heading" className="text-center">
+          {describeBlockPeriod(block)}
+        </Text>
+        <Text variant="lead" className="text-center">
+          {block.reason}
+        </Text>
       </View>
     </Sheet>
   );

@@ -9,7 +9,8 @@ export function describeBlockPeriod(block: TimeBlock): string {
   const firstDate = formatLagos(start, DATE_PATTERN);
   const lastDate = formatLagos(addMinutes(end, -1), DATE_PATTERN);
   const isAllDay = lagosTime(start) === '00:00' && lagosTime(end) === '00:00';
-  if (firstDate === lastDate) return `${firstDate}, ${isAllDay ? 'all day' : formatTimeRange(block)}`;
+  if (firstDate === lastDate)
+    return `${firstDate}, ${isAllDay ? 'all day' : formatTimeRange(block)}`;
   if (isAllDay || block.roomCount !== null) return `${firstDate} to ${lastDate}`;
   return `${firstDate}, ${lagosTime(start)} to ${formatLagos(end, `${DATE_PATTERN}, HH:mm`)}`;
 }

@@ -18,14 +18,31 @@ interface AgendaListProps extends Pick<CalendarViewProps, 'onPressBlock' | 'onRe
 }
 
 /** A virtualised list of bookings and blocks under headings. Empty sections are left out. */
-export function AgendaList({ header, sections, emptyState, onPressBlock, onRefresh }: AgendaListProps): ReactNode {
+export function AgendaList({
+  header,
+  sections,
+  emptyState,
+  onPressBlock,
+  onRefresh,
+}: AgendaListProps): ReactNode {
   const gutter = use(GutterContext);
   const refreshControl = useRefreshControl(onRefresh);
-  const items = sections.flatMap(({ title, events }) => (events.length > 0 ? [title, ...events] : []));
+  const items = sections.flatMap(({ title, events }) =>
+    events.length > 0 ? [title, ...events] : [],
+  );
 
   function renderItem(item: string | CalendarEvent): ReactNode {
-    if (typeof item === 'string') return <Text role="heading" variant="section" className="pt-2">{item}</Text>;
-    return isBooking(item) ? <BookingRow booking={item} /> : <TimeBlockRow block={item} onPress={() => onPressBlock(item)} />;
+    if (typeof item === 'string')
+      return (
+        <Text role="heading" variant="section" className="pt-2">
+          {item}
+        </Text>
+      );
+    return isBooking(item) ? (
+      <BookingRow booking={item} />
+    ) : (
+      <TimeBlockRow block={item} onPress={() => onPressBlock(item)} />
+    );
   }
 
   return (

@@ -23,7 +23,10 @@ import { RequestsBanner } from './RequestsBanner';
 import { useCalendarFilters } from './use-calendar-filters';
 import { WeekStrip } from './WeekStrip';
 
-const VIEW_OPTIONS = [{ value: 'day', label: 'Day' }, { value: 'week', label: 'Week' }] as const;
+const VIEW_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
 
 export function BookingsPage(): ReactNode {
   const today = lagosDate(useServerTime());
@@ -53,9 +56,28 @@ export function BookingsPage(): ReactNode {
 
   const actions = (
     <>
-      <IconButton icon="search-outline" label="Find a booking" onPress={() => router.push('/bookings/list')} />
-      {hasServices && canBlock && <IconButton icon="ban-outline" label={filter.showsStays ? 'Take rooms out of service' : 'Block time'} disabled={!isOnline} onPress={blockSheet.open} />}
-      {hasServices && <IconButton icon="add" label="New booking" fill="brand" disabled={!isOnline} onPress={() => router.push(`/bookings/new?date=${date}`)} />}
+      <IconButton
+        icon="search-outline"
+        label="Find a booking"
+        onPress={() => router.push('/bookings/list')}
+      />
+      {hasServices && canBlock && (
+        <IconButton
+          icon="ban-outline"
+          label={filter.showsStays ? 'Take rooms out of service' : 'Block time'}
+          disabled={!isOnline}
+          onPress={blockSheet.open}
+        />
+      )}
+      {hasServices && (
+        <IconButton
+          icon="add"
+          label="New booking"
+          fill="brand"
+          disabled={!isOnline}
+          onPress={() => router.push(`/bookings/new?date=${date}`)}
+        />
+      )}
     </>
   );
   return (
@@ -66,14 +88,39 @@ export function BookingsPage(): ReactNode {
       {hasServices && (
         <>
           <View className="gap-2 px-5 pb-2">
-            <Segments label="Calendar view" options={VIEW_OPTIONS} value={view} onChange={setView} />
+            <Segments
+              label="Calendar view"
+              options={VIEW_OPTIONS}
+              value={view}
+              onChange={setView}
+            />
             {view === 'day' && <WeekStrip date={date} today={today} onSelect={selectDate} />}
-            <CalendarToolbar date={date} today={today} filters={filters} filter={filter} onSelectDate={selectDate} onSelectFilter={setFilterKey} />
+            <CalendarToolbar
+              date={date}
+              today={today}
+              filters={filters}
+              filter={filter}
+              onSelectDate={selectDate}
+              onSelectFilter={setFilterKey}
+            />
           </View>
-          <CalendarBody view={view} date={date} today={today} filter={filter} services={services} onOpenDay={openDay} />
+          <CalendarBody
+            view={view}
+            date={date}
+            today={today}
+            filter={filter}
+            services={services}
+            onOpenDay={openDay}
+          />
         </>
       )}
-      {blockSheet.isOpen && <BlockSheet initialDate={date < today ? today : date} filter={filter} onClose={blockSheet.close} />}
+      {blockSheet.isOpen && (
+        <BlockSheet
+          initialDate={date < today ? today : date}
+          filter={filter}
+          onClose={blockSheet.close}
+        />
+      )}
     </TabPage>
   );
 }

@@ -29,10 +29,19 @@ interface CalendarBodyProps {
   onOpenDay(date: string): void;
 }
 
-export function CalendarBody({ view, date, today, filter, services, onOpenDay }: CalendarBodyProps): ReactNode {
+export function CalendarBody({
+  view,
+  date,
+  today,
+  filter,
+  services,
+  onOpenDay,
+}: CalendarBodyProps): ReactNode {
   const { branchId } = useWorkplace();
   const branchQuery = useBranchDetail({ branchId });
-  const calendarQuery = useCalendarData(view === 'week' ? getWeekRange(date) : { from: date, to: shiftDate(date, 1) });
+  const calendarQuery = useCalendarData(
+    view === 'week' ? getWeekRange(date) : { from: date, to: shiftDate(date, 1) },
+  );
   const [selectedBlock, setSelectedBlock] = useState<TimeBlock | null>(null);
   const timetable = branchQuery.data;
 
@@ -45,17 +54,38 @@ export function CalendarBody({ view, date, today, filter, services, onOpenDay }:
   }
   const { showsStays, serviceId } = filter;
   const data = applyFilter(filter, calendarQuery.data, services);
-  const viewProps = { date, data, onPressBlock: setSelectedBlock, onRefresh: calendarQuery.refetch };
+  const viewProps = {
+    date,
+    data,
+    onPressBlock: setSelectedBlock,
+    onRefresh: calendarQuery.refetch,
+  };
   return (
     <>
-      {view === 'day' && showsStays && <FrontDesk {...viewProps} today={today} serviceId={serviceId} />}
-      {view === 'day' && !showsStays && <DayTimeline key={date} {...viewProps} timetable={timetable} />}
+      {view === 'day' && showsStays && (
+        <FrontDesk {...viewProps} today={today} serviceId={serviceId} />
+      )}
+      {view === 'day' && !showsStays && (
+        <DayTimeline key={date} {...viewProps} timetable={timetable} />
+      )}
       {view === 'week' && (
         <WeekAgenda {...viewProps}>
-          {showsStays ? <RoomWeekGrid date={date} today={today} serviceId={serviceId} onOpenDay={onOpenDay} /> : <WeekGrid date={date} today={today} data={data} timetable={timetable} onOpenDay={onOpenDay} />}
+          {showsStays ? (
+            <RoomWeekGrid date={date} today={today} serviceId={serviceId} onOpenDay={onOpenDay} />
+          ) : (
+            <WeekGrid
+              date={date}
+              today={today}
+              data={data}
+              timetable={timetable}
+              onOpenDay={onOpenDay}
+            />
+          )}
         </WeekAgenda>
       )}
-      {selectedBlock && <TimeBlockSheet block={selectedBlock} onClose={() => setSelectedBlock(null)} />}
+      {selectedBlock && (
+        <TimeBlockSheet block={selectedBlock} onClose={() => setSelectedBlock(null)} />
+      )}
     </>
   );
 }

@@ -13,22 +13,44 @@ import { getFewestRoomsLeft, getRoomsLeftTone, useRoomTypeNights } from '../room
 import { AgendaList } from './AgendaList';
 import type { CalendarViewProps } from './calendar-events';
 
-const EMPTY_STATE: StatusMessageProps = { icon: 'bed-outline', title: 'No guests on this day', message: 'Tap + to add a walk-in or a phone booking.' };
+const EMPTY_STATE: StatusMessageProps = {
+  icon: 'bed-outline',
+  title: 'No guests on this day',
+  message: 'Tap + to add a walk-in or a phone booking.',
+};
 
-export function FrontDesk({ date, today, serviceId, data, ...listProps }: CalendarViewProps & { today: string; serviceId?: string }): ReactNode {
+export function FrontDesk({
+  date,
+  today,
+  serviceId,
+  data,
+  ...listProps
+}: CalendarViewProps & { today: string; serviceId?: string }): ReactNode {
   const roomTypesQuery = useRoomTypeNights({ from: date, to: shiftDate(date, 1) }, serviceId);
   const sections = [
-    ...groupStays(data.bookings, date, today).map(({ title, stays }) => ({ title: `${title} · ${stays.length}`, events: stays })),
+    ...groupStays(data.bookings, date, today).map(({ title, stays }) => ({
+      title: `${title} · ${stays.length}`,
+      events: stays,
+    })),
     { title: 'Out of service', events: data.blocks },
   ];
   const header = (
-    <Card title={date === today ? 'Rooms left tonight' : `Rooms left on ${formatDate(date, 'dddd')} night`}>
+    <Card
+      title={
+        date === today ? 'Rooms left tonight' : `Rooms left on ${formatDate(date, 'dddd')} night`
+      }
+    >
       {roomTypesQuery.data?.map((roomType) => {
         const roomsLeft = getFewestRoomsLeft(roomType);
         return (
           <View key={roomType.serviceId} accessible className="flex-row items-center gap-3">
-            <Text color="ink" numberOfLines={2} className="flex-1">{roomType.name}</Text>
-            <Badge label={roomsLeft === 0 ? 'Full' : `${roomsLeft} of ${roomType.capacity} left`} tone={getRoomsLeftTone(roomsLeft)} />
+            <Text color="ink" numberOfLines={2} className="flex-1">
+              {roomType.name}
+            </Text>
+            <Badge
+              label={roomsLeft === 0 ? 'Full' : `${roomsLeft} of ${roomType.capacity} left`}
+              tone={getRoomsLeftTone(roomsLeft)}
+            />
           </View>
         );
       }) ?? <QueryFallback query={roomTypesQuery} />}

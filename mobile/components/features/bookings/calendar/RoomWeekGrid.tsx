@@ -20,7 +20,12 @@ interface RoomWeekGridProps {
   onOpenDay(date: string): void;
 }
 
-export function RoomWeekGrid({ date: selectedDate, today, serviceId, onOpenDay }: RoomWeekGridProps): ReactNode {
+export function RoomWeekGrid({
+  date: selectedDate,
+  today,
+  serviceId,
+  onOpenDay,
+}: RoomWeekGridProps): ReactNode {
   const roomTypesQuery = useRoomTypeNights(getWeekRange(selectedDate), serviceId);
   return (
     <Card title="Rooms left each night">
@@ -33,14 +38,33 @@ export function RoomWeekGrid({ date: selectedDate, today, serviceId, onOpenDay }
       </View>
       {roomTypesQuery.data?.map((roomType) => (
         <View key={roomType.serviceId} className="gap-1">
-          <Text variant="label" numberOfLines={1}>{roomType.name} · {countOf(roomType.capacity, 'room')}</Text>
+          <Text variant="label" numberOfLines={1}>
+            {roomType.name} · {countOf(roomType.capacity, 'room')}
+          </Text>
           <View className="-mx-2.5 flex-row">
             {roomType.nights.map(({ date, roomsLeft }) => {
               const { backgroundClass, foreground } = TONE_COLORS[getRoomsLeftTone(roomsLeft)];
               return (
-                <Pressable key={date} role="button" aria-label={`${roomType.name}, ${formatDate(date, 'dddd D MMMM')}, ${roomsLeft} left`} onPress={() => onOpenDay(date)} className="flex-1 px-0.5 active:opacity-70">
-                  <View className={clsx('min-h-[44px] items-center justify-center rounded-12', backgroundClass)}>
-                    <Text variant={roomsLeft === 0 ? 'badge' : 'heading'} color={foreground} maxFontSizeMultiplier={1.3}>{roomsLeft === 0 ? 'Full' : roomsLeft}</Text>
+                <Pressable
+                  key={date}
+                  role="button"
+                  aria-label={`${roomType.name}, ${formatDate(date, 'dddd D MMMM')}, ${roomsLeft} left`}
+                  onPress={() => onOpenDay(date)}
+                  className="flex-1 px-0.5 active:opacity-70"
+                >
+                  <View
+                    className={clsx(
+                      'min-h-[44px] items-center justify-center rounded-12',
+                      backgroundClass,
+                    )}
+                  >
+                    <Text
+                      variant={roomsLeft === 0 ? 'badge' : 'heading'}
+                      color={foreground}
+                      maxFontSizeMultiplier={1.3}
+                    >
+                      {roomsLeft === 0 ? 'Full' : roomsLeft}
+                    </Text>
                   </View>
                 </Pressable>
               );

@@ -38,25 +38,81 @@ function EventCard({ title, details, tone, frame, onPress }: EventCardProps): Re
   const { backgroundClass, foreground } = TONE_COLORS[tone];
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_EVENT_FONT_SCALE);
   const lineCount = Math.floor((frame.height - VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
-  const lines = frame.width >= WIDE_EVENT_WIDTH ? [details.slice(0, 2).join(' · '), details.slice(2).join(' · ')] : details;
+  const lines =
+    frame.width >= WIDE_EVENT_WIDTH
+      ? [details.slice(0, 2).join(' · '), details.slice(2).join(' · ')]
+      : details;
   return (
-    <Pressable role="button" aria-label={[title, ...details].join(', ')} onPress={() => onPress()} className={clsx('absolute overflow-hidden rounded-12 border-l-4 py-[5px] pl-1.5 active:opacity-70', backgroundClass)} style={{ ...frame, borderLeftColor: COLORS[foreground] }}>
-      <Text variant="badge" numberOfLines={Math.max(1, lineCount - lines.length)} maxFontSizeMultiplier={MAX_EVENT_FONT_SCALE}>{title}</Text>
+    <Pressable
+      role="button"
+      aria-label={[title, ...details].join(', ')}
+      onPress={() => onPress()}
+      className={clsx(
+        'absolute overflow-hidden rounded-12 border-l-4 py-[5px] pl-1.5 active:opacity-70',
+        backgroundClass,
+      )}
+      style={{ ...frame, borderLeftColor: COLORS[foreground] }}
+    >
+      <Text
+        variant="badge"
+        numberOfLines={Math.max(1, lineCount - lines.length)}
+        maxFontSizeMultiplier={MAX_EVENT_FONT_SCALE}
+      >
+        {title}
+      </Text>
       {lines.slice(0, lineCount - 1).map((line, index) => (
-        <Text key={index} variant="tabLabel" color="ink-body" numberOfLines={1} maxFontSizeMultiplier={MAX_EVENT_FONT_SCALE} className="pt-0.5">{line}</Text>
+        <Text
+          key={index}
+          variant="tabLabel"
+          color="ink-body"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_EVENT_FONT_SCALE}
+          className="pt-0.5"
+        >
+          {line}
+        </Text>
       ))}
     </Pressable>
   );
 }
 
-function BlockCard({ block, ...cardProps }: Pick<EventCardProps, 'frame' | 'onPress'> & { block: TimeBlock }): ReactNode {
+function BlockCard({
+  block,
+  ...cardProps
+}: Pick<EventCardProps, 'frame' | 'onPress'> & { block: TimeBlock }): ReactNode {
   const title = useBlockTitle(block);
-  return <EventCard {...cardProps} title={title} details={[formatTimeRange(block), block.reason]} tone="neutral" />;
+  return (
+    <EventCard
+      {...cardProps}
+      title={title}
+      details={[formatTimeRange(block), block.reason]}
+      tone="neutral"
+    />
+  );
 }
 
-export function TimelineEvent({ event, frame, onPressBlock }: { event: CalendarEvent; frame: Frame; onPressBlock(block: TimeBlock): void }): ReactNode {
-  if (!isBooking(event)) return <BlockCard block={event} frame={frame} onPress={() => onPressBlock(event)} />;
+export function TimelineEvent({
+  event,
+  frame,
+  onPressBlock,
+}: {
+  event: CalendarEvent;
+  frame: Frame;
+  onPressBlock(block: TimeBlock): void;
+}): ReactNode {
+  if (!isBooking(event))
+    return <BlockCard block={event} frame={frame} onPress={() => onPressBlock(event)} />;
   const { label, tone } = getBookingBadge(event);
-  const details = [event.customerName, formatTimeRange(event), label, event.resourceName].filter((detail) => detail !== null);
-  return <EventCard title={event.serviceName} details={details} tone={tone} frame={frame} onPress={() => router.push(`/bookings/${event.id}`)} />;
+  const details = [event.customerName, formatTimeRange(event), label, event.resourceName].filter(
+    (detail) => detail !== null,
+  );
+  return (
+    <EventCard
+      title={event.serviceName}
+      details={details}
+      tone={tone}
+      frame={frame}
+      onPress={() => router.push(`/bookings/${event.id}`)}
+    />
+  );
 }

@@ -7,14 +7,31 @@ import { AgendaList } from './AgendaList';
 import { type CalendarViewProps, listEvents } from './calendar-events';
 import { listWeekDates } from './week-dates';
 
-const EMPTY_STATE: StatusMessageProps = { icon: 'calendar-outline', title: 'No bookings this week', message: 'Tap + to add a walk-in or a phone booking.' };
+const EMPTY_STATE: StatusMessageProps = {
+  icon: 'calendar-outline',
+  title: 'No bookings this week',
+  message: 'Tap + to add a walk-in or a phone booking.',
+};
 
 /** The week's bookings and blocks by start date, under the overview in `children`. */
-export function WeekAgenda({ date: selectedDate, data, children, ...listProps }: CalendarViewProps & { children: ReactNode }): ReactNode {
+export function WeekAgenda({
+  date: selectedDate,
+  data,
+  children,
+  ...listProps
+}: CalendarViewProps & { children: ReactNode }): ReactNode {
   const events = listEvents(data);
   const sections = [
-    { title: 'From before this week', events: events.filter(({ start }) => lagosDate(start) < mondayOf(selectedDate)) },
-    ...listWeekDates(selectedDate).map((date) => ({ title: formatDate(date, 'dddd, D MMM'), events: events.filter(({ start }) => lagosDate(start) === date) })),
+    {
+      title: 'From before this week',
+      events: events.filter(({ start }) => lagosDate(start) < mondayOf(selectedDate)),
+    },
+    ...listWeekDates(selectedDate).map((date) => ({
+      title: formatDate(date, 'dddd, D MMM'),
+      events: events.filter(({ start }) => lagosDate(start) === date),
+    })),
   ];
-  return <AgendaList {...listProps} header={children} sections={sections} emptyState={EMPTY_STATE} />;
+  return (
+    <AgendaList {...listProps} header={children} sections={sections} emptyState={EMPTY_STATE} />
+  );
 }

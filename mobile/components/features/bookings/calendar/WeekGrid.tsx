@@ -32,12 +32,23 @@ interface WeekGridProps {
 }
 
 /** Seven days on one time axis. A column is too narrow for text, so pressing it opens that day. */
-export function WeekGrid({ date: selectedDate, today, data, timetable, onOpenDay }: WeekGridProps): ReactNode {
+export function WeekGrid({
+  date: selectedDate,
+  today,
+  data,
+  timetable,
+  onOpenDay,
+}: WeekGridProps): ReactNode {
   const weekEvents = listEvents(data);
   const days = listWeekDates(selectedDate).map((date) => {
     const shift = shiftOn(timetable, date);
     const events = layoutDay(weekEvents, date);
-    return { date, events, shiftSpan: shift && clipToDay(shift, date), bookingCount: events.filter(({ event }) => isBooking(event)).length };
+    return {
+      date,
+      events,
+      shiftSpan: shift && clipToDay(shift, date),
+      bookingCount: events.filter(({ event }) => isBooking(event)).length,
+    };
   });
   const hourRange = getHourRange(days.flatMap(({ shiftSpan, events }) => [shiftSpan, ...events]));
   const getOffset = (minute: number): number => (minute / 60 - hourRange.startHour) * HOUR_HEIGHT;
@@ -47,17 +58,42 @@ export function WeekGrid({ date: selectedDate, today, data, timetable, onOpenDay
     <View className="gap-4 rounded-22 bg-paper px-2 pb-3 pt-2">
       <View className="flex-row items-end">
         <View aria-hidden className="w-6" style={{ height }}>
-          {listHours(hourRange).map((hour) => <Text key={hour} variant="tabLabel" isTabular maxFontSizeMultiplier={1.2} className="absolute left-1" style={{ top: getOffset(hour * 60) - 7 }}>{formatHour(hour)}</Text>)}
+          {listHours(hourRange).map((hour) => (
+            <Text
+              key={hour}
+              variant="tabLabel"
+              isTabular
+              maxFontSizeMultiplier={1.2}
+              className="absolute left-1"
+              style={{ top: getOffset(hour * 60) - 7 }}
+            >
+              {formatHour(hour)}
+            </Text>
+          ))}
         </View>
         {days.map(({ date, events, shiftSpan, bookingCount }) => (
-          <Pressable key={date} role="button" aria-label={`${formatDate(date, 'dddd D MMMM')}, ${countOf(bookingCount, 'booking')}`} onPress={() => onOpenDay(date)} className="flex-1 gap-1.5 px-px active:opacity-70">
+          <Pressable
+            key={date}
+            role="button"
+            aria-label={`${formatDate(date, 'dddd D MMMM')}, ${countOf(bookingCount, 'booking')}`}
+            onPress={() => onOpenDay(date)}
+            className="flex-1 gap-1.5 px-px active:opacity-70"
+          >
             <DayLabel date={date} isToday={date === today} />
             <View className={clsx('rounded-[6px]', shiftSpan && 'bg-canvas')} style={{ height }}>
               {events.map(({ event, startMinute, endMinute, columnIndex, columnCount }) => (
                 <View
                   key={event.id}
-                  className={clsx('absolute rounded-[5px] border border-canvas', LEGEND.find(({ tone }) => tone === getEventTone(event))?.fillClass)}
-                  style={{ top: getOffset(startMinute), height: getOffset(endMinute) - getOffset(startMinute), left: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` }}
+                  className={clsx(
+                    'absolute rounded-[5px] border border-canvas',
+                    LEGEND.find(({ tone }) => tone === getEventTone(event))?.fillClass,
+                  )}
+                  style={{
+                    top: getOffset(startMinute),
+                    height: getOffset(endMinute) - getOffset(startMinute),
+                    left: `${(100 * columnIndex) / columnCount}%`,
+                    width: `${100 / columnCount}%`,
+                  }}
                 />
               ))}
             </View>
@@ -65,12 +101,14 @@ export function WeekGrid({ date: selectedDate, today, data, timetable, onOpenDay
         ))}
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-        {LEGEND.filter(({ tone }) => weekEvents.some((event) => getEventTone(event) === tone)).map(({ label, fillClass }) => (
-          <View key={label} className="flex-row items-center gap-1">
-            <View className={clsx('h-2.5 w-2.5 rounded-full', fillClass)} />
-            <Text variant="tabLabel">{label}</Text>
-          </View>
-        ))}
+        {LEGEND.filter(({ tone }) => weekEvents.some((event) => getEventTone(event) === tone)).map(
+          ({ label, fillClass }) => (
+            <View key={label} className="flex-row items-center gap-1">
+              <View className={clsx('h-2.5 w-2.5 rounded-full', fillClass)} />
+              <Text variant="tabLabel">{label}</Text>
+            </View>
+          ),
+        )}
       </View>
     </View>
   );

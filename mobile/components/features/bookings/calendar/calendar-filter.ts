@@ -14,16 +14,32 @@ export interface CalendarFilter {
 }
 
 const ALL_STAYS: CalendarFilter = { key: 'stays', label: 'All rooms', showsStays: true };
-const ALL_APPOINTMENTS: CalendarFilter = { key: 'appointments', label: 'All services', showsStays: false };
+const ALL_APPOINTMENTS: CalendarFilter = {
+  key: 'appointments',
+  label: 'All services',
+  showsStays: false,
+};
 
 export function listCalendarFilters(services: Service[], resources: Resource[]): CalendarFilter[] {
-  const serviceFilters = services.map((service) => ({ key: service.id, label: service.name, showsStays: isNightly(service), serviceId: service.id }));
-  const resourceFilters = resources.map(({ id, name }) => ({ key: id, label: name, showsStays: false, resourceId: id }));
+  const serviceFilters = services.map((service) => ({
+    key: service.id,
+    label: service.name,
+    showsStays: isNightly(service),
+    serviceId: service.id,
+  }));
+  const resourceFilters = resources.map(({ id, name }) => ({
+    key: id,
+    label: name,
+    showsStays: false,
+    resourceId: id,
+  }));
   const stayFilters = serviceFilters.filter(({ showsStays }) => showsStays);
   const appointmentFilters = serviceFilters.filter(({ showsStays }) => !showsStays);
   return [
     ...(stayFilters.length > 0 ? [ALL_STAYS, ...stayFilters] : []),
-    ...(appointmentFilters.length > 0 ? [ALL_APPOINTMENTS, ...resourceFilters, ...appointmentFilters] : []),
+    ...(appointmentFilters.length > 0
+      ? [ALL_APPOINTMENTS, ...resourceFilters, ...appointmentFilters]
+      : []),
   ];
 }
 
@@ -32,11 +48,22 @@ export function selectFilter(filters: CalendarFilter[], key: string | undefined)
   return filters.find((filter) => filter.key === key) ?? filters[0] ?? ALL_APPOINTMENTS;
 }
 
-function matchesBooking({ showsStays, serviceId, resourceId }: CalendarFilter, booking: BookingSummary): boolean {
-  return isNightly(booking) === showsStays && (!serviceId || booking.serviceId === serviceId) && (!resourceId || booking.resourceId === resourceId);
+function matchesBooking(
+  { showsStays, serviceId, resourceId }: CalendarFilter,
+  booking: BookingSummary,
+): boolean {
+  return (
+    isNightly(booking) === showsStays &&
+    (!serviceId || booking.serviceId === serviceId) &&
+    (!resourceId || booking.resourceId === resourceId)
+  );
 }
 
-function matchesBlock({ showsStays, serviceId, resourceId }: CalendarFilter, block: TimeBlock, services: Service[]): boolean {
+function matchesBlock(
+  { showsStays, serviceId, resourceId }: CalendarFilter,
+  block: TimeBlock,
+  services: Service[],
+): boolean {
   if (serviceId && block.serviceId && block.serviceId !== serviceId) return false;
   if (resourceId && block.resourceId && block.resourceId !== resourceId) return false;
   const blockedService = services.find(({ id }) => id === block.serviceId);
@@ -44,7 +71,11 @@ function matchesBlock({ showsStays, serviceId, resourceId }: CalendarFilter, blo
   return !showsStays || (block.resourceId === null && countNights(block) > 0);
 }
 
-export function applyFilter(filter: CalendarFilter, { bookings, blocks }: CalendarData, services: Service[]): CalendarData {
+export function applyFilter(
+  filter: CalendarFilter,
+  { bookings, blocks }: CalendarData,
+  services: Service[],
+): CalendarData {
   return {
     bookings: bookings.filter((booking) => matchesBooking(filter, booking)),
     blocks: blocks.filter((block) => matchesBlock(filter, block, services)),

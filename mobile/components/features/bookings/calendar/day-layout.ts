@@ -49,7 +49,9 @@ function splitIntoClusters<Span extends MinuteSpan>(sortedSpans: Span[]): Span[]
   return clusters;
 }
 
-function assignColumns<Event>(cluster: (MinuteSpan & { event: Event })[]): PositionedEvent<Event>[] {
+function assignColumns<Event>(
+  cluster: (MinuteSpan & { event: Event })[],
+): PositionedEvent<Event>[] {
   const columnEnds: number[] = [];
   const spans = cluster.map((span) => {
     const freeIndex = columnEnds.findIndex((endMinute) => endMinute <= span.startMinute);
@@ -61,11 +63,20 @@ function assignColumns<Event>(cluster: (MinuteSpan & { event: Event })[]): Posit
 }
 
 /** Positions the events of `date` side by side, so that no two cover each other. */
-export function layoutDay<Event extends Period>(events: Event[], date: string): PositionedEvent<Event>[] {
+export function layoutDay<Event extends Period>(
+  events: Event[],
+  date: string,
+): PositionedEvent<Event>[] {
   const spans = events
     .flatMap((event) => {
       const span = clipToDay(event, date);
-      return span ? { event, startMinute: span.startMinute, endMinute: Math.max(span.endMinute, span.startMinute + MIN_EVENT_MINUTES) } : [];
+      return span
+        ? {
+            event,
+            startMinute: span.startMinute,
+            endMinute: Math.max(span.endMinute, span.startMinute + MIN_EVENT_MINUTES),
+          }
+        : [];
     })
     .sort((a, b) => a.startMinute - b.startMinute || b.endMinute - a.endMinute);
   return splitIntoClusters(spans).flatMap(assignColumns);

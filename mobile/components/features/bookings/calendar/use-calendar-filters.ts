@@ -15,7 +15,9 @@ export function useCalendarFilters(): CalendarFilter[] {
 
 /** `Blocked`, `Blocked · Bisi` or `1 × Suite out of service`. */
 export function useBlockTitle({ serviceId, resourceId, roomCount }: TimeBlock): string {
-  const scopeName = useCalendarFilters().find(({ key }) => key === (resourceId ?? serviceId))?.label;
+  const scopeName = useCalendarFilters().find(
+    ({ key }) => key === (resourceId ?? serviceId),
+  )?.label;
   if (!scopeName) return 'Blocked';
   return roomCount ? `${roomCount} × ${scopeName} out of service` : `Blocked · ${scopeName}`;
 }

@@ -21,14 +21,45 @@ function listDurationOptions({ durationMin }: Service): Option<number>[] {
   });
 }
 
-export function AppointmentFields({ service, selection, onChange }: SelectionFieldsProps): ReactNode {
+export function AppointmentFields({
+  service,
+  selection,
+  onChange,
+}: SelectionFieldsProps): ReactNode {
   const { isWalkIn, date, durationMin, resourceId } = selection;
-  const slotsQuery = useServiceSlots(isWalkIn ? null : { branchId: service.branchId, serviceId: service.id, query: { ...getSlotRange(date), durationMin, resourceId } });
+  const slotsQuery = useServiceSlots(
+    isWalkIn
+      ? null
+      : {
+          branchId: service.branchId,
+          serviceId: service.id,
+          query: { ...getSlotRange(date), durationMin, resourceId },
+        },
+  );
   return (
     <>
-      {service.pricingType === 'per_hour' && <SelectField label="How long" options={listDurationOptions(service)} value={durationMin ?? service.durationMin} onChange={(value) => onChange({ durationMin: value })} />}
-      <ResourcePicker serviceId={service.id} value={resourceId} onChange={(value) => onChange({ resourceId: value })} />
-      {!isWalkIn && <SlotPicker date={date} slotsQuery={slotsQuery} selectedStart={selection.start} onChangeDate={(value) => onChange({ date: value, start: undefined })} onSelect={(start) => onChange({ start })} />}
+      {service.pricingType === 'per_hour' && (
+        <SelectField
+          label="How long"
+          options={listDurationOptions(service)}
+          value={durationMin ?? service.durationMin}
+          onChange={(value) => onChange({ durationMin: value })}
+        />
+      )}
+      <ResourcePicker
+        serviceId={service.id}
+        value={resourceId}
+        onChange={(value) => onChange({ resourceId: value })}
+      />
+      {!isWalkIn && (
+        <SlotPicker
+          date={date}
+          slotsQuery={slotsQuery}
+          selectedStart={selection.start}
+          onChangeDate={(value) => onChange({ date: value, start: undefined })}
+          onSelect={(start) => onChange({ start })}
+        />
+      )}
     </>
   );
 }

@@ -24,13 +24,23 @@ import { showValidationToast } from '@/lib/forms';
 import { showToast } from '@/lib/toast';
 
 import { AppointmentFields } from './AppointmentFields';
-import { type BookingSelection, calculateSelectionPrice, getSelectedStay } from './booking-selection';
+import {
+  type BookingSelection,
+  calculateSelectionPrice,
+  getSelectedStay,
+} from './booking-selection';
 import { StayFields } from './StayFields';
 
-const TIMING_OPTIONS = [{ value: true, label: 'Walk-in now' }, { value: false, label: 'Book ahead' }];
+const TIMING_OPTIONS = [
+  { value: true, label: 'Walk-in now' },
+  { value: false, label: 'Book ahead' },
+];
 
 const customerFormSchema = newStaffBookingSchema.pick({ customerName: true, note: true }).extend({
-  customerPhone: z.string().transform((text) => text.trim() || undefined).pipe(newStaffBookingSchema.shape.customerPhone),
+  customerPhone: z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(newStaffBookingSchema.shape.customerPhone),
 });
 
 interface NewBookingFormProps {
@@ -39,14 +49,21 @@ interface NewBookingFormProps {
   initialSelection: BookingSelection;
 }
 
-export function NewBookingForm({ services, defaultService, initialSelection }: NewBookingFormProps): ReactNode {
+export function NewBookingForm({
+  services,
+  defaultService,
+  initialSelection,
+}: NewBookingFormProps): ReactNode {
   const id = useRequestId();
   const now = useServerTime();
   const bookingCreate = useBookingCreate();
   const [serviceId, setServiceId] = useState(defaultService.id);
   const [selection, setSelection] = useState(initialSelection);
   const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(customerFormSchema), defaultValues: { customerName: '', customerPhone: '', note: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(customerFormSchema),
+    defaultValues: { customerName: '', customerPhone: '', note: '' },
+  });
   const { isDirty, isSubmitting } = useFormState({ control });
   const service = services.find((candidate) => candidate.id === serviceId) ?? defaultService;
   const SelectionFields = isNightly(service) ? StayFields : AppointmentFields;
@@ -62,8 +79,13 @@ export function NewBookingForm({ services, defaultService, initialSelection }: N
 
   async function saveBooking(customer: z.output<typeof customerFormSchema>): Promise<void> {
     const { isWalkIn, start, durationMin, resourceId } = selection;
-    const timing = isNightly(service) ? { stay: getSelectedStay(selection, now) } : { start, durationMin, resourceId };
-    const booking = await bookingCreate.mutate({ branchId: service.branchId, body: { ...customer, ...timing, id, serviceId: service.id, isWalkIn } });
+    const timing = isNightly(service)
+      ? { stay: getSelectedStay(selection, now) }
+      : { start, durationMin, resourceId };
+    const booking = await bookingCreate.mutate({
+      branchId: service.branchId,
+      body: { ...customer, ...timing, id, serviceId: service.id, isWalkIn },
+    });
     if (!booking) return;
     showToast('good', `${booking.customerName} is booked for ${formatBookingPeriod(booking)}.`);
     setIsSaved(true);
@@ -71,21 +93,57 @@ export function NewBookingForm({ services, defaultService, initialSelection }: N
 
   const footer = (
     <>
-      <Totals lines={[{ label: service.pricingType === 'from' ? 'To pay, from' : 'To pay', value: formatNaira(calculateSelectionPrice(service, selection, now)) }]} />
-      <MutationButton label="Add booking" shape="block" isLoading={isSubmitting} onPress={handleSubmit(saveBooking, showValidationToast)} />
+      <Totals
+        lines={[
+          {
+            label: service.pricingType === 'from' ? 'To pay, from' : 'To pay',
+            value: formatNaira(calculateSelectionPrice(service, selection, now)),
+          },
+        ]}
+      />
+      <MutationButton
+        label="Add booking"
+        shape="block"
+        isLoading={isSubmitting}
+        onPress={handleSubmit(saveBooking, showValidationToast)}
+      />
     </>
   );
   return (
     <StackPage title="New booking" footer={footer}>
       <PageScroll>
-        <Segments label="When" options={TIMING_OPTIONS} value={selection.isWalkIn} onChange={(isWalkIn) => updateSelection({ isWalkIn })} />
+        <Segments
+          label="When"
+          options={TIMING_OPTIONS}
+          value={selection.isWalkIn}
+          onChange={(isWalkIn) => updateSelection({ isWalkIn })}
+        />
         <Card>
-          <SelectField label={services.every(isNightly) ? 'Room type' : 'Service'} options={services.map((option) => ({ value: option.id, label: option.name, caption: formatServicePrice(option) }))} value={service.id} onChange={selectService} />
+          <SelectField
+            label={services.every(isNightly) ? 'Room type' : 'Service'}
+            options={services.map((option) => ({
+              value: option.id,
+              label: option.name,
+              caption: formatServicePrice(option),
+            }))}
+            value={service.id}
+            onChange={selectService}
+          />
           <SelectionFields service={service} selection={selection} onChange={updateSelection} />
         </Card>
         <Card>
-          <FormText control={control} name="customerName" label="Customer's name" autoCapitalize="words" />
-          <FormText control={control} name="customerPhone" label="Phone (optional)" inputMode="tel" />
+          <FormText
+            control={control}
+            name="customerName"
+            label="Customer's name"
+            autoCapitalize="words"
+          />
+          <FormText
+            control={control}
+            name="customerPhone"
+            label="Phone (optional)"
+            inputMode="tel"
+          />
           <FormText control={control} name="note" label="Note (optional)" multiline />
         </Card>
       </PageScroll>

@@ -15,8 +15,18 @@ export function NewBookingPage({ requestedDate }: { requestedDate?: string }): R
   const services = servicesQuery.data;
 
   if (!services?.[0]) {
-    return <StackPage title="New booking">{services ? <NoServicesMessage /> : <QueryFallback query={servicesQuery} />}</StackPage>;
+    return (
+      <StackPage title="New booking">
+        {services ? <NoServicesMessage /> : <QueryFallback query={servicesQuery} />}
+      </StackPage>
+    );
   }
   const date = requestedDate && requestedDate > today ? requestedDate : today;
-  return <NewBookingForm services={services} defaultService={services[0]} initialSelection={{ isWalkIn: date === today, date, nightCount: 1 }} />;
+  return (
+    <NewBookingForm
+      services={services}
+      defaultService={services[0]}
+      initialSelection={{ isWalkIn: date === today, date, nightCount: 1 }}
+    />
+  );
 }

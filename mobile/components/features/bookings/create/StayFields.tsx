@@ -15,9 +15,23 @@ export function StayFields({ service, selection, onChange }: SelectionFieldsProp
   const today = lagosDate(now);
   return (
     <>
-      {!selection.isWalkIn && <DateField label="Check-in" value={selection.date} minDate={today} maxDate={shiftDate(today, MAX_DAYS_AHEAD)} onChange={(date) => onChange({ date })} />}
+      {!selection.isWalkIn && (
+        <DateField
+          label="Check-in"
+          value={selection.date}
+          minDate={today}
+          maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
+          onChange={(date) => onChange({ date })}
+        />
+      )}
       <FieldFrame label="How many nights">
-        <Stepper label="Nights" min={1} max={MAX_RANGE_DAYS} value={selection.nightCount} onChange={(nightCount) => onChange({ nightCount })} />
+        <Stepper
+          label="Nights"
+          min={1}
+          max={MAX_RANGE_DAYS}
+          value={selection.nightCount}
+          onChange={(nightCount) => onChange({ nightCount })}
+        />
       </FieldFrame>
       <StayAvailability serviceId={service.id} stay={getSelectedStay(selection, now)} />
     </>

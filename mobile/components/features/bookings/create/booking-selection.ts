@@ -20,11 +20,21 @@ export interface SelectionFieldsProps {
   onChange(changes: Partial<BookingSelection>): void;
 }
 
-export function getSelectedStay({ isWalkIn, date, nightCount }: BookingSelection, now: number): Stay {
+export function getSelectedStay(
+  { isWalkIn, date, nightCount }: BookingSelection,
+  now: number,
+): Stay {
   const checkIn = isWalkIn ? getCurrentNight(now) : date;
   return { checkIn, checkOut: shiftDate(checkIn, nightCount) };
 }
 
-export function calculateSelectionPrice(service: Service, { nightCount, durationMin = service.durationMin }: BookingSelection, now: number): number {
-  return calculatePrice(service, { start: now, end: addMinutes(now, isNightly(service) ? nightCount * DAY_MINUTES : durationMin) });
+export function calculateSelectionPrice(
+  service: Service,
+  { nightCount, durationMin = service.durationMin }: BookingSelection,
+  now: number,
+): number {
+  return calculatePrice(service, {
+    start: now,
+    end: addMinutes(now, isNightly(service) ? nightCount * DAY_MINUTES : durationMin),
+  });
 }

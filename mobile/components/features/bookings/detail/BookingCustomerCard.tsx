@@ -16,7 +16,9 @@ export function BookingCustomerCard({ booking }: { booking: Booking }): ReactNod
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="heading">{customerName}</Text>
-          <Text variant="caption">{customerPhone ? formatPhone(customerPhone) : 'No phone number'}</Text>
+          <Text variant="caption">
+            {customerPhone ? formatPhone(customerPhone) : 'No phone number'}
+          </Text>
         </View>
         {customerId !== null && <MessageCustomerButton bookingId={booking.id} />}
         <CallButton name={customerName} phone={customerPhone} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { MutationButton } from '@/components/shared/MutationButton';
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
 import { PageScroll } from '@/components/ui/PageScroll';
@@ -24,25 +25,47 @@ import { CompleteSheet } from './CompleteSheet';
 import { CancelSheet, DeclineSheet, NoShowSheet } from './EndBookingSheets';
 import { ExtendStaySheet } from './ExtendStaySheet';
 import { ReassignSheet } from './ReassignSheet';
-import { RefundSheet } from './RefundSheet';
 import { RescheduleSheet } from './RescheduleSheet';
 
-const SHEETS: Record<SheetName, ComponentType<BookingSheetProps>> = { checkIn: CheckInSheet, complete: CompleteSheet, reschedule: RescheduleSheet, extend: ExtendStaySheet, reassign: ReassignSheet, noShow: NoShowSheet, refund: RefundSheet, cancel: CancelSheet, decline: DeclineSheet };
+const SHEETS: Record<SheetName, ComponentType<BookingSheetProps>> = {
+  checkIn: CheckInSheet,
+  complete: CompleteSheet,
+  reschedule: RescheduleSheet,
+  extend: ExtendStaySheet,
+  reassign: ReassignSheet,
+  noShow: NoShowSheet,
+  cancel: CancelSheet,
+  decline: DeclineSheet,
+};
 
-function BookingDetails({ booking, onRefresh }: { booking: Booking; onRefresh(): Promise<unknown> }): ReactNode {
+function BookingDetails({
+  booking,
+  onRefresh,
+}: {
+  booking: Booking;
+  onRefresh(): Promise<unknown>;
+}): ReactNode {
   const now = useServerTime();
-  const canRefund = usePermission('refund');
-  const hasOtherResources = useServiceResources(booking.serviceId).some(({ id }) => id !== booking.resourceId);
+  const canCancel = usePermission('refund');
+  const hasOtherResources = useServiceResources(booking.serviceId).some(
+    ({ id }) => id !== booking.resourceId,
+  );
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const actions = listSheetActions(booking, { now, canRefund, hasOtherResources });
+  const actions = listSheetActions(booking, { now, canCancel, hasOtherResources });
   const mainAction = isConfirmed(booking) ? actions[0] : undefined;
   const otherActions = actions.filter((action) => action !== mainAction);
   const ActiveSheet = sheetName && SHEETS[sheetName];
 
   const footer = mainAction ? (
-    <MutationButton label={mainAction.label} shape="block" onPress={() => setSheetName(mainAction.sheetName)} />
+    <MutationButton
+      label={mainAction.label}
+      shape="block"
+      onPress={() => setSheetName(mainAction.sheetName)}
+    />
   ) : (
-    booking.status === 'pending' && <RequestActions booking={booking} shape="block" onDecline={() => setSheetName('decline')} />
+    booking.status === 'pending' && (
+      <RequestActions booking={booking} shape="block" onDecline={() => setSheetName('decline')} />
+    )
   );
   return (
     <StackPage title="Booking" footer={footer}>
@@ -52,9 +75,22 @@ function BookingDetails({ booking, onRefresh }: { booking: Booking; onRefresh():
         <BookingPaymentCard booking={booking} />
         {otherActions.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
-            {otherActions.map((action) => <MutationButton key={action.label} label={action.label} icon={action.icon} shape="compactPill" fill="white" className="grow basis-2/5" onPress={() => setSheetName(action.sheetName)} />)}
+            {otherActions.map((action) => (
+              <MutationButton
+                key={action.label}
+                label={action.label}
+                icon={action.icon}
+                shape="compactPill"
+                fill="white"
+                className="grow basis-2/5"
+                onPress={() => setSheetName(action.sheetName)}
+              />
+            ))}
           </View>
         )}
+        {booking.paidPaymentRefs.map((paymentRef) => (
+          <RefundsCard key={paymentRef} paymentRef={paymentRef} />
+        ))}
         <TimelineCard entries={booking.timeline} />
       </PageScroll>
       {ActiveSheet && <ActiveSheet booking={booking} onClose={() => setSheetName(null)} />}

@@ -24,8 +24,13 @@ function listStayLines(stay: Booking): TotalsLine[] {
 function listAppointmentLines(appointment: Booking): TotalsLine[] {
   return [
     { label: 'Date', value: formatLagos(appointment.start, 'dddd, D MMM YYYY') },
-    { label: 'Time', value: `${formatTimeRange(appointment)} · ${formatDuration(countMinutes(appointment))}` },
-    ...(appointment.resourceName ? [{ label: 'Assigned to', value: appointment.resourceName }] : []),
+    {
+      label: 'Time',
+      value: `${formatTimeRange(appointment)} · ${formatDuration(countMinutes(appointment))}`,
+    },
+    ...(appointment.resourceName
+      ? [{ label: 'Assigned to', value: appointment.resourceName }]
+      : []),
   ];
 }
 
@@ -33,7 +38,9 @@ export function BookingOverviewCard({ booking }: { booking: Booking }): ReactNod
   return (
     <Card>
       <View className="flex-row items-start gap-3">
-        <Text role="heading" variant="section" className="flex-1">{booking.serviceName}</Text>
+        <Text role="heading" variant="section" className="flex-1">
+          {booking.serviceName}
+        </Text>
         <Badge {...getBookingBadge(booking)} />
       </View>
       <Totals lines={isNightly(booking) ? listStayLines(booking) : listAppointmentLines(booking)} />

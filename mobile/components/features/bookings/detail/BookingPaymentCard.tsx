@@ -28,9 +28,22 @@ export function BookingPaymentCard({ booking }: { booking: Booking }): ReactNode
   return (
     <Card>
       <Totals lines={lines} total={{ label: 'Price', value: formatNaira(booking.priceKobo) }} />
-      {booking.pricingType === 'from' && isConfirmed(booking) && <Text variant="caption">This is the starting price. You enter the final one when you complete the booking.</Text>}
-      {dueKobo > 0 && <MutationButton label={`Collect ${formatNaira(dueKobo)}`} shape="compact" fill="dark" onPress={collectSheet.open} />}
-      {collectSheet.isOpen && <CollectBalanceSheet booking={booking} onClose={collectSheet.close} />}
+      {booking.pricingType === 'from' && isConfirmed(booking) && (
+        <Text variant="caption">
+          This is the starting price. You enter the final one when you complete the booking.
+        </Text>
+      )}
+      {dueKobo > 0 && (
+        <MutationButton
+          label={`Collect ${formatNaira(dueKobo)}`}
+          shape="compact"
+          fill="dark"
+          onPress={collectSheet.open}
+        />
+      )}
+      {collectSheet.isOpen && (
+        <CollectBalanceSheet booking={booking} onClose={collectSheet.close} />
+      )}
     </Card>
   );
 }

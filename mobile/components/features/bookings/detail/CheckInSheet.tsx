@@ -14,12 +14,32 @@ export function CheckInSheet({ booking, onClose }: BookingSheetProps): ReactNode
   const { mutate, isPending } = useBookingCheckIn();
   // Fixed at mount, because the refetch after a check-in arrives before the sheet closes.
   const [title] = useState(booking.roomNumber ? 'Move to another room' : 'Check in guest');
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(bookingEndpoints.bookingCheckIn.body), defaultValues: { roomNumber: '' } });
-  const checkInGuest = handleSubmit((body) => closeOnSuccess(mutate({ ...getBookingKey(booking), body }), `${booking.customerName} is in room ${body.roomNumber}.`, onClose));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(bookingEndpoints.bookingCheckIn.body),
+    defaultValues: { roomNumber: '' },
+  });
+  const checkInGuest = handleSubmit((body) =>
+    closeOnSuccess(
+      mutate({ ...getBookingKey(booking), body }),
+      `${booking.customerName} is in room ${body.roomNumber}.`,
+      onClose,
+    ),
+  );
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<MutationButton label={title} isLoading={isPending} onPress={checkInGuest} />}>
-      <FormText control={control} name="roomNumber" label="Room number" hint={`${booking.customerName} booked: ${booking.serviceName}`} autoFocus autoCapitalize="characters" />
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<MutationButton label={title} isLoading={isPending} onPress={checkInGuest} />}
+    >
+      <FormText
+        control={control}
+        name="roomNumber"
+        label="Room number"
+        hint={`${booking.customerName} booked: ${booking.serviceName}`}
+        autoFocus
+        autoCapitalize="characters"
+      />
     </Sheet>
   );
 }

@@ -17,7 +17,9 @@ const TITLE = 'Collect payment';
 export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const balanceCheckout = useBookingBalanceCheckout();
   const venuePayment = useBookingVenuePayment();
-  const [checkout, setCheckout] = useState<{ checkoutUrl: string; amountKobo: number } | null>(null);
+  const [checkout, setCheckout] = useState<{ checkoutUrl: string; amountKobo: number } | null>(
+    null,
+  );
 
   async function requestCheckout(): Promise<void> {
     setCheckout(await balanceCheckout.mutate(getBookingKey(booking)));
@@ -26,7 +28,12 @@ export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): Re
   if (booking.balanceKobo === 0) {
     return (
       <Sheet title={TITLE} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-        <StatusMessage icon="checkmark" tone="good" title="Paid in full" message={`${booking.customerName} owes nothing more.`} />
+        <StatusMessage
+          icon="checkmark"
+          tone="good"
+          title="Paid in full"
+          message={`${booking.customerName} owes nothing more.`}
+        />
       </Sheet>
     );
   }
@@ -36,20 +43,36 @@ export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): Re
         <View className="-m-4">
           <CheckoutLinkCard url={checkout.checkoutUrl} amountKobo={checkout.amountKobo} />
         </View>
-        <Text variant="caption" className="text-center">This changes by itself when the money arrives.</Text>
+        <Text variant="caption" className="text-center">
+          This changes by itself when the money arrives.
+        </Text>
       </Sheet>
     );
   }
   const footer = (
     <>
-      <MutationButton label="Collect by Paystack" isLoading={balanceCheckout.isPending} onPress={requestCheckout} />
-      <MutationButton label="Paid at the venue" fill="grey" isLoading={venuePayment.isPending} onPress={() => venuePayment.mutate(getBookingKey(booking))} />
+      <MutationButton
+        label="Collect by Paystack"
+        isLoading={balanceCheckout.isPending}
+        onPress={requestCheckout}
+      />
+      <MutationButton
+        label="Paid at the venue"
+        fill="grey"
+        isLoading={venuePayment.isPending}
+        onPress={() => venuePayment.mutate(getBookingKey(booking))}
+      />
     </>
   );
   return (
     <Sheet title={TITLE} onClose={onClose} footer={footer}>
-      <Text variant="amount" className="text-center">{formatNaira(booking.balanceKobo)}</Text>
-      <Text className="text-center">Paystack money goes to your wallet. Cash, a transfer or your own POS at the venue stays outside it and has no fee.</Text>
+      <Text variant="amount" className="text-center">
+        {formatNaira(booking.balanceKobo)}
+      </Text>
+      <Text className="text-center">
+        Paystack money goes to your wallet. Cash, a transfer or your own POS at the venue stays
+        outside it and has no fee.
+      </Text>
     </Sheet>
   );
 }

@@ -21,14 +21,19 @@ import { showToast } from '@/lib/toast';
 import { type BookingSheetProps, getBookingKey } from './booking-sheet';
 import { CollectBalanceSheet } from './CollectBalanceSheet';
 
-const PAYMENT_OPTIONS = [{ value: true, label: 'Paid at the venue' }, { value: false, label: 'Not paid yet' }];
+const PAYMENT_OPTIONS = [
+  { value: true, label: 'Paid at the venue' },
+  { value: false, label: 'Not paid yet' },
+];
 
 export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const now = useServerTime();
   const { mutate, isPending } = useBookingComplete();
   const totalPaidKobo = booking.paidKobo + booking.venuePaidKobo;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ finalPriceKobo: koboAmount(totalPaidKobo), isBalancePaidAtVenue: z.boolean() })),
+    resolver: zodResolver(
+      z.object({ finalPriceKobo: koboAmount(totalPaidKobo), isBalancePaidAtVenue: z.boolean() }),
+    ),
     defaultValues: { finalPriceKobo: booking.priceKobo, isBalancePaidAtVenue: true },
   });
   const finalPriceKobo = useWatch({ control, name: 'finalPriceKobo' });
@@ -39,18 +44,45 @@ export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNod
   const completeBooking = handleSubmit(async (body) => {
     const completed = await mutate({ ...getBookingKey(booking), body });
     if (!completed) return;
-    showToast('good', isNightly(booking) ? `${booking.customerName} is checked out.` : 'The booking is complete.');
+    showToast(
+      'good',
+      isNightly(booking) ? `${booking.customerName} is checked out.` : 'The booking is complete.',
+    );
     if (completed.balanceKobo === 0) onClose();
   });
 
-  if (booking.status === 'completed' && !isPending) return <CollectBalanceSheet booking={booking} onClose={onClose} />;
+  if (booking.status === 'completed' && !isPending)
+    return <CollectBalanceSheet booking={booking} onClose={onClose} />;
   return (
-    <Sheet title={title} onClose={onClose} footer={<MutationButton label={title} isLoading={isPending} onPress={completeBooking} />}>
-      {isEarly && <Notice message="This is an early check-out. The remaining nights go back on sale. Nothing is refunded unless a manager chooses Refund." />}
-      {(booking.pricingType === 'from' || (isEarly && booking.balanceKobo > 0)) && <FormNumber control={control} name="finalPriceKobo" format="naira" label="Final price" />}
-      <Totals lines={[{ label: 'Already paid', value: formatNaira(totalPaidKobo) }]} total={{ label: 'Still to pay', value: formatNaira(balanceKobo) }} />
-      {balanceKobo > 0 && <FormChips control={control} name="isBalancePaidAtVenue" label="Has it been paid?" hint="If not, you can collect it by Paystack next." options={PAYMENT_OPTIONS} />}
-      {booking.refundableKobo > 0 && <Text variant="caption">What was paid by Paystack becomes available in your wallet after {CLEARING_HOURS} hours.</Text>}
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<MutationButton label={title} isLoading={isPending} onPress={completeBooking} />}
+    >
+      {isEarly && (
+        <Notice message="This is an early check-out. The remaining nights go back on sale. Nothing is refunded unless a manager chooses Refund." />
+      )}
+      {(booking.pricingType === 'from' || (isEarly && booking.balanceKobo > 0)) && (
+        <FormNumber control={control} name="finalPriceKobo" format="naira" label="Final price" />
+      )}
+      <Totals
+        lines={[{ label: 'Already paid', value: formatNaira(totalPaidKobo) }]}
+        total={{ label: 'Still to pay', value: formatNaira(balanceKobo) }}
+      />
+      {balanceKobo > 0 && (
+        <FormChips
+          control={control}
+          name="isBalancePaidAtVenue"
+          label="Has it been paid?"
+          hint="If not, you can collect it by Paystack next."
+          options={PAYMENT_OPTIONS}
+        />
+      )}
+      {booking.refundableKobo > 0 && (
+        <Text variant="caption">
+          What was paid by Paystack becomes available in your wallet after {CLEARING_HOURS} hours.
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -18,7 +18,13 @@ export function DeclineSheet({ booking, onClose }: BookingSheetProps<BookingSumm
       suggestions={['We are fully booked', 'We are closed then', 'We are short of staff']}
       confirmLabel="Decline request"
       isLoading={isPending}
-      onConfirm={(reason) => closeOnSuccess(mutate({ ...getBookingKey(booking), body: { reason } }), 'The request was declined.', onClose)}
+      onConfirm={(reason) =>
+        closeOnSuccess(
+          mutate({ ...getBookingKey(booking), body: { reason } }),
+          'The request was declined.',
+          onClose,
+        )
+      }
       onClose={onClose}
     />
   );
@@ -29,21 +35,38 @@ export function CancelSheet({ booking, onClose }: BookingSheetProps): ReactNode 
   return (
     <ReasonSheet
       title="Cancel this booking"
-      message={booking.refundableKobo > 0 ? `${booking.customerName} gets ${formatNaira(booking.refundableKobo)} back and sees your reason.` : 'Its time becomes free for others.'}
+      message={
+        booking.refundableKobo > 0
+          ? `${booking.customerName} gets ${formatNaira(booking.refundableKobo)} back and sees your reason.`
+          : 'Its time becomes free for others.'
+      }
       suggestions={['The customer asked', 'We are short of staff', 'Entered by mistake']}
       confirmLabel="Cancel booking"
       isLoading={isPending}
-      onConfirm={(reason) => closeOnSuccess(mutate({ ...getBookingKey(booking), body: { reason } }), 'The booking was cancelled.', onClose)}
+      onConfirm={(reason) =>
+        closeOnSuccess(
+          mutate({ ...getBookingKey(booking), body: { reason } }),
+          'The booking was cancelled.',
+          onClose,
+        )
+      }
       onClose={onClose}
     >
-      {booking.venuePaidKobo > 0 && <Notice message={`Return the ${formatNaira(booking.venuePaidKobo)} paid at the venue yourself.`} />}
+      {booking.venuePaidKobo > 0 && (
+        <Notice
+          message={`Return the ${formatNaira(booking.venuePaidKobo)} paid at the venue yourself.`}
+        />
+      )}
     </ReasonSheet>
   );
 }
 
 export function NoShowSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const { mutate, isPending } = useBookingNoShow();
-  const outcome = booking.refundableKobo > 0 ? `You keep the ${formatNaira(booking.refundableKobo)} paid.` : 'The time becomes free for others.';
+  const outcome =
+    booking.refundableKobo > 0
+      ? `You keep the ${formatNaira(booking.refundableKobo)} paid.`
+      : 'The time becomes free for others.';
   return (
     <ConfirmSheet
       icon="person-remove-outline"
@@ -52,7 +75,9 @@ export function NoShowSheet({ booking, onClose }: BookingSheetProps): ReactNode 
       confirmLabel="Mark as no-show"
       isDestructive
       isLoading={isPending}
-      onConfirm={() => closeOnSuccess(mutate(getBookingKey(booking)), 'Marked as a no-show.', onClose)}
+      onConfirm={() =>
+        closeOnSuccess(mutate(getBookingKey(booking)), 'Marked as a no-show.', onClose)
+      }
       onClose={onClose}
     />
   );

@@ -23,14 +23,46 @@ export function ExtendStaySheet({ booking, onClose }: BookingSheetProps): ReactN
   const nights = countOf(nightCount, 'night');
 
   function extendStay(): Promise<void> {
-    return closeOnSuccess(mutate({ ...getBookingKey(booking), body: { checkOut } }), `The stay is ${nights} longer.`, onClose);
+    return closeOnSuccess(
+      mutate({ ...getBookingKey(booking), body: { checkOut } }),
+      `The stay is ${nights} longer.`,
+      onClose,
+    );
   }
 
   return (
-    <Sheet title="Extra nights" onClose={onClose} footer={<MutationButton label={`Add ${nights}`} disabled={nightCount === 0} isLoading={isPending} onPress={extendStay} />}>
-      <Stepper label="Extra nights" min={1} max={MAX_RANGE_DAYS - countNights(booking)} value={nightCount} onChange={setNightCount} />
-      <StayAvailability serviceId={booking.serviceId} stay={{ checkIn: originalCheckOut, checkOut }} excludedBookingId={booking.id} />
-      <Totals lines={[{ label: `${nights} at ${formatNaira(booking.rateKobo)}`, value: formatNaira(nightCount * booking.rateKobo) }]} />
+    <Sheet
+      title="Extra nights"
+      onClose={onClose}
+      footer={
+        <MutationButton
+          label={`Add ${nights}`}
+          disabled={nightCount === 0}
+          isLoading={isPending}
+          onPress={extendStay}
+        />
+      }
+    >
+      <Stepper
+        label="Extra nights"
+        min={1}
+        max={MAX_RANGE_DAYS - countNights(booking)}
+        value={nightCount}
+        onChange={setNightCount}
+      />
+      <StayAvailability
+        serviceId={booking.serviceId}
+        stay={{ checkIn: originalCheckOut, checkOut }}
+        excludedBookingId={booking.id}
+      />
+      <Totals
+        lines={[
+          {
+            label: `${nights} at ${formatNaira(booking.rateKobo)}`,
+            value: formatNaira(nightCount * booking.rateKobo),
+          },
+        ]}
+      />
     </Sheet>
   );
 }

@@ -24,7 +24,9 @@ export function RescheduleSheet({ booking, onClose }: BookingSheetProps): ReactN
   const [slotStart, setSlotStart] = useState<string>();
   const [resourceId, setResourceId] = useState<string>();
   const isStay = isNightly(booking);
-  const slotsQuery = useBookingSlots(isStay ? null : { ...getBookingKey(booking), query: { ...getSlotRange(date), resourceId } });
+  const slotsQuery = useBookingSlots(
+    isStay ? null : { ...getBookingKey(booking), query: { ...getSlotRange(date), resourceId } },
+  );
   const start = isStay && date !== currentDate ? lagosInstant(date).toISOString() : slotStart;
   const startLabel = start && formatLagos(start, isStay ? 'ddd D MMM' : 'ddd D MMM, HH:mm');
 
@@ -35,21 +37,58 @@ export function RescheduleSheet({ booking, onClose }: BookingSheetProps): ReactN
 
   async function moveBooking(): Promise<void> {
     if (!start) return;
-    await closeOnSuccess(mutate({ ...getBookingKey(booking), body: { start, resourceId } }), `Moved to ${startLabel}.`, onClose);
+    await closeOnSuccess(
+      mutate({ ...getBookingKey(booking), body: { start, resourceId } }),
+      `Moved to ${startLabel}.`,
+      onClose,
+    );
   }
 
   return (
-    <Sheet title="Reschedule" onClose={onClose} footer={<MutationButton label={startLabel ? `Move to ${startLabel}` : 'Move booking'} disabled={!start} isLoading={isPending} onPress={moveBooking} />}>
-      <Text color="ink-quiet" className="text-center">Now {formatBookingPeriod(booking)}</Text>
+    <Sheet
+      title="Reschedule"
+      onClose={onClose}
+      footer={
+        <MutationButton
+          label={startLabel ? `Move to ${startLabel}` : 'Move booking'}
+          disabled={!start}
+          isLoading={isPending}
+          onPress={moveBooking}
+        />
+      }
+    >
+      <Text color="ink-quiet" className="text-center">
+        Now {formatBookingPeriod(booking)}
+      </Text>
       {isStay ? (
         <>
-          <DateField label="New check-in" value={date} minDate={today} maxDate={shiftDate(today, MAX_DAYS_AHEAD)} onChange={changeDate} />
-          <StayAvailability serviceId={booking.serviceId} stay={{ checkIn: date, checkOut: shiftDate(date, countNights(booking)) }} excludedBookingId={booking.id} />
+          <DateField
+            label="New check-in"
+            value={date}
+            minDate={today}
+            maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
+            onChange={changeDate}
+          />
+          <StayAvailability
+            serviceId={booking.serviceId}
+            stay={{ checkIn: date, checkOut: shiftDate(date, countNights(booking)) }}
+            excludedBookingId={booking.id}
+          />
         </>
       ) : (
         <>
-          <ResourcePicker serviceId={booking.serviceId} value={resourceId} onChange={setResourceId} />
-          <SlotPicker date={date} slotsQuery={slotsQuery} selectedStart={slotStart} onChangeDate={changeDate} onSelect={setSlotStart} />
+          <ResourcePicker
+            serviceId={booking.serviceId}
+            value={resourceId}
+            onChange={setResourceId}
+          />
+          <SlotPicker
+            date={date}
+            slotsQuery={slotsQuery}
+            selectedStart={slotStart}
+            onChangeDate={changeDate}
+            onSelect={setSlotStart}
+          />
         </>
       )}
     </Sheet>

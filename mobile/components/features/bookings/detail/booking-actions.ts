@@ -4,7 +4,8 @@ import { isNightly } from '@rumfa/contract/services/pricing';
 
 import type { GlyphName } from '@/components/ui/Icon';
 
-export type SheetName = 'checkIn' | 'complete' | 'reschedule' | 'extend' | 'reassign' | 'noShow' | 'refund' | 'cancel' | 'decline';
+export type SheetName =
+  'checkIn' | 'complete' | 'reschedule' | 'extend' | 'reassign' | 'noShow' | 'cancel' | 'decline';
 
 export interface SheetAction {
   sheetName: SheetName;
@@ -14,24 +15,61 @@ export interface SheetAction {
 
 interface ActionContext {
   now: number;
-  canRefund: boolean;
+  canCancel: boolean;
   hasOtherResources: boolean;
 }
 
 /** The actions that the booking page offers. For a confirmed booking, the first is the main one. */
-export function listSheetActions(booking: Booking, { now, canRefund, hasOtherResources }: ActionContext): SheetAction[] {
+export function listSheetActions(
+  booking: Booking,
+  { now, canCancel, hasOtherResources }: ActionContext,
+): SheetAction[] {
   const inHouse = isInHouse(booking);
   const actions: (SheetAction & { isOffered: boolean })[] = [
-    { sheetName: 'checkIn', label: 'Check in', icon: 'key-outline', isOffered: !inHouse && isActionAllowed(booking, 'checkIn', now) },
+    {
+      sheetName: 'checkIn',
+      label: 'Check in',
+      icon: 'key-outline',
+      isOffered: !inHouse && isActionAllowed(booking, 'checkIn', now),
+    },
     { sheetName: 'complete', label: 'Check out', icon: 'exit-outline', isOffered: inHouse },
-    { sheetName: 'complete', label: 'Complete', icon: 'checkmark-done', isOffered: !isNightly(booking) && isActionAllowed(booking, 'complete', now) },
-    { sheetName: 'reschedule', label: 'Reschedule', icon: 'calendar-outline', isOffered: isActionAllowed(booking, 'reschedule', now) },
-    { sheetName: 'extend', label: 'Extend stay', icon: 'moon-outline', isOffered: isActionAllowed(booking, 'extend', now) },
+    {
+      sheetName: 'complete',
+      label: 'Complete',
+      icon: 'checkmark-done',
+      isOffered: !isNightly(booking) && isActionAllowed(booking, 'complete', now),
+    },
+    {
+      sheetName: 'reschedule',
+      label: 'Reschedule',
+      icon: 'calendar-outline',
+      isOffered: isActionAllowed(booking, 'reschedule', now),
+    },
+    {
+      sheetName: 'extend',
+      label: 'Extend stay',
+      icon: 'moon-outline',
+      isOffered: isActionAllowed(booking, 'extend', now),
+    },
     { sheetName: 'checkIn', label: 'Change room', icon: 'key-outline', isOffered: inHouse },
-    { sheetName: 'reassign', label: 'Reassign', icon: 'swap-horizontal', isOffered: hasOtherResources && isActionAllowed(booking, 'reassign', now) },
-    { sheetName: 'noShow', label: 'No-show', icon: 'person-remove-outline', isOffered: isActionAllowed(booking, 'noShow', now) },
-    { sheetName: 'refund', label: 'Refund', icon: 'arrow-undo-outline', isOffered: canRefund && booking.status !== 'pending' && booking.refundableKobo > 0 },
-    { sheetName: 'cancel', label: 'Cancel', icon: 'close-circle-outline', isOffered: canRefund && isConfirmed(booking) && isActionAllowed(booking, 'cancel', now) },
+    {
+      sheetName: 'reassign',
+      label: 'Reassign',
+      icon: 'swap-horizontal',
+      isOffered: hasOtherResources && isActionAllowed(booking, 'reassign', now),
+    },
+    {
+      sheetName: 'noShow',
+      label: 'No-show',
+      icon: 'person-remove-outline',
+      isOffered: isActionAllowed(booking, 'noShow', now),
+    },
+    {
+      sheetName: 'cancel',
+      label: 'Cancel',
+      icon: 'close-circle-outline',
+      isOffered: canCancel && isConfirmed(booking) && isActionAllowed(booking, 'cancel', now),
+    },
   ];
   return actions.filter(({ isOffered }) => isOffered);
 }

@@ -7,12 +7,19 @@ export interface BookingSheetProps<Subject extends BookingSummary = Booking> {
   onClose(): void;
 }
 
-export function getBookingKey({ branchId, id }: BookingSummary): { branchId: string; bookingId: string } {
+export function getBookingKey({ branchId, id }: BookingSummary): {
+  branchId: string;
+  bookingId: string;
+} {
   return { branchId, bookingId: id };
 }
 
 /** Awaits `request`, a call of `mutate`. If it succeeds, shows `message` and closes the sheet. */
-export async function closeOnSuccess(request: Promise<Booking | null>, message: string, onClose: () => void): Promise<void> {
+export async function closeOnSuccess(
+  request: Promise<Booking | null>,
+  message: string,
+  onClose: () => void,
+): Promise<void> {
   if (!(await request)) return;
   showToast('good', message);
   onClose();

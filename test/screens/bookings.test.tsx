@@ -1,0 +1,178 @@
+import { expect, test } from '@jest/globals';
+import { calendarEndpoints } from '@rumfa/contract/bookings/calendar-endpoints';
+import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
+import type { Booking } from '@rumfa/contract/bookings/schemas';
+import type { Workplace } from '@rumfa/contract/businesses/schemas';
+import { lagosInstant } from '@rumfa/contract/core/lagos-time';
+import { serviceEndpoints } from '@rumfa/contract/services/endpoints';
+import { DEFAULT_SERVICE_FIELDS, type Service } from '@rumfa/contract/services/schemas';
+import { screen } from '@testing-library/react-native';
+
+import { createWorkplacePorts, pressControl, renderApp, typeText } from './support/render-app';
+import { NOW, WORKPLACE } from './support/workplace-fixtures';
+
+const toIsoTime = (time: string, date = '2027-03-01') => lagosInstant(date, time).toISOString();
+const toPage = (items) => ({ items, nextCursor: null });
+
+const STYLIST = { id: '00000000-0000-4000-8000-000000000042', name: 'Bisi' };
+const SERVICE: Service = {
+  ...DEFAULT_SERVICE_FIELDS,
+  id: '00000000-0000-4000-8000-000000000040',
+  branchId: WORKPLACE.branchId,
+  name: 'Wash and set',
+  priceKobo: 800_000,
+  resourceIds: [STYLIST.id],
+};
+const BOOKING: Booking = {
+  id: '00000000-0000-4000-8000-000000000041',
+  branchId: WORKPLACE.branchId,
+  version: 1,
+  serviceId: SERVICE.id,
+  serviceName: SERVICE.name,
+  pricingType: 'fixed',
+  resourceId: STYLIST.id,
+  resourceName: STYLIST.name,
+  customerId: null,
+  customerName: 'Ngozi Eze',
+  customerPhone: '+2348035550112',
+  note: null,
+  start: toIsoTime('11:00'),
+  end: toIsoTime('12:00'),
+  status: 'confirmed',
+  respondBy: null,
+  roomNumber: null,
+  priceKobo: 800_000,
+  rateKobo: 800_000,
+  paymentRef: null,
+  paidPaymentRefs: [],
+  paidKobo: 0,
+  venuePaidKobo: 0,
+  balanceKobo: 800_000,
+  refundableKobo: 0,
+  cancelWindowHr: 24,
+  endReason: null,
+  timeline: [],
+  createdAt: NOW.toISOString(),
+};
+
+function createBookingPorts({
+  service = SERVICE,
+  booking = BOOKING,
+  role = 'owner' as Workplace['role'],
+} = {}) {
+  const ports = createWorkplacePorts({ category: 'salon', role });
+  ports.backend.setResponse(serviceEndpoints.serviceList, toPage([service]));
+  ports.backend.setResponse(serviceEndpoints.serviceDetail, service);
+  ports.backend.setResponse(serviceEndpoints.resourceList, { items: [STYLIST] });
+  ports.backend.setResponse(calendarEndpoints.calendarBookingList, toPage([booking]));
+  ports.backend.setResponse(calendarEndpoints.timeBlockList, toPage([]));
+  ports.backend.setResponse(bookingEndpoints.bookingList, toPage([booking]));
+  ports.backend.setResponse(bookingEndpoints.bookingDetail, booking);
+  return ports;
+}
+
+test('the day view shows the bookings of every page', async () => {
+  const ports = createBookingPorts();
+  const secondBooking = {
+    ...BOOKING,
+    id: '00000000-0000-4000-8000-000000000043',
+    customerName: 'Aisha Mohammed',
+  };
+  ports.backend.setResponse(calendarEndpoints.calendarBookingList, ({ query }) =>
+    query.cursor ? toPage([secondBooking]) : { items: [BOOKING], nextCursor: 'page-2' },
+  );
+  await renderApp('/bookings', ports);
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Wash and set, Aisha Mohammed, 11:00–12:00, Confirmed, Bisi',
+    }),
+  ).toBeOnTheScreen();
+});
+
+test("the week view counts each day's bookings", async () => {
+  await renderApp('/bookings', createBookingPorts());
+  await pressControl('Week', 'tab');
+
+  expect(
+    await screen.findByRole('button', { name: 'Monday 1 March, 1 booking' }),
+  ).toBeOnTheScreen();
+});
+
+test('a branch with room types opens on the front desk', async () => {
+  const ports = createBookingPorts({
+    service: { ...SERVICE, pricingType: 'per_night' },
+    booking: { ...BOOKING, pricingType: 'per_night', end: toIsoTime('12:00', '2027-03-03') },
+  });
+  ports.backend.setResponse(calendarEndpoints.roomNights, {
+    roomTypes: [
+      {
+        serviceId: SERVICE.id,
+        name: 'Suite',
+        capacity: 2,
+        nights: [{ date: '2027-03-01', roomsLeft: 1 }],
+      },
+    ],
+  });
+  await renderApp('/bookings', ports);
+
+  expect(await screen.findByText('Arrivals · 1')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 left')).toBeOnTheScreen();
+});
+
+test('staff can reschedule a confirmed booking but not cancel it', async () => {
+  await renderApp(`/bookings/${BOOKING.id}`, createBookingPorts({ role: 'staff' }));
+
+  expect(await screen.findByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+});
+
+test('an unpaid request cannot be confirmed', async () => {
+  await renderApp(
+    '/bookings/list?tab=requests',
+    createBookingPorts({ booking: { ...BOOKING, status: 'pending' } }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('a walk-in needs only a name', async () => {
+  const ports = createBookingPorts();
+  await renderApp('/bookings/new', ports);
+  await typeText("Customer's name", 'Kemi');
+  await pressControl('Add booking');
+
+  expect(ports.backend.getRequests(bookingEndpoints.bookingCreate)).toMatchObject([
+    { body: { serviceId: SERVICE.id, isWalkIn: true, customerName: 'Kemi' } },
+  ]);
+});
+
+test('the slot preview follows the timing fields', async () => {
+  await renderApp('/services/new', createBookingPorts());
+  await typeText('Gap afterwards', '30');
+
+  expect(
+    await screen.findByText('A place that is booked at 08:00 is free again at 09:30.'),
+  ).toBeOnTheScreen();
+});
+
+test('saving a service sends only the edited fields', async () => {
+  const ports = createBookingPorts();
+  await renderApp('/services', ports);
+  await pressControl(/Wash and set/);
+  await typeText('Price', '9,000');
+  await pressControl('Save service');
+
+  expect(ports.backend.getRequests(serviceEndpoints.serviceUpdate).map(({ body }) => body)).toEqual(
+    [{ priceKobo: 900_000 }],
+  );
+});
+
+test('removing a stylist first lists their bookings', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(calendarEndpoints.affectedBookingList, { count: 1, items: [BOOKING] });
+  await renderApp('/services/resources', ports);
+  await pressControl('Remove Bisi');
+
+  expect(await screen.findByText('This affects 1 booking')).toBeOnTheScreen();
+});
