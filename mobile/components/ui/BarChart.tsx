@@ -114,7 +114,7 @@ export function BarChart({
   const selectedIndex = bars.findIndex((bar) => bar === selectedBar);
   const selectedCenter = getColumnCenter(getColumnWidth(width, bars.length), selectedIndex);
   const tooltipLeft = Math.max(
-    0,
+    Y_AXIS_WIDTH,
     Math.min(selectedCenter - tooltipWidth / 2, width - tooltipWidth),
   );
 

@@ -2,6 +2,7 @@ import type { Collection } from '@rumfa/contract/collections/schemas';
 import { describeMoment } from '@rumfa/contract/core/lagos-time';
 import type { ReactNode } from 'react';
 
+import { CopyReferenceButton } from '@/components/shared/CopyReferenceButton';
 import { Card } from '@/components/ui/Card';
 import { Totals, type TotalsLine } from '@/components/ui/Totals';
 import { useServerTime } from '@/hooks/use-server-time';
@@ -19,7 +20,7 @@ function getDetailLines(collection: Collection, now: number): TotalsLine[] {
   if (paidAt) lines.push({ label: 'Paid at', value: describeMoment(paidAt, now) });
   if (status === 'paid' && clearsAt)
     lines.push({ label: cleared ? 'Cleared' : 'Clears', value: describeMoment(clearsAt, now) });
-  return [...lines, { label: 'Reference', value: collection.paymentRef }];
+  return lines;
 }
 
 export function CollectionDetailsCard({ collection }: { collection: Collection }): ReactNode {
@@ -27,6 +28,7 @@ export function CollectionDetailsCard({ collection }: { collection: Collection }
   return (
     <Card>
       <Totals lines={getDetailLines(collection, now)} />
+      {collection.paidAt !== null && <CopyReferenceButton reference={collection.paymentRef} />}
     </Card>
   );
 }

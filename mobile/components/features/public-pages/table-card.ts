@@ -37,7 +37,7 @@ export async function renderTableCard(
     <img src="data:image/svg+xml,${encodeURIComponent(qrCodeSvg)}" alt="QR code" />
     <footer>
       <h2>${SCAN_PROMPTS[category]}</h2>
-      <p>Use your phone camera. Payments by Paystack, on Rumfa.</p>
+      <p>Rumfa · Payments by Paystack</p>
     </footer>
   </main>`;
   return renderHtmlDocument({ title: `${businessName} table card`, body, css: CSS });

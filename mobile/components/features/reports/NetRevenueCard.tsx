@@ -60,7 +60,7 @@ export function NetRevenueCard({
             <Text variant="chip" color="brand">
               {describeChange(report.totals.netKobo, report.previous.totals.netKobo)}
             </Text>
-            {` from ${describeDateRange(report.previous, today)}`}
+            {` vs ${describeDateRange(report.previous, today)}`}
           </Text>
         </>
       )}

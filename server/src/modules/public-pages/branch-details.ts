@@ -56,7 +56,7 @@ export function renderContact({ business, branch }: Storefront): Markup {
     <h2>About us</h2>
     ${business.description && html`<p>${business.description}</p>`}
     <div>
-      <h3>${address}</h3>
+      <b>${address}</b>
       <p class="caption">${area}</p>
     </div>
     <div class="actions">

@@ -11,7 +11,7 @@ export function renderBusinessPage(business: BusinessRow, branches: BranchRow[])
     ({ id, name, address, area }) =>
       html`<li class="row">
         <div class="grow">
-          <h3>${name}</h3>
+          <b>${name}</b>
           <p class="caption">${address}, ${area}</p>
         </div>
         <a

@@ -1,7 +1,8 @@
 import { text } from '@rumfa/contract/core/fields';
 import { html, type HtmlDocument, type Markup } from '@rumfa/contract/core/html';
-import { pageQuery } from '@rumfa/contract/core/paging';
+import { foldForSearch } from '@rumfa/contract/core/words';
 import { getThumbnailUrl } from '@rumfa/contract/media/schemas';
+import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Reader } from '../../platform/runtime';
@@ -10,30 +11,41 @@ import { renderLayout } from './layout';
 import type { Storefront } from './storefront';
 
 // These sizes keep every page under 50 KB, even when every name has the maximum length.
-const PREVIEW_SIZE = 8;
+const PREVIEW_SIZE = 10;
 const PAGE_SIZE = 24;
 const MAX_SEARCH_LENGTH = 60;
 
 const catalogueQuerySchema = z.object({
   search: text(MAX_SEARCH_LENGTH).catch(''),
-  cursor: pageQuery.shape.cursor.catch(undefined),
+  cursor: z.string().max(2000).catch(''),
 });
 
 function renderItem({ name, caption, price, available, photoUrl }: CatalogueItem): Markup {
   return html`<li class="row">
     <div class="grow">
-      <h3>${name}</h3>
-      <p class="caption">${caption}</p>
-      ${available ? html`<strong class="price">${price}</strong>` : html`<p class="error">Not available now</p>`}
+      <b>${name}</b>
+      ${caption && html`<p class="caption">${caption}</p>`}
+      ${available ? html`<p>${price}</p>` : html`<p class="error">Not available now</p>`}
     </div>
     ${photoUrl && html`<img src="${getThumbnailUrl(photoUrl)}" alt="" width="72" height="72" loading="lazy" />`}
   </li>`;
 }
 
-function renderItems(items: CatalogueItem[]): Markup {
-  return html`<ul class="items">
-    ${items.map(renderItem)}
-  </ul>`;
+function getCategoryKey({ categoryName = '' }: CatalogueItem): string {
+  return foldForSearch(categoryName);
+}
+
+function renderItems(items: CatalogueItem[]): Markup[] {
+  return uniqBy(items, getCategoryKey).map((firstItem) => {
+    const categoryItems = items.filter(
+      (item) => getCategoryKey(item) === getCategoryKey(firstItem),
+    );
+    const heading = firstItem.categoryName && html`<h3>${firstItem.categoryName}</h3>`;
+    return html`${heading}
+      <ul class="items">
+        ${categoryItems.map(renderItem)}
+      </ul>`;
+  });
 }
 
 /** The first items of `catalogue` for the branch page, or null when it is empty. */

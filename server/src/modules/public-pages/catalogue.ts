@@ -1,21 +1,30 @@
-import type { Category } from '@rumfa/contract/businesses/schemas';
 import { formatDuration } from '@rumfa/contract/bookings/format';
+import type { Category } from '@rumfa/contract/businesses/schemas';
+import { id, text } from '@rumfa/contract/core/fields';
 import { formatNaira } from '@rumfa/contract/core/money';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import type { Product } from '@rumfa/contract/products/schemas';
 import { formatServicePrice, isNightly } from '@rumfa/contract/services/pricing';
 import type { Service } from '@rumfa/contract/services/schemas';
 
-import { mapPage } from '../../platform/paging';
+import { mapPage, type PageOrder, paginate } from '../../platform/paging';
 import type { Reader } from '../../platform/runtime';
-import { listProducts } from '../products/queries';
+import { listProducts, productsOf, toProduct } from '../products/queries';
 import { listServices } from '../services/queries';
+
+const BY_CATEGORY: PageOrder = {
+  by: { categoryKey: text(400), searchName: text(400), id },
+  direction: 'asc',
+};
+
+type CatalogueQuery = PageQuery & { search?: string };
 
 export interface CatalogueItem {
   name: string;
-  caption: string;
   price: string;
   available: boolean;
+  categoryName?: string;
+  caption?: string;
   photoUrl?: string;
 }
 
@@ -23,11 +32,7 @@ export interface CatalogueItem {
 export interface Catalogue {
   pathSegment: string;
   getTitle(category: Category): string;
-  listItems(
-    reader: Reader,
-    branchId: string,
-    query: PageQuery & { search?: string },
-  ): Promise<Paged<CatalogueItem>>;
+  listItems(reader: Reader, branchId: string, query: CatalogueQuery): Promise<Paged<CatalogueItem>>;
 }
 
 function formatProductPrice({ priceKobo, variations }: Product): string {
@@ -43,11 +48,23 @@ function describeProduct(product: Product): CatalogueItem {
   const { name, categoryName, available, images } = product;
   return {
     name,
-    caption: categoryName,
+    categoryName,
     price: formatProductPrice(product),
     available,
     photoUrl: images[0],
   };
+}
+
+/** Sorts by category, as a printed menu does. Search results are sorted by name. */
+async function listProductItems(
+  reader: Reader,
+  branchId: string,
+  query: CatalogueQuery,
+): Promise<Paged<CatalogueItem>> {
+  const page = query.search
+    ? await listProducts(reader, branchId, query)
+    : mapPage(await paginate(productsOf(reader, branchId), query, BY_CATEGORY), toProduct);
+  return mapPage(page, describeProduct);
 }
 
 function describeService(service: Service): CatalogueItem {
@@ -66,7 +83,6 @@ export const CATALOGUES: Catalogue[] = [
   {
     pathSegment: 'products',
     getTitle: (category) => (category === 'restaurant' ? 'Menu' : 'Products'),
-    listItems: async (reader, branchId, query) =>
-      mapPage(await listProducts(reader, branchId, query), describeProduct),
+    listItems: listProductItems,
   },
 ];

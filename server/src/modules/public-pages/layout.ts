@@ -3,18 +3,20 @@ import { getThumbnailUrl } from '@rumfa/contract/media/schemas';
 
 import type { BusinessRow } from '../businesses/tables';
 
+const LONG_NAME_LENGTH = 24;
+
 const CSS = `
 header{position:relative;margin-bottom:14px;background:var(--brand);color:var(--ink)}
 header::after{content:"";position:absolute;inset:calc(100% - 1px) 0 auto;height:17px;background:radial-gradient(20px 16px at 50% 0,var(--brand) 97%,transparent) center/40px 17px}
 header>div{display:grid;gap:14px;max-width:480px;margin:auto;padding:28px 20px 14px}
+h1.long{font-size:20px;letter-spacing:-.3px}
 ul{padding:0;list-style:none}
 :focus-visible{outline:2px solid var(--ink);outline-offset:2px}
 footer{padding:0 16px 32px;text-align:center}
 .card{grid-template-columns:minmax(0,1fr)}
 .row{display:flex;gap:12px;align-items:center}
 .grow{flex:1;min-width:0}
-.center{justify-items:center;text-align:center}
-.disc{display:grid;flex:none;place-items:center;width:64px;height:64px;border-radius:50%;background:var(--ink);color:var(--brand);font-size:28px;font-weight:900}
+.logo{background:var(--ink);color:var(--brand)}
 .pills{display:flex;flex-wrap:wrap;gap:8px}
 .pill{padding:6px 12px;border-radius:16px;background:var(--paper);font-size:13px;font-weight:700}
 .good{background:var(--good-soft);color:var(--good)}
@@ -39,8 +41,8 @@ details .field{margin-bottom:12px}
 .items li:first-child{padding-top:0;border:0}
 .items li:last-child{padding-bottom:0}
 .items img{flex:none;border-radius:16px;background:var(--canvas)}
-h3{font-size:16px;font-weight:700}
-.price{color:var(--ink);font-size:15px}
+h3{justify-self:start;margin-top:4px;padding:6px 12px;border-radius:16px;background:var(--brand-soft);font-size:13px}
+b{color:var(--ink)}
 .amount{font-size:32px;letter-spacing:-.8px}
 dl{display:grid;gap:8px;font-size:14px}
 dl div{display:flex;gap:16px;justify-content:space-between}
@@ -59,7 +61,7 @@ function renderLogo({ logoUrl, name }: BusinessRow): Markup {
   const [initial] = name.toUpperCase();
   return logoUrl
     ? html`<img class="disc" src="${getThumbnailUrl(logoUrl)}" alt="" />`
-    : html`<span class="disc" aria-hidden="true">${initial}</span>`;
+    : html`<span class="disc logo" aria-hidden="true">${initial}</span>`;
 }
 
 /** The frame of every public page: the business under a yellow awning. */
@@ -75,7 +77,7 @@ export function renderLayout({
         <div class="row">
           ${renderLogo(business)}
           <div class="grow">
-            <h1>${business.name}</h1>
+            <h1 class="${business.name.length > LONG_NAME_LENGTH && 'long'}">${business.name}</h1>
             <p>${subtitle}</p>
           </div>
         </div>
