@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CallButton } from '@/components/shared/CallButton';
-import { getCarrierName } from '@/components/shared/deliveries/delivery-labels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -77,7 +76,7 @@ export function DeliveryDetailsCard({
         <ContactLine
           icon="bicycle-outline"
           name={delivery.riderName}
-          caption={getCarrierName(delivery)}
+          caption={delivery.partnerName ?? 'Your own rider'}
           phone={delivery.riderPhone}
         />
       ) : null}

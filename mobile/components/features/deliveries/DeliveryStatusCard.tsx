@@ -40,21 +40,25 @@ export function DeliveryStatusCard({ delivery }: { delivery: Delivery }): ReactN
   const captionColor = isStale ? 'brand' : 'night-quiet';
 
   return (
-    <View className="gap-2 rounded-24 bg-night p-5">
+    <View className="gap-1 rounded-24 bg-night p-5">
       <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          {etaMin !== null && (
-            <Text variant="amount" color="paper" isTabular>
-              {etaMin === 0 ? 'Arriving' : `${etaMin} min`}
-            </Text>
-          )}
-          <Text aria-live="polite" variant={etaMin === null ? 'section' : 'strong'} color="paper">
+        {etaMin === null ? (
+          <Text variant="section" color="paper" className="flex-1">
             {describeDelivery(delivery)}
           </Text>
-        </View>
+        ) : (
+          <Text variant="amount" color="paper" isTabular className="flex-1">
+            {etaMin === 0 ? 'Arriving' : `${etaMin} min`}
+          </Text>
+        )}
         <Badge {...DELIVERY_BADGES[delivery.status]} />
       </View>
-      <View className="flex-row items-center gap-1.5">
+      {etaMin !== null && (
+        <Text variant="strong" color="paper">
+          {describeDelivery(delivery)}
+        </Text>
+      )}
+      <View className="flex-row items-center gap-1.5 pt-1">
         <Icon
           name={location ? 'navigate-outline' : 'time-outline'}
           size={14}

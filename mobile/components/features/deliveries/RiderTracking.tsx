@@ -67,6 +67,8 @@ export function RiderTracking({ order, delivery, pickup, dropoff }: RiderTrackin
         {delivery && isDeliveryLive(delivery.status) && canChangeDelivery && (
           <MutationButton
             label="Cancel rider"
+            icon="close-circle-outline"
+            shape="compact"
             fill="white"
             onPress={() => setDeliveryToCancel(delivery)}
           />

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { useSocketEvent } from '@/hooks/use-socket-event';
 
-export interface RiderLocation extends Point {
+interface RiderLocation extends Point {
   deliveryId: string;
   /** The delivery's status at `locatedAt`, which determines the stop that `etaMin` refers to. */
   status: DeliveryStatus;

@@ -5,6 +5,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FormText } from '@/components/shared/form/FormText';
 import { MutationButton } from '@/components/shared/MutationButton';
@@ -32,6 +33,7 @@ export function RequestRiderSheet({
 }): ReactNode {
   const orderKey = { branchId: order.branchId, orderId: order.id };
   const id = useRequestId();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const quoteQuery = useDeliveryQuoteList(orderKey);
   const partnerRequest = useDeliveryPartnerRequest();
   const ownRiderAssign = useDeliveryOwnRiderAssign();
@@ -88,13 +90,18 @@ export function RequestRiderSheet({
   );
   return (
     <Sheet title={`Who delivers #${order.number}?`} footer={footer} onClose={onClose}>
-      <CarrierOptions
-        quoteQuery={quoteQuery}
-        selectedQuote={selectedQuote}
-        isOwnRider={isOwnRider}
-        onSelectPartner={(selectedId) => setSelection({ isOwnRider: false, partnerId: selectedId })}
-        onSelectOwnRider={() => setSelection({ isOwnRider: true })}
-      />
+      {/* On a small phone the keyboard leaves room for the two fields only. */}
+      {!(isOwnRider && isKeyboardVisible) && (
+        <CarrierOptions
+          quoteQuery={quoteQuery}
+          selectedQuote={selectedQuote}
+          isOwnRider={isOwnRider}
+          onSelectPartner={(selectedId) =>
+            setSelection({ isOwnRider: false, partnerId: selectedId })
+          }
+          onSelectOwnRider={() => setSelection({ isOwnRider: true })}
+        />
+      )}
       {isOwnRider ? (
         <>
           <FormText

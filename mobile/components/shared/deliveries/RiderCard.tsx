@@ -6,44 +6,28 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { useDeliveryLatest } from '@/lib/endpoints/deliveries';
 
-import { DELIVERY_BADGES, describeDelivery, getCarrierName } from './delivery-labels';
+import { DELIVERY_BADGES, describeDelivery } from './delivery-labels';
 
 /** The order's latest delivery, as a link to tracking. Renders nothing when the order has none. */
-export function RiderCard({ order }: { order: OrderSummary }): ReactNode {
-  const canHaveDelivery = order.fulfilment === 'delivery' && order.status !== 'new';
-  const { data, error } = useDeliveryLatest(
-    canHaveDelivery ? { branchId: order.branchId, orderId: order.id } : null,
-  );
+export function RiderCard({
+  order: { id: orderId, branchId, deliveryStatus },
+}: {
+  order: OrderSummary;
+}): ReactNode {
+  const delivery = useDeliveryLatest(deliveryStatus ? { branchId, orderId } : null).data?.delivery;
+  if (!deliveryStatus) return null;
 
-  function openTracking(): void {
-    router.push(`/orders/${order.id}/rider`);
-  }
-
-  if (error && !data) {
-    return (
-      <LinkRow
-        icon="bicycle-outline"
-        tone="neutral"
-        title="Rider"
-        caption="The details did not load"
-        onPress={openTracking}
-      />
-    );
-  }
-  const delivery = data?.delivery;
-  if (!delivery) return null;
-  const badge = DELIVERY_BADGES[delivery.status];
+  const badge = DELIVERY_BADGES[delivery?.status ?? deliveryStatus];
   return (
     <Row
-      leading={<IconDisc icon="bicycle-outline" tone={badge.tone} />}
-      title={delivery.riderName ?? getCarrierName(delivery)}
-      caption={describeDelivery(delivery)}
+      leading={<IconDisc icon="map-outline" tone={badge.tone} />}
+      title={delivery?.riderName ?? delivery?.partnerName ?? 'Rider'}
+      caption={delivery ? describeDelivery(delivery) : undefined}
       trailing={<Icon name="chevron-forward" size={18} />}
-      onPress={openTracking}
+      onPress={() => router.push(`/orders/${orderId}/rider`)}
     >
       <View className="flex-row pt-1">
         <Badge {...badge} />

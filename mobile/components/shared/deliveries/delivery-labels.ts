@@ -24,7 +24,3 @@ const DELIVERY_DESCRIPTIONS: Record<DeliveryStatus, string> = {
 export function describeDelivery({ status, failureReason }: Delivery): string {
   return failureReason ?? DELIVERY_DESCRIPTIONS[status];
 }
-
-export function getCarrierName({ partnerName }: Delivery): string {
-  return partnerName ?? 'Your own rider';
-}

@@ -9,7 +9,12 @@ import { recordRiderLocation, updateDelivery } from '../deliveries/change-delive
 import { updateSyncState } from '../deliveries/sync-state';
 import type { DeliveryRow } from '../deliveries/tables';
 import { changeOrder } from '../orders/change-order';
-import { lockDelivery, type LockedDelivery, transitionDelivery } from './transition-delivery';
+import {
+  lockDelivery,
+  type LockedDelivery,
+  notifyAboutOrder,
+  transitionDelivery,
+} from './transition-delivery';
 
 /** Writes only on a difference, so that a report with just a new position triggers no refetch. */
 async function applyDetails(
@@ -44,6 +49,20 @@ async function applyPosition(
   });
 }
 
+/** Staff completed the order manually, so the failure cannot change its status any more. */
+async function notifyOfLateFailure(
+  tx: Tx,
+  { order, delivery }: LockedDelivery,
+  report: PartnerReport,
+): Promise<void> {
+  if (report.status !== 'failed' || delivery.status !== 'delivered' || delivery.isBilled) return;
+  await notifyAboutOrder(
+    tx,
+    order,
+    `${delivery.partnerName} says order #${order.number} was not delivered. Call the customer`,
+  );
+}
+
 async function applyBill(
   tx: Tx,
   { order, delivery }: LockedDelivery,
@@ -73,5 +92,6 @@ export async function applyPartnerReport(
   const detailedDelivery = await applyDetails(tx, delivery, report);
   const transitioned = await transitionDelivery(tx, { order, delivery: detailedDelivery }, report);
   await applyPosition(tx, transitioned.delivery, report);
+  await notifyOfLateFailure(tx, transitioned, report);
   await applyBill(tx, transitioned, report);
 }

@@ -102,6 +102,7 @@ export function renderRiderPage({
 }: RiderPageContent): HtmlDocument {
   const isPickedUp = status === 'picked_up';
   const title = `${isPickedUp ? 'Deliver' : 'Collect'} order #${trip.orderNumber}`;
+  const dropoffCard = renderStop('Deliver to', trip.dropoff, userAgent);
   const body = html`<main>
     <header>
       <p class="caption">${trip.pickup.name}</p>
@@ -109,25 +110,34 @@ export function renderRiderPage({
       <p>${items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}</p>
       <p class="caption">Already paid. Collect no money.</p>
     </header>
-    ${!isPickedUp && renderStop('Collect from', trip.pickup, userAgent)}
-    ${renderStop('Deliver to', trip.dropoff, userAgent)}
+    ${isPickedUp ? dropoffCard : renderStop('Collect from', trip.pickup, userAgent)}
     <section class="card">${isPickedUp ? DELIVERED_FORM : PICKUP_FORM}${FAILURE_FORM}</section>
     <div role="status">
       ${Object.entries(SHARING_MESSAGES).map(([state, message]) => html`<p class="sharing ${state}">${message}</p>`)}
     </div>
+    ${!isPickedUp && dropoffCard}
   </main>`;
   return { title, body, css: CSS, script: LOCATION_SCRIPT };
 }
 
+const ENDED_CSS = `
+.card{justify-items:center;margin-top:18vh;padding:32px 24px;text-align:center}
+.disc{display:grid;place-items:center;width:72px;height:72px;border-radius:50%;background:var(--brand);color:var(--ink);font-size:32px}
+`;
+
 /** Shows nothing about the order or the customer. */
 export function renderEndedPage(status: DeliveryStatus): HtmlDocument {
-  const title = status === 'delivered' ? 'Delivered. Thank you!' : 'This delivery has ended';
+  const isDelivered = status === 'delivered';
+  const title = isDelivered ? 'Delivered' : 'This delivery has ended';
   const body = html`<main>
     <section class="card">
+      <span class="disc" aria-hidden="true">${isDelivered ? '✓' : '!'}</span>
       <h1>${title}</h1>
-      ${status !== 'delivered' && html`<p>If you still have the order, take it back to the shop.</p>`}
+      <p>
+        ${isDelivered ? 'Thank you. Ride safely.' : 'If you still have the order, take it back to the shop.'}
+      </p>
       <p class="caption">This link no longer works, and your position is no longer shared.</p>
     </section>
   </main>`;
-  return { title, body, css: '' };
+  return { title, body, css: ENDED_CSS };
 }
