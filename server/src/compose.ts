@@ -5,6 +5,7 @@ import { type Logger, pino } from 'pino';
 
 import { modules } from './modules/all';
 import { gatekeeper } from './modules/businesses/gatekeeper';
+import { createBroadcaster } from './platform/broadcaster';
 import { openDatabase, openPool } from './platform/database';
 import { createHttpServer } from './platform/http';
 import { createJobRunner, type JobRunner } from './platform/job-runner';
@@ -37,12 +38,14 @@ export async function compose(
   await migrate(db, jobPool, MIGRATIONS, log);
   await mkdir(settings.MEDIA_DIR, { recursive: true });
 
+  const sockets = createSocketServer(relayPool, log);
   const runtime: Runtime = {
     db,
     ports,
     settings,
     log,
-    sockets: createSocketServer(relayPool, log),
+    sockets,
+    sendBroadcast: createBroadcaster(sockets),
     limiter: createRateLimiter(pool, settings.APP_SECRET),
     now: () => ports.clock.now(),
   };

@@ -5,10 +5,22 @@ import {
 } from '@rumfa/contract/core/events';
 import { PERMISSIONS, type Role } from '@rumfa/contract/core/roles';
 
+import type { Broadcast } from './broadcaster';
 import type { Tx } from './runtime';
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const branchRoom = (branchId: string, role: Role): string => `branch:${branchId}:${role}`;
+
+function broadcastAfterCommit<Payload>(
+  tx: Tx,
+  audience: Pick<Broadcast, 'namespace' | 'rooms'>,
+  event: ServerEvent<Payload>,
+  payload: Payload,
+): void {
+  tx.afterCommit(({ sendBroadcast }) =>
+    sendBroadcast({ ...audience, eventName: event.name, payload: event.payload.encode(payload) }),
+  );
+}
 
 export function tellBranch<Payload extends { branchId: string }>(
   tx: Tx,
@@ -16,9 +28,7 @@ export function tellBranch<Payload extends { branchId: string }>(
   payload: NoInfer<Payload>,
 ): void {
   const rooms = PERMISSIONS[event.access].map((role) => branchRoom(payload.branchId, role));
-  tx.afterCommit(({ sockets }) =>
-    sockets.to(rooms).emit(event.name, event.payload.encode(payload)),
-  );
+  broadcastAfterCommit(tx, { namespace: '/', rooms }, event, payload);
 }
 
 export function tellUser<Payload>(
@@ -27,9 +37,7 @@ export function tellUser<Payload>(
   event: ServerEvent<Payload>,
   payload: NoInfer<Payload>,
 ): void {
-  tx.afterCommit(({ sockets }) =>
-    sockets.to(userRoom(userId)).emit(event.name, event.payload.encode(payload)),
-  );
+  broadcastAfterCommit(tx, { namespace: '/', rooms: [userRoom(userId)] }, event, payload);
 }
 
 export function tellMarketplace<Payload>(
@@ -37,7 +45,5 @@ export function tellMarketplace<Payload>(
   event: ServerEvent<Payload>,
   payload: NoInfer<Payload>,
 ): void {
-  tx.afterCommit(({ sockets }) =>
-    sockets.of(MARKETPLACE_NAMESPACE).emit(event.name, event.payload.encode(payload)),
-  );
+  broadcastAfterCommit(tx, { namespace: MARKETPLACE_NAMESPACE, rooms: [] }, event, payload);
 }

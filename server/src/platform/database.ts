@@ -1,13 +1,8 @@
-import {
-  CamelCasePlugin,
-  type ColumnType,
-  Kysely,
-  PostgresDialect,
-  type RawBuilder,
-  sql,
-} from 'kysely';
+import { type ColumnType, Kysely, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+
+import { PreparedPostgresDialect } from './dialect';
 
 /** Each module adds the tables that it owns, in its `tables.ts`. */
 export interface Tables {
@@ -50,8 +45,5 @@ export function openPool(
 }
 
 export function openDatabase(pool: pg.Pool): Database {
-  return new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely({ dialect: new PreparedPostgresDialect(pool) });
 }

@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { notFound } from '@rumfa/contract/core/refusal';
+import { once } from 'es-toolkit';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyRequest,
   LogController,
 } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
+import { z } from 'zod';
 
 import type { Gatekeeper, Scope } from './callers';
 import { toRefusal } from './refusals';
@@ -25,6 +23,22 @@ const BODY_LIMIT_BYTES = 256 * 1024;
 
 function bearerToken(request: FastifyRequest): string {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+/** Validates a response and strips undeclared fields. JSON.stringify writes dates as ISO strings. */
+function createSerializer(schema: z.ZodType): (response: unknown) => string {
+  const compileSchema = once(() => z.compile(z.output(schema)));
+  return (response) => JSON.stringify(compileSchema().parse(response));
+}
+
+function addSecurityHeaders(http: FastifyInstance): void {
+  // HTML pages replace this policy with their own.
+  const setHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  });
+  http.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 function guardEveryRoute(http: FastifyInstance, runtime: Runtime, gatekeeper: Gatekeeper): void {
@@ -68,7 +82,7 @@ export async function createHttpServer(
     bodyLimit: BODY_LIMIT_BYTES,
   });
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
   http.setErrorHandler((error, request, reply) => {
     const { status, body } = toRefusal(error, request.log);
     if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
@@ -78,7 +92,7 @@ export async function createHttpServer(
     reply.removeHeader('cache-control').status(404).send(notFound('page').body),
   );
 
-  await http.register(helmet);
+  addSecurityHeaders(http);
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

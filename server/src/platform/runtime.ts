@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 
 import type { Ports } from '../ports/ports';
+import type { Broadcast } from './broadcaster';
 import type { Database } from './database';
 import type { RateLimiter } from './rate-limit';
 import type { Settings } from './settings';
@@ -13,6 +14,7 @@ export interface Runtime {
   settings: Settings;
   log: Logger;
   sockets: SocketServer;
+  sendBroadcast(broadcast: Broadcast): void;
   limiter: RateLimiter;
   now(): Date;
 }

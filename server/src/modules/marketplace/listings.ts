@@ -42,3 +42,12 @@ export async function readListing(runtime: Runtime, branchId: string): Promise<L
     .executeTakeFirstOrThrow(() => notFound('branch'));
   return toListing(branch, runtime.now());
 }
+
+export async function assertBranchIsListed({ db }: Runtime, branchId: string): Promise<void> {
+  await db
+    .selectFrom('branches')
+    .select('id')
+    .where('id', '=', branchId)
+    .where('archived', '=', false)
+    .executeTakeFirstOrThrow(() => notFound('branch'));
+}

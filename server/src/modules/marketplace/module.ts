@@ -7,17 +7,17 @@ import { placeOrder } from '../orders/place-order';
 import { lockOrder, readOrder } from '../orders/queries';
 import { openCheckout } from '../payments/open-checkout';
 import { listProducts } from '../products/queries';
-import { listListings, readListing } from './listings';
+import { assertBranchIsListed, listListings, readListing } from './listings';
 
 export const marketplace: Module = {
   routes: [
     route(endpoints.listingList, ({ query }, runtime) => listListings(runtime, query)),
     route(endpoints.listingDetail, ({ params }, runtime) => readListing(runtime, params.branchId)),
     route(endpoints.listingProducts, async ({ params, query }, runtime) => {
-      await readListing(runtime, params.branchId);
+      await assertBranchIsListed(runtime, params.branchId);
       return listProducts(runtime, params.branchId, query);
     }),
-    changeRoute(endpoints.customerOrderPlace, ({ body }, tx) => placeOrder(tx, body)),
+    route(endpoints.customerOrderPlace, ({ body }, runtime) => placeOrder(runtime, body)),
     route(endpoints.customerOrderDetail, ({ params }, runtime) => readOrder(runtime, params)),
     changeRoute(endpoints.customerOrderCancel, async ({ params }, tx) => {
       const order = await lockOrder(tx, params);

@@ -6,8 +6,7 @@ import { sql } from 'kysely';
 
 import { tellBranch } from '../../platform/announce';
 import { json } from '../../platform/database';
-import { lockRequestId } from '../../platform/locks';
-import type { Tx } from '../../platform/runtime';
+import { type Runtime, transact, type Tx } from '../../platform/runtime';
 import { holdBranch } from '../businesses/change-branch';
 import { requestPayment } from '../payments/payment-rows';
 import { priceLines } from '../products/price-lines';
@@ -18,15 +17,8 @@ import type { OrderRow } from './tables';
 const FIRST_NUMBER = 1001;
 const UNPAID_HOLD_MINUTES = 30;
 
-export async function placeOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
+async function insertOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
   const { id, branchId, customer, delivery } = request;
-  await lockRequestId(tx, id);
-  const repeated = await findOrder(tx, { orderId: id });
-  if (repeated) {
-    if (repeated.customerId !== customer.id || repeated.branchId !== branchId) throw idTaken();
-    return repeated;
-  }
-
   const { businessId, ...branch } = await holdBranch(tx, branchId);
   if (tradingState(branch, tx.now) !== 'open') {
     throw openingRefusal('branch_closed', 'This branch is not taking orders now.');
@@ -95,4 +87,20 @@ export async function placeOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
     .executeTakeFirstOrThrow();
   tellBranch(tx, orderUpdated, { ...order, orderId: id });
   return order;
+}
+
+/** A repeated request fails on the primary key or on a rule, and then returns the first result. */
+export async function placeOrder(runtime: Runtime, request: NewOrder): Promise<OrderRow> {
+  try {
+    return await transact(runtime, (tx) => insertOrder(tx, request));
+  } catch (error) {
+    const existingOrder = await findOrder(runtime, { orderId: request.id });
+    if (!existingOrder) throw error;
+    if (
+      existingOrder.customerId !== request.customer.id ||
+      existingOrder.branchId !== request.branchId
+    )
+      throw idTaken();
+    return existingOrder;
+  }
 }

@@ -1,0 +1,36 @@
+import type { Server as SocketServer } from 'socket.io';
+
+const RELAY_EVENT = 'relay-broadcasts';
+const RELAY_INTERVAL_MS = 15;
+
+export interface Broadcast {
+  namespace: string;
+  /** Empty for every socket in the namespace. */
+  rooms: string[];
+  eventName: string;
+  payload: unknown;
+}
+
+/**
+ * Returns a function that emits to this process's sockets at once and relays to the other processes
+ * in batches. Emitting through the adapter directly would cost one NOTIFY query per event.
+ */
+export function createBroadcaster(sockets: SocketServer): (broadcast: Broadcast) => void {
+  const pendingBroadcasts: Broadcast[] = [];
+
+  function emitLocally({ namespace, rooms, eventName, payload }: Broadcast): void {
+    sockets.of(namespace).local.to(rooms).emit(eventName, payload);
+  }
+
+  function relayPendingBroadcasts(): void {
+    sockets.serverSideEmit(RELAY_EVENT, pendingBroadcasts.splice(0));
+  }
+
+  sockets.on(RELAY_EVENT, (broadcasts: Broadcast[]) => broadcasts.forEach(emitLocally));
+  return (broadcast) => {
+    emitLocally(broadcast);
+    if (pendingBroadcasts.length === 0)
+      setTimeout(relayPendingBroadcasts, RELAY_INTERVAL_MS).unref();
+    pendingBroadcasts.push(broadcast);
+  };
+}
