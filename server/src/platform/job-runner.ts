@@ -56,10 +56,13 @@ async function queueDueJobs({ db, now }: Runtime, jobs: Job[]): Promise<void> {
   });
 }
 
-async function hasRunnableJobs({ db }: Runtime): Promise<boolean> {
+/** Includes running jobs: graphile-worker deletes a finished job only after `runOnce` resolves. */
+async function hasUnfinishedJobs({ db }: Runtime): Promise<boolean> {
   const { rows } = await sql`
     select from graphile_worker.jobs
-    where locked_at is null and run_at <= now() and attempts < max_attempts limit 1`.execute(db);
+    where locked_at > now() - ${ABANDONED_AFTER}
+      or (locked_at is null and run_at <= now() and attempts < max_attempts)
+    limit 1`.execute(db);
   return rows.length > 0;
 }
 
@@ -102,11 +105,10 @@ export function createJobRunner(runtime: Runtime, pgPool: pg.Pool, jobs: Job[]):
       running = keepSweeping().then(() => workers.stop());
     },
     async catchUp() {
-      await queueDueJobs(runtime, jobs);
-      while (await hasRunnableJobs(runtime)) {
-        await runOnce(options);
+      do {
+        while (await hasUnfinishedJobs(runtime)) await runOnce(options);
         await queueDueJobs(runtime, jobs);
-      }
+      } while (await hasUnfinishedJobs(runtime));
     },
     async stop() {
       stopping.abort();
