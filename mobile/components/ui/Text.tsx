@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, COLORS } from '@/constants/theme';
 
@@ -46,11 +46,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(classes, className)}
-      style={[
+      // Flattened, because NativeWind appends to an array style, which React Compiler memoises.
+      style={StyleSheet.flatten([
         { color: COLORS[color ?? defaultColor] },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
-      ]}
+      ])}
       {...props}
     />
   );

@@ -51,7 +51,7 @@ export function AttentionList({
           icon="calendar-outline"
           title={countOf(pendingBookingCount, 'booking request')}
           caption="Confirm or decline"
-          onPress={() => router.push('/bookings/requests')}
+          onPress={() => router.push('/bookings/list?tab=requests')}
         />
       )}
       {lowStock.map(({ id, name, left }) => (

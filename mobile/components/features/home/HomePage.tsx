@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BookingsToday } from '@/components/shared/bookings/BookingsToday';
 import { PauseNotice } from '@/components/shared/opening/PauseNotice';
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { PendingInvitations } from '@/components/shared/staff/PendingInvitations';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { TabPage } from '@/components/ui/TabPage';
@@ -28,7 +30,7 @@ import { RevenueCard } from './RevenueCard';
 
 export function HomePage(): ReactNode {
   const dispatch = useAppDispatch();
-  const { branchId, businessName } = useWorkplace();
+  const { branchId, businessName, category } = useWorkplace();
   const now = useServerTime();
   const branchQuery = useBranchDetail({ branchId });
   const dashboardQuery = useDashboard({ branchId });
@@ -56,6 +58,7 @@ export function HomePage(): ReactNode {
       </View>
       {branch && dashboard ? (
         <PageScroll onRefresh={() => dispatch(refetchAllQueries())}>
+          <PendingInvitations />
           <OpeningCard
             branch={branch}
             activeOrderCount={Object.values(dashboard.orderCounts).reduce(
@@ -64,6 +67,7 @@ export function HomePage(): ReactNode {
             )}
           />
           {tradingState(branch, now) === 'paused' && <PauseNotice branch={branch} />}
+          {category !== 'restaurant' && bookingSummary?.hasServices && <BookingsToday />}
           {dashboard.today && <RevenueCard {...dashboard.today} />}
           <View className="flex-row gap-3">
             <CountTile
@@ -89,6 +93,7 @@ export function HomePage(): ReactNode {
             dashboard={dashboard}
             pendingBookingCount={bookingSummary?.pendingCount ?? 0}
           />
+          {category === 'restaurant' && bookingSummary?.hasServices && <BookingsToday />}
           {bookingSummary && (
             <NextSteps
               branch={branch}
