@@ -124,7 +124,7 @@ test('staff can reschedule a confirmed booking but not cancel it', async () => {
   await renderApp(`/bookings/${BOOKING.id}`, createBookingPorts({ role: 'staff' }));
 
   expect(await screen.findByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
 });
 
 test('an unpaid request cannot be confirmed', async () => {

@@ -34,6 +34,7 @@ export const bookingSummarySchema = z.object({
   end: instant,
   status: bookingStatusSchema,
   priceKobo: z.int(),
+  balanceKobo: z.int().describe('Still to be paid'),
   respondBy: instant
     .nullable()
     .describe('When a pending request is declined. Empty while it awaits payment'),
@@ -49,7 +50,6 @@ export const bookingSchema = bookingSummarySchema.extend({
   paymentRef: z.string().nullable().describe('Empty when nothing is paid in advance'),
   paidKobo: z.int().describe('Paid through Paystack, before refunds'),
   venuePaidKobo: z.int(),
-  balanceKobo: z.int().describe('Still to be paid'),
   refundableKobo: z.int(),
   paidPaymentRefs: z
     .array(z.string())

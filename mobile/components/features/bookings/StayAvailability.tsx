@@ -3,9 +3,8 @@ import { formatDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import type { ReactNode } from 'react';
 
+import { getFewestRoomsLeft, useRoomTypeNights } from '@/components/shared/bookings/room-nights';
 import { Notice } from '@/components/ui/Notice';
-
-import { getFewestRoomsLeft, useRoomTypeNights } from './room-nights';
 
 interface StayAvailabilityProps {
   serviceId: string;

@@ -132,7 +132,7 @@ export function BookingRulesCard({ control }: ServiceCardProps): ReactNode {
         control={control}
         name="available"
         label="Available"
-        caption="Switch off to stop customers from booking it."
+        caption="Customers can book it."
       />
     </Card>
   );

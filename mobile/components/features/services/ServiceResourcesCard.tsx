@@ -18,14 +18,21 @@ export function ServiceResourcesCard({ control }: ServiceCardProps): ReactNode {
   const { branchId } = useWorkplace();
   const resourcesQuery = useResourceList({ branchId });
   const addSheet = useDisclosure();
-  const { value: selectedIds, onChange } = useController({ control, name: 'resourceIds' }).field;
+  const { value: selectedIds, onChange: setSelectedIds } = useController({
+    control,
+    name: 'resourceIds',
+  }).field;
+  const { value: capacity, onChange: setCapacity } = useController({
+    control,
+    name: 'capacity',
+  }).field;
 
   function toggleResource(resourceId: string): void {
-    onChange(
-      selectedIds.includes(resourceId)
-        ? selectedIds.filter((id) => id !== resourceId)
-        : [...selectedIds, resourceId],
-    );
+    if (selectedIds.includes(resourceId))
+      return setSelectedIds(selectedIds.filter((id) => id !== resourceId));
+    setSelectedIds([...selectedIds, resourceId]);
+    // Otherwise the default capacity of 1 would leave every further resource unused.
+    if (capacity === selectedIds.length) setCapacity(capacity + 1);
   }
 
   return (

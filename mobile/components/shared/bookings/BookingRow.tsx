@@ -1,5 +1,7 @@
 import { formatBookingPeriod, formatTimeRange } from '@rumfa/contract/bookings/format';
 import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
+import { isInHouse } from '@rumfa/contract/bookings/status';
+import { formatNaira } from '@rumfa/contract/core/money';
 import { isNightly } from '@rumfa/contract/services/pricing';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,6 +21,8 @@ interface BookingRowProps {
 }
 
 export function BookingRow({ booking, showsDate }: BookingRowProps): ReactNode {
+  const owesBalance =
+    booking.balanceKobo > 0 && (booking.status === 'completed' || isInHouse(booking));
   return (
     <Row
       title={booking.customerName}
@@ -33,6 +37,7 @@ export function BookingRow({ booking, showsDate }: BookingRowProps): ReactNode {
             : formatTimeRange(booking)}
         </Text>
         <Badge {...getBookingBadge(booking)} />
+        {owesBalance && <Badge label={`Owes ${formatNaira(booking.balanceKobo)}`} tone="caution" />}
       </View>
     </Row>
   );

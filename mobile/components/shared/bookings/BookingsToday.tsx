@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { Badge } from '@/components/ui/Badge';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +17,7 @@ import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useBookingSummary } from '@/lib/endpoints/bookings';
 
 import { BookingRow } from './BookingRow';
+import { getFewestRoomsLeft, getRoomsLeftTone, useRoomTypeNights } from './room-nights';
 import { groupStays } from './stay-groups';
 import { useAllServices, useCalendarData } from './use-calendar-data';
 
@@ -26,18 +28,28 @@ function openCalendar(): void {
 }
 
 function StayCounts({ stays, today }: { stays: BookingSummary[]; today: string }): ReactNode {
+  const roomTypes = useRoomTypeNights({ from: today, to: shiftDate(today, 1) }).data;
+  const roomsLeft = roomTypes?.reduce((sum, roomType) => sum + getFewestRoomsLeft(roomType), 0);
   return (
     <Pressable
       role="button"
       onPress={openCalendar}
-      className="flex-row rounded-22 bg-paper px-2 py-4 active:opacity-60"
+      className="items-center gap-3 rounded-22 bg-paper px-2 py-4 active:opacity-60"
     >
-      {groupStays(stays, today, today).map((group) => (
-        <View key={group.title} className="flex-1 items-center">
-          <Text variant="amount">{group.stays.length}</Text>
-          <Text variant="label">{group.title}</Text>
-        </View>
-      ))}
+      <View className="w-full flex-row">
+        {groupStays(stays, today, today).map((group) => (
+          <View key={group.title} className="flex-1 items-center">
+            <Text variant="amount">{group.stays.length}</Text>
+            <Text variant="label">{group.title}</Text>
+          </View>
+        ))}
+      </View>
+      {roomsLeft !== undefined && (
+        <Badge
+          label={`${countOf(roomsLeft, 'room')} left tonight`}
+          tone={getRoomsLeftTone(roomsLeft)}
+        />
+      )}
     </Pressable>
   );
 }
@@ -68,33 +80,21 @@ function NextAppointments({
     .map((booking) => <BookingRow key={booking.id} booking={booking} />);
 }
 
-function BookingReminders(): ReactNode {
+function OverdueBookingsRow(): ReactNode {
   const { branchId } = useWorkplace();
-  const { pendingCount = 0, overdueCount = 0 } = useBookingSummary({ branchId }).data ?? {};
+  const overdueCount = useBookingSummary({ branchId }).data?.overdueCount;
+  if (!overdueCount) return null;
   return (
-    <>
-      {pendingCount > 0 && (
-        <LinkRow
-          icon="time-outline"
-          tone="caution"
-          title={countOf(pendingCount, 'booking request')}
-          caption="Confirm or decline"
-          onPress={() => router.push('/bookings/list?tab=requests')}
-        />
-      )}
-      {overdueCount > 0 && (
-        <LinkRow
-          icon="checkmark-done-outline"
-          title={`${countOf(overdueCount, 'booking')} to finish`}
-          caption="Complete them so that their money clears"
-          onPress={() => router.push('/bookings/list?tab=confirmed')}
-        />
-      )}
-    </>
+    <LinkRow
+      icon="checkmark-done-outline"
+      title={`${countOf(overdueCount, 'booking')} to finish`}
+      caption="Money clears only after a booking is completed"
+      onPress={() => router.push('/bookings/list?tab=confirmed')}
+    />
   );
 }
 
-/** Today's stays or next appointments, and the bookings that need attention. */
+/** Today's stays or next appointments, and the number of bookings left unfinished. */
 export function BookingsToday(): ReactNode {
   const { category } = useWorkplace();
   const canEditServices = usePermission('catalogue');
@@ -122,7 +122,7 @@ export function BookingsToday(): ReactNode {
     <Section title={hasRooms ? 'Front desk' : 'Next appointments'}>
       {hasRooms && <StayCounts stays={bookings.filter(isNightly)} today={today} />}
       {!services.every(isNightly) && <NextAppointments bookings={bookings} now={now} />}
-      <BookingReminders />
+      <OverdueBookingsRow />
     </Section>
   );
 }

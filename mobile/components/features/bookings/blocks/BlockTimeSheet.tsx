@@ -1,4 +1,12 @@
-import { lagosDate, lagosInstant, shiftDate } from '@rumfa/contract/core/lagos-time';
+import {
+  addMinutes,
+  formatLagos,
+  lagosDate,
+  lagosInstant,
+  lagosTime,
+  shiftDate,
+  type TimeRange,
+} from '@rumfa/contract/core/lagos-time';
 import { type ReactNode, useState } from 'react';
 
 import { DateField } from '@/components/ui/DateField';
@@ -12,15 +20,25 @@ import { useCalendarFilters } from '../calendar/use-calendar-filters';
 import { FieldPair } from './FieldPair';
 import { type BlockSheetProps, NewBlockSheet } from './NewBlockSheet';
 
+/** 13:00–14:00 on `date`, or the current hour once that has passed. */
+function getInitialPeriod(date: string, now: number): TimeRange {
+  const defaultStart = lagosInstant(date, '13:00');
+  const currentHour = lagosInstant(lagosDate(now), formatLagos(now, 'HH:00'));
+  const start = currentHour > defaultStart ? currentHour : defaultStart;
+  return { start, end: addMinutes(start, 60) };
+}
+
 export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps): ReactNode {
-  const today = lagosDate(useServerTime());
+  const now = useServerTime();
+  const today = lagosDate(now);
+  const initialPeriod = getInitialPeriod(initialDate, now);
   const targets = useCalendarFilters().filter(({ showsStays }) => !showsStays);
   const [targetKey, setTargetKey] = useState(filter.key);
   const [isAllDay, setIsAllDay] = useState(false);
-  const [startDate, setStartDate] = useState(initialDate);
-  const [endDate, setEndDate] = useState(initialDate);
-  const [startTime, setStartTime] = useState('13:00');
-  const [endTime, setEndTime] = useState('14:00');
+  const [startDate, setStartDate] = useState(lagosDate(initialPeriod.start));
+  const [endDate, setEndDate] = useState(lagosDate(initialPeriod.end));
+  const [startTime, setStartTime] = useState(lagosTime(initialPeriod.start));
+  const [endTime, setEndTime] = useState(lagosTime(initialPeriod.end));
 
   const { serviceId = null, resourceId = null } = selectFilter(targets, targetKey);
   const start = isAllDay ? lagosInstant(startDate) : lagosInstant(startDate, startTime);

@@ -69,7 +69,7 @@ export function CalendarBody({
         <DayTimeline key={date} {...viewProps} timetable={timetable} />
       )}
       {view === 'week' && (
-        <WeekAgenda {...viewProps}>
+        <WeekAgenda {...viewProps} today={today}>
           {showsStays ? (
             <RoomWeekGrid date={date} today={today} serviceId={serviceId} onOpenDay={onOpenDay} />
           ) : (

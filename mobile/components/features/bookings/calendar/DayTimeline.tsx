@@ -52,10 +52,8 @@ export function DayTimeline({
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
     const minute = showsNow ? nowMinute - 60 : (events[0]?.startMinute ?? 0);
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, getOffset(minute) - TOP_PADDING),
-      animated: false,
-    });
+    const hour = Math.max(hourRange.startHour, Math.floor(minute / 60));
+    scrollRef.current?.scrollTo({ y: getOffset(hour * 60) - TOP_PADDING, animated: false });
   }
 
   return (
@@ -81,7 +79,7 @@ export function DayTimeline({
                 variant="caption"
                 isTabular
                 maxFontSizeMultiplier={1.1}
-                className="absolute left-2.5"
+                className="absolute left-2"
                 style={{ top: getOffset(hour * 60) - 9 }}
               >
                 {formatHour(hour)}:00
@@ -127,7 +125,7 @@ export function DayTimeline({
           </ScrollView>
           {showsNow && (
             <View
-              className="absolute left-[48px] h-2.5 w-2.5 rounded-full bg-bad"
+              className="absolute left-[49px] h-2.5 w-2.5 rounded-full bg-bad"
               style={{ top: getOffset(nowMinute) - 4 }}
             />
           )}

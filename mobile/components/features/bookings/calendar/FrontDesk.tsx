@@ -2,6 +2,11 @@ import { formatDate, shiftDate } from '@rumfa/contract/core/lagos-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import {
+  getFewestRoomsLeft,
+  getRoomsLeftTone,
+  useRoomTypeNights,
+} from '@/components/shared/bookings/room-nights';
 import { groupStays } from '@/components/shared/bookings/stay-groups';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { Badge } from '@/components/ui/Badge';
@@ -9,7 +14,6 @@ import { Card } from '@/components/ui/Card';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
 
-import { getFewestRoomsLeft, getRoomsLeftTone, useRoomTypeNights } from '../room-nights';
 import { AgendaList } from './AgendaList';
 import type { CalendarViewProps } from './calendar-events';
 
@@ -34,7 +38,7 @@ export function FrontDesk({
     })),
     { title: 'Out of service', events: data.blocks },
   ];
-  const header = (
+  const roomsLeftCard = (
     <Card
       title={
         date === today ? 'Rooms left tonight' : `Rooms left on ${formatDate(date, 'dddd')} night`
@@ -56,5 +60,12 @@ export function FrontDesk({
       }) ?? <QueryFallback query={roomTypesQuery} />}
     </Card>
   );
-  return <AgendaList {...listProps} header={header} sections={sections} emptyState={EMPTY_STATE} />;
+  return (
+    <AgendaList
+      {...listProps}
+      header={date >= today && roomsLeftCard}
+      sections={sections}
+      emptyState={EMPTY_STATE}
+    />
+  );
 }

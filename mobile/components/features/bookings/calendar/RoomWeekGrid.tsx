@@ -4,14 +4,49 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { getRoomsLeftTone, useRoomTypeNights } from '@/components/shared/bookings/room-nights';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TONE_COLORS } from '@/constants/theme';
 
-import { getRoomsLeftTone, useRoomTypeNights } from '../room-nights';
 import { getWeekRange, listWeekDates } from './week-dates';
 import { DayLabel } from './WeekStrip';
+
+interface NightCellProps {
+  roomTypeName: string;
+  date: string;
+  roomsLeft: number;
+  /** A past night shows no count, because the stays that have ended no longer hold rooms. */
+  isPast: boolean;
+  onPress(): void;
+}
+
+function NightCell({ roomTypeName, date, roomsLeft, isPast, onPress }: NightCellProps): ReactNode {
+  const { backgroundClass, foreground } =
+    TONE_COLORS[isPast ? 'neutral' : getRoomsLeftTone(roomsLeft)];
+  const countLabel = roomsLeft === 0 ? 'Full' : roomsLeft;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${roomTypeName}, ${formatDate(date, 'dddd D MMMM')}, ${isPast ? 'past' : `${roomsLeft} left`}`}
+      onPress={() => onPress()}
+      className="flex-1 px-0.5 active:opacity-70"
+    >
+      <View
+        className={clsx('min-h-[44px] items-center justify-center rounded-12', backgroundClass)}
+      >
+        <Text
+          variant={roomsLeft === 0 ? 'badge' : 'heading'}
+          color={foreground}
+          maxFontSizeMultiplier={1.3}
+        >
+          {isPast ? '–' : countLabel}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
 
 interface RoomWeekGridProps {
   date: string;
@@ -42,33 +77,15 @@ export function RoomWeekGrid({
             {roomType.name} · {countOf(roomType.capacity, 'room')}
           </Text>
           <View className="-mx-2.5 flex-row">
-            {roomType.nights.map(({ date, roomsLeft }) => {
-              const { backgroundClass, foreground } = TONE_COLORS[getRoomsLeftTone(roomsLeft)];
-              return (
-                <Pressable
-                  key={date}
-                  role="button"
-                  aria-label={`${roomType.name}, ${formatDate(date, 'dddd D MMMM')}, ${roomsLeft} left`}
-                  onPress={() => onOpenDay(date)}
-                  className="flex-1 px-0.5 active:opacity-70"
-                >
-                  <View
-                    className={clsx(
-                      'min-h-[44px] items-center justify-center rounded-12',
-                      backgroundClass,
-                    )}
-                  >
-                    <Text
-                      variant={roomsLeft === 0 ? 'badge' : 'heading'}
-                      color={foreground}
-                      maxFontSizeMultiplier={1.3}
-                    >
-                      {roomsLeft === 0 ? 'Full' : roomsLeft}
-                    </Text>
-                  </View>
-                </Pressable>
-              );
-            })}
+            {roomType.nights.map((night) => (
+              <NightCell
+                key={night.date}
+                {...night}
+                roomTypeName={roomType.name}
+                isPast={night.date < today}
+                onPress={() => onOpenDay(night.date)}
+              />
+            ))}
           </View>
         </View>
       )) ?? <QueryFallback query={roomTypesQuery} />}

@@ -13,23 +13,29 @@ const EMPTY_STATE: StatusMessageProps = {
   message: 'Tap + to add a walk-in or a phone booking.',
 };
 
-/** The week's bookings and blocks by start date, under the overview in `children`. */
+/** The week's bookings and blocks by start date, past days last, under the overview in `children`. */
 export function WeekAgenda({
   date: selectedDate,
+  today,
   data,
   children,
   ...listProps
-}: CalendarViewProps & { children: ReactNode }): ReactNode {
+}: CalendarViewProps & { today: string; children: ReactNode }): ReactNode {
   const events = listEvents(data);
+  const weekDates = listWeekDates(selectedDate);
+  const orderedDates = [
+    ...weekDates.filter((date) => date >= today),
+    ...weekDates.filter((date) => date < today),
+  ];
   const sections = [
+    ...orderedDates.map((date) => ({
+      title: formatDate(date, 'dddd, D MMM'),
+      events: events.filter(({ start }) => lagosDate(start) === date),
+    })),
     {
       title: 'From before this week',
       events: events.filter(({ start }) => lagosDate(start) < mondayOf(selectedDate)),
     },
-    ...listWeekDates(selectedDate).map((date) => ({
-      title: formatDate(date, 'dddd, D MMM'),
-      events: events.filter(({ start }) => lagosDate(start) === date),
-    })),
   ];
   return (
     <AgendaList {...listProps} header={children} sections={sections} emptyState={EMPTY_STATE} />

@@ -80,7 +80,7 @@ function BookingDetails({
                 key={action.label}
                 label={action.label}
                 icon={action.icon}
-                shape="compactPill"
+                shape="compact"
                 fill="white"
                 className="grow basis-2/5"
                 onPress={() => setSheetName(action.sheetName)}

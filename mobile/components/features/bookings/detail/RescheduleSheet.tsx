@@ -58,7 +58,7 @@ export function RescheduleSheet({ booking, onClose }: BookingSheetProps): ReactN
       }
     >
       <Text color="ink-quiet" className="text-center">
-        Now {formatBookingPeriod(booking)}
+        Booked for {formatBookingPeriod(booking)}
       </Text>
       {isStay ? (
         <>

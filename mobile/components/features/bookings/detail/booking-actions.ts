@@ -66,7 +66,7 @@ export function listSheetActions(
     },
     {
       sheetName: 'cancel',
-      label: 'Cancel',
+      label: 'Cancel booking',
       icon: 'close-circle-outline',
       isOffered: canCancel && isConfirmed(booking) && isActionAllowed(booking, 'cancel', now),
     },
