@@ -8,7 +8,7 @@ import type { Call } from '../api-client';
 import { REGULAR_CUSTOMER } from './customer';
 import type { Merchant } from './merchant';
 
-export type PayFormFields = Partial<Record<keyof PayForm, string>>;
+type PayFormFields = Partial<Record<keyof PayForm, string>>;
 
 export async function fetchPageUrl(marketplace: Call, branchId: string): Promise<string> {
   const { url } = await marketplace(publicPageEndpoints.listingPageLink, { branchId });

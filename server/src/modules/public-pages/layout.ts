@@ -94,7 +94,7 @@ export function renderLayout({
   return { title: `${business.name} · ${subtitle}`, body, css: CSS };
 }
 
-export interface LabelledValue {
+interface LabelledValue {
   label: string;
   value: string;
 }

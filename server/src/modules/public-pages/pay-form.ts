@@ -21,7 +21,7 @@ const typedValuesSchema = z.object({
 type TypedValues = z.infer<typeof typedValuesSchema>;
 type FieldName = keyof TypedValues;
 
-export interface PayFormState {
+interface PayFormState {
   values: Partial<TypedValues>;
   errors: Partial<Record<FieldName, string[]>>;
 }
