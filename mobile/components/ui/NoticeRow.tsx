@@ -66,9 +66,9 @@ export function NoticeRow({
         </View>
         <View className="flex-row items-start gap-3">
           <Text
-            variant={unread ? 'strong' : 'body'}
+            color={unread ? 'ink' : 'ink-quiet'}
             numberOfLines={messageLineCount}
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {message}
           </Text>

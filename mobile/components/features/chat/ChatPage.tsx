@@ -28,7 +28,7 @@ export function ChatPage({ threadId }: { threadId: string }): ReactNode {
   return (
     <StackPage
       title={customerName}
-      action={<CallButton name={customerName} phone={customerPhone} />}
+      action={<CallButton name={customerName} phone={customerPhone} fill="white" />}
     >
       {purchase && (
         <Button
