@@ -15,6 +15,7 @@ import {
 } from '@rumfa/dev/actors/chat';
 import { marketplaceOf, REGULAR_CUSTOMER } from '@rumfa/dev/actors/customer';
 import { uploadMedia } from '@rumfa/dev/actors/media';
+import { addBranch } from '@rumfa/dev/actors/profile';
 import { serveOrder } from '@rumfa/dev/actors/orders';
 import { readAllPages } from '@rumfa/dev/customer/visit';
 import { LOCAL_SECRETS } from '@rumfa/dev/local-settings';
@@ -197,6 +198,24 @@ describe('access', () => {
           sequence: 1,
         }),
       ).toMatchObject({ status: 404 });
+    },
+  );
+
+  test.each(['chat:send', 'chat:read'])(
+    '%s refuses the staff of another branch',
+    async (eventName) => {
+      const { owner, key } = await createChat();
+      const staff = await newMember(stack, await addBranch(owner), 'staff');
+      const { socket } = await listenAs(stack, staff.token);
+
+      expect(
+        await socket.emitWithAck(eventName, {
+          ...key,
+          id: randomUUID(),
+          text: 'Hello',
+          sequence: 1,
+        }),
+      ).toMatchObject({ status: 403 });
     },
   );
 

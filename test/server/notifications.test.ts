@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
 import { notificationEndpoints as endpoints } from '@rumfa/contract/notifications/endpoints';
+import { staffEndpoints } from '@rumfa/contract/staff/endpoints';
 import { signIn } from '@rumfa/dev/actors/merchant';
 import { readAllPages } from '@rumfa/dev/customer/visit';
 import { notify } from '@rumfa/server/modules/notifications/notify';
@@ -36,6 +37,11 @@ async function getUnreadCount({ call }) {
 
 async function issueDeviceToken({ call }) {
   return (await call(endpoints.deviceTokenIssue, {})).deviceToken;
+}
+
+async function getMemberKey({ call, businessId }) {
+  const { items } = await call(staffEndpoints.memberList, { businessId, query: {} });
+  return { businessId, memberId: items[0].id };
 }
 
 function getPushes({ branchId }) {
@@ -111,6 +117,28 @@ test("marking as read is emitted to the user's other devices", async () => {
   await owner.call(endpoints.notificationMarkAllRead, {});
 
   await expect.poll(() => listener.heard('notification:read')).toHaveLength(1);
+});
+
+test('a demoted manager keeps only the notifications that staff may open', async () => {
+  const owner = await newOwner(stack);
+  const manager = await newMember(stack, owner, 'manager');
+  await sendNotifications(owner, ['New order']);
+  await sendNotifications(owner, ['New review'], { type: 'review' });
+  await owner.call(staffEndpoints.memberUpdate, {
+    ...(await getMemberKey(owner)),
+    body: { role: 'staff' },
+  });
+
+  expect(await listNotifications(manager)).toMatchObject([{ title: 'New order' }]);
+});
+
+test("a removed member loses the business's notifications", async () => {
+  const owner = await newOwner(stack);
+  const staff = await newMember(stack, owner, 'staff');
+  await sendNotifications(owner, ['New order']);
+  await owner.call(staffEndpoints.memberRemove, await getMemberKey(owner));
+
+  expect(await listNotifications(staff)).toEqual([]);
 });
 
 test('a session keeps one device token', async () => {
