@@ -111,6 +111,63 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Own stock, Variation 1')).toHaveDisplayValue('6');
   });
 
+  test('discarding a restored draft removes the rows that it added', async () => {
+    const { ports, unmount } = await renderProducts(EDITOR_URL);
+    await pressControl('Add variation');
+    await pressControl('Add option group');
+    unmount();
+    await renderApp(EDITOR_URL, ports);
+    await pressControl('Discard');
+    await pressControl('Discard draft');
+    await pressControl('Save product');
+
+    expect(getLastUpdate(ports)).toMatchObject({ variations: [], optionGroups: [] });
+  });
+
+  test('undoing every edit deletes the draft', async () => {
+    await renderProducts(EDITOR_URL);
+    await pressControl('Add option group');
+    await pressControl('Remove group 1');
+
+    expect(screen.queryByText(/Kept as a draft/)).not.toBeOnTheScreen();
+  });
+
+  test('removing a group keeps the options of the group after it', async () => {
+    const { ports } = await renderProducts(EDITOR_URL);
+    await pressControl('Add option group');
+    await pressControl('Add option, Group 1');
+    await pressControl('Add option group');
+    await typeText('Group 2', 'Sides');
+    await typeText('Option 1, Group 2', 'Plantain');
+    await pressControl('Remove group 1');
+    await pressControl('Save product');
+
+    expect(getLastUpdate(ports).optionGroups).toMatchObject([
+      { name: 'Sides', options: [{ name: 'Plantain' }] },
+    ]);
+  });
+
+  test('a variation that someone else removes leaves the open editor', async () => {
+    const { ports } = await renderProducts(EDITOR_URL, { variations: [LARGE] });
+    await typeText('Name', 'Smoky jollof');
+    serveProduct(ports);
+    await emitSocketEvent(ports, productUpdated, { branchId: PRODUCT.branchId });
+    await pressControl('Save product');
+
+    expect(getLastUpdate(ports)).toMatchObject({ name: 'Smoky jollof', variations: [] });
+  });
+
+  test('a confirmed delete sends the request', async () => {
+    const { ports } = await renderProducts(EDITOR_URL);
+    ports.backend.setResponse(productEndpoints.productDelete, { ok: true });
+    await pressControl('Delete product');
+    await pressControl('Delete');
+
+    expect(ports.backend.getRequests(productEndpoints.productDelete)).toMatchObject([
+      { productId: PRODUCT.id },
+    ]);
+  });
+
   test('a change by someone else does not create a draft', async () => {
     const { ports } = await renderProducts(EDITOR_URL);
     serveProduct(ports, { stock: 6 });

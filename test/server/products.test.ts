@@ -263,6 +263,16 @@ describe('listing', async () => {
     expect(await listNames(owner, { search })).toEqual(expectedNames);
   });
 
+  test.each([[['Suya']], [['Suya', 'Suya wrap']], [['Suya', 'Suya pizza', 'Suya wrap']]])(
+    'a search pages through the prefix matches %o before the others',
+    async (prefixNames) => {
+      const grillOwner = await newOwner(stack);
+      const expectedNames = [...prefixNames, 'Beef suya', 'Ram suya', 'Turkey suya'];
+      for (const name of expectedNames) await addProduct(grillOwner, { name });
+      expect(await listNames(grillOwner, { search: 'suya' })).toEqual(expectedNames);
+    },
+  );
+
   test('categories are listed once each, ignoring case', async () => {
     expect(await owner.call(productEndpoints.productCategoryList, owner)).toEqual({
       names: ['Beans', 'Rice'],

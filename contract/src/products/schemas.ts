@@ -79,7 +79,7 @@ const optionGroupFields = z
 export type OptionGroup = z.infer<typeof optionGroupFields>;
 
 /** The rules for each field alone. `validProductFields` adds the rule that spans fields. */
-export const productFields = z.object({
+const productFields = z.object({
   name: createSingleLineSchema(120).min(1, 'Enter the name of the product.'),
   categoryName: createSingleLineSchema(60),
   priceKobo: koboAmount(),

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 
+import { formatCount } from '@rumfa/contract/core/format-count';
 import { refusal } from '@rumfa/contract/core/refusal';
 import type { FastifyReply } from 'fastify';
 import Papa from 'papaparse';
@@ -15,6 +16,9 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+
+/** Bounds the work for one row, and the text that is searched for the header. */
+const MAX_ROW_CHARACTERS = 50_000;
 
 export type CsvCell = string | number | null;
 type RowBatches = AsyncIterable<CsvCell[][]>;
@@ -75,10 +79,14 @@ function parseDataRows(
 ): CsvRow[] {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
+  let rowOffset = 0;
   Papa.parse<string[]>(text, {
     delimiter,
-    step({ data: cells, errors }) {
+    step({ data: cells, errors, meta }) {
       rowNumber += 1;
+      if (meta.cursor - rowOffset > MAX_ROW_CHARACTERS)
+        throw refusal('too_large', `Row ${rowNumber} is too long.`);
+      rowOffset = meta.cursor;
       if (errors.length > 0)
         throw refusal(
           'invalid_input',
@@ -88,7 +96,7 @@ function parseDataRows(
       if (rows.length === maxRowCount) {
         throw refusal(
           'too_large',
-          `This file has more than ${maxRowCount.toLocaleString('en')} rows. Split it into smaller files.`,
+          `This file has more than ${formatCount(maxRowCount)} rows. Split it into smaller files.`,
         );
       }
       rows.push({ rowNumber, cells: cells.map(normalizeCell) });
@@ -106,8 +114,9 @@ export function readCsvTable(
   { isHeaderRow, maxRowCount }: TableOptions,
 ): { headers: string[]; rows: CsvRow[] } | null {
   const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  const leadingText = text.slice(0, MAX_ROW_CHARACTERS);
   for (const delimiter of DELIMITERS) {
-    const leadingRows = Papa.parse<string[]>(text, {
+    const leadingRows = Papa.parse<string[]>(leadingText, {
       delimiter,
       preview: HEADER_SEARCH_ROW_COUNT,
     }).data;

@@ -30,7 +30,7 @@ export const products: Module = {
       updateProduct(tx, caller, params.productId, body),
     ),
     changeRoute(productEndpoints.productDelete, async ({ caller, params }, tx) => {
-      await deleteProduct(tx, caller.branchId, params.productId);
+      await deleteProduct(tx, caller, params.productId);
       return OK;
     }),
 

@@ -5,18 +5,18 @@ import { foldForSearch } from '@rumfa/contract/core/words';
 import type { ProductQuery } from '@rumfa/contract/products/endpoints';
 import type { Product } from '@rumfa/contract/products/schemas';
 import { isAvailable } from '@rumfa/contract/products/stock';
-import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
-import { contains, type Tables } from '../../platform/database';
+import type { Tables } from '../../platform/database';
 import { mapPage, type PageOrder, paginate } from '../../platform/paging';
 import type { Reader } from '../../platform/runtime';
+import { paginateSearch } from './paginate-search';
 import type { ProductRow } from './tables';
 
 const BY_NAME: PageOrder = { by: { searchName: text(400), id }, direction: 'asc' };
 const BY_STOCK: PageOrder = { by: { lowStockLeft: z.int32(), id }, direction: 'asc' };
 const MAX_CATEGORY_COUNT = 100;
-const SHORT_WORD_PATTERN = /^[\p{L}\d]{1,2}$/u;
 
 /** Matches the predicate of the partial index on low_stock_left. */
 const IS_LOW_IN_STOCK = sql<boolean>`low_stock_left is not null and switched_on`;
@@ -48,25 +48,20 @@ export async function readProduct(
   );
 }
 
-/** A word under three characters has a trigram only at a word boundary, so it matches as a prefix. */
-function matchSearchWord(word: string): RawBuilder<boolean> {
-  if (!SHORT_WORD_PATTERN.test(word)) return contains('searchName', word);
-  return sql`(search_name like ${`${word}%`} or ${contains('searchName', ` ${word}`)})`;
-}
-
 export async function listProducts(
   reader: Reader,
   branchId: string,
   query: ProductQuery,
 ): Promise<Paged<Product>> {
   let products = productsOf(reader, branchId);
-  const searchWords = foldForSearch(query.search ?? '')
-    .split(' ')
-    .filter(Boolean);
-  for (const word of searchWords) products = products.where(matchSearchWord(word));
   if (query.category) products = products.where('categoryKey', '=', foldForSearch(query.category));
   if (query.stockLevel) products = products.where(IS_LOW_IN_STOCK);
-  return mapPage(await paginate(products, query, query.stockLevel ? BY_STOCK : BY_NAME), toProduct);
+  const order = query.stockLevel ? BY_STOCK : BY_NAME;
+  const term = foldForSearch(query.search ?? '');
+  const page = term
+    ? await paginateSearch(products, term, query, order)
+    : await paginate(products, query, order);
+  return mapPage(page, toProduct);
 }
 
 /** A loose index scan: it reads one row for each category, however many products there are. */

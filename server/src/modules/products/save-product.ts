@@ -12,7 +12,7 @@ import type { BranchMember } from '../../platform/callers';
 import { lockRequestId } from '../../platform/locks';
 import { invalidInput } from '../../platform/refusals';
 import type { Tx } from '../../platform/runtime';
-import { releaseMedia, setMediaUses } from '../media/media-uses';
+import { setMediaUses } from '../media/media-uses';
 import { productsOf, toProduct } from './queries';
 import { emitProductEvent, type ProductRecord, writeProducts } from './write-products';
 
@@ -81,7 +81,12 @@ export async function updateProduct(
 }
 
 /** A soft delete, which is idempotent. Orders keep their own copy of the name and price. */
-export async function deleteProduct(tx: Tx, branchId: string, productId: string): Promise<void> {
+export async function deleteProduct(
+  tx: Tx,
+  caller: BranchMember,
+  productId: string,
+): Promise<void> {
+  const { branchId } = caller;
   const deleted = await tx.db
     .updateTable('products')
     .set({ deletedAt: tx.now, images: [] })
@@ -89,6 +94,6 @@ export async function deleteProduct(tx: Tx, branchId: string, productId: string)
     .where('id', '=', productId)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('product'));
-  await releaseMedia(tx, [productId]);
+  await setMediaUses(tx, caller, [{ id: productId, urls: [] }]);
   emitProductEvent(tx, branchId, [deleted]);
 }

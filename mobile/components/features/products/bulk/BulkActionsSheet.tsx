@@ -35,7 +35,7 @@ export function BulkActionsSheet({ onClose }: { onClose(): void }): ReactNode {
           <LinkRow
             icon="cloud-upload-outline"
             title="Import CSV"
-            caption="Add or change products from a spreadsheet"
+            caption="Add or change from a spreadsheet"
             onPress={() => openPage('/products/import')}
           />
           <LinkRow

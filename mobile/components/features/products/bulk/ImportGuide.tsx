@@ -1,3 +1,4 @@
+import { formatCount } from '@rumfa/contract/core/format-count';
 import { IMPORT_LIMITS } from '@rumfa/contract/products/catalogue-endpoints';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -46,8 +47,8 @@ export function ImportGuide(): ReactNode {
       </Card>
       <Card title="Save it as “CSV UTF-8”">
         <Text>
-          A file can have up to {IMPORT_LIMITS.rows} rows and {IMPORT_LIMITS.megabytes} MB. To
-          change products that you already sell, export them first and edit that file.
+          A file can have up to {formatCount(IMPORT_LIMITS.rows)} rows and {IMPORT_LIMITS.megabytes}{' '}
+          MB. To change products that you already sell, export them first and edit that file.
         </Text>
         <Text>You will see what is added and changed before anything is saved.</Text>
       </Card>

@@ -73,7 +73,7 @@ export function ImportPreviewCards({
           <Notice message={`Columns that Rumfa does not use: ${ignoredColumns.join(', ')}.`} />
         )}
       </Card>
-      {(changesStock || stockMode === 'keep') && (
+      {refused.count === 0 && (changesStock || stockMode === 'keep') && (
         <Card>
           <ToggleRow
             label="Replace stock counts"

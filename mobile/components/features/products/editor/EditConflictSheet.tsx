@@ -52,10 +52,10 @@ export function EditConflictSheet({
     </>
   );
   return (
-    <Sheet title="Changed while you edited" footer={footer} onClose={onClose}>
+    <Sheet title="Which is right?" footer={footer} onClose={onClose}>
       <Text variant="lead" className="text-center">
-        A sale or another person changed this too. Choose which to keep. Your other changes are
-        saved either way.
+        A sale or another person changed this while you were editing. Your other changes are saved
+        either way.
       </Text>
       {conflicts.map(({ field, variationName, edited, current }, index) => (
         <View key={index} className="gap-2 rounded-16 bg-canvas p-4">

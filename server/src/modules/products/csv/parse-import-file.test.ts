@@ -97,6 +97,7 @@ test.each([
     Buffer.from('Name,Price\n"Zobo,800\nKunu,700'),
     'Row 2 has a quotation mark',
   ],
+  ['an overlong row', Buffer.from(`Name,Price\n${'a'.repeat(50_000)},800`), 'Row 2 is too long'],
   ['10,001 rows', Buffer.from(createLargeFile(10_001)), 'more than 10,000 rows'],
 ])('a file with %s is refused as a whole', (_case, bytes, expectedMessage) => {
   expect(() => parseImportFile(bytes)).toThrow(expectedMessage);
