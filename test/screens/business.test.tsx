@@ -125,6 +125,14 @@ test('reordered checklist items keep their ids', async () => {
   ]);
 });
 
+test('an invalid WhatsApp number shows how to write one', async () => {
+  await renderApp('/profile/contacts', createBusinessPorts());
+  await typeText('WhatsApp (optional)', '12');
+  await pressControl('Save changes');
+
+  expect(screen.getByText('Enter a phone number such as 0803 123 4567.')).toBeOnTheScreen();
+});
+
 test("an untouched editor shows another person's change", async () => {
   const ports = createBusinessPorts();
   await renderApp('/profile/contacts', ports);

@@ -219,7 +219,7 @@ describe("an owner's last balance", () => {
       body: { id: randomUUID(), amountKobo: 100_000, reason: 'Cold food' },
     });
     await stack.passTime(0);
-    await stack.passTime(60);
+    await stack.paystack.account.moveRefund(refundsAtPaystack(stack, paymentRef)[0], 'processed');
     await deleteAccount(shop);
 
     expect(await listDeletedBusinessDebts({ db })).toMatchObject([

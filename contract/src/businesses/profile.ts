@@ -21,8 +21,9 @@ export type BusinessProfile = z.infer<typeof businessProfileSchema>;
 export const branchProfileSchema = z.object({
   name: requiredText(120, 'Enter a name for the branch.'),
   phone,
-  whatsapp: z.union([z.literal(''), phone], 'Enter a phone number, or leave this empty.'),
-  email: z.union([z.literal(''), email], 'Enter an e-mail address, or leave this empty.'),
+  // The form resolver shows the message of a union's first option.
+  whatsapp: z.union([phone, z.literal('')], 'Enter a phone number, or leave this empty.'),
+  email: z.union([email, z.literal('')], 'Enter an e-mail address, or leave this empty.'),
   location: locationSchema,
   photos: z
     .array(photoUrlSchema)

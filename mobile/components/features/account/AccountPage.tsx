@@ -33,7 +33,7 @@ export function AccountPage(): ReactNode {
           leading={<InitialsDisc name={user.name} />}
           control={
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label="Change your name"
               fill="grey"
               onPress={renameSheet.open}
@@ -44,7 +44,7 @@ export function AccountPage(): ReactNode {
         <LinkRow
           icon="storefront-outline"
           title={ownsBusiness ? 'Start another business' : 'Start your own business'}
-          caption="It gets its own wallet, branches and staff"
+          caption="With its own wallet and staff"
           onPress={() => router.push('/account/new-business')}
         />
         <Section title="Leaving">

@@ -62,7 +62,7 @@ export function EditBranchPage({ branchId }: { branchId: string }): ReactNode {
               <LinkRow
                 icon="time-outline"
                 title="Hours, photos and checklist"
-                caption="Switch to this branch and open its profile"
+                caption="Switch to this branch to edit them"
                 onPress={openProfile}
               />
               <ArchiveBranchButton branch={branch} />

@@ -29,7 +29,7 @@ export function ProfileHeader({
           role="button"
           aria-label="View photos full screen"
           onPress={viewer.open}
-          className="h-40 items-end justify-end bg-edge p-3 active:opacity-70"
+          className="h-48 items-end justify-end bg-edge p-3 active:opacity-70"
         >
           <Image alt="" source={photoUris[0]} style={StyleSheet.absoluteFill} />
           <Badge tone="neutral" label={countOf(photoUris.length, 'photo')} />
