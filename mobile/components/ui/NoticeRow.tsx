@@ -2,9 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatCount } from './CountBadge';
 import { Text } from './Text';
-
-const MAX_COUNT = 99;
 
 interface NoticeRowProps {
   leading: ReactNode;
@@ -32,7 +31,7 @@ function UnreadMarker({ unread }: Pick<NoticeRowProps, 'unread'>): ReactNode {
     >
       {isCount && (
         <Text variant="badge" color="paper">
-          {unread > MAX_COUNT ? `${MAX_COUNT}+` : unread}
+          {formatCount(unread)}
         </Text>
       )}
     </View>

@@ -41,6 +41,18 @@ interface MessageListProps {
   renderMessage(message: ChatItem['message']): ReactNode;
 }
 
+function EmptyState(): ReactNode {
+  return (
+    <View className="absolute inset-0 justify-center overflow-hidden">
+      <StatusMessage
+        icon="chatbubble-ellipses-outline"
+        title="No messages yet"
+        message="The customer gets what you write in their marketplace app."
+      />
+    </View>
+  );
+}
+
 export function MessageList({
   listRef,
   items,
@@ -58,8 +70,6 @@ export function MessageList({
       disableKeyboardProvider
       keyboardAvoidingViewProps={KEYBOARD_AVOIDANCE}
       listProps={LIST_PROPS}
-      // An inverted list would also flip its empty state.
-      isInverted={items.length > 0}
       isDayAnimationEnabled={false}
       renderDay={() => null}
       renderTypingIndicator={() => null}
@@ -70,13 +80,8 @@ export function MessageList({
           {renderMessage(message)}
         </View>
       )}
-      renderChatEmpty={() => (
-        <StatusMessage
-          icon="chatbubble-ellipses-outline"
-          title="No messages yet"
-          message="The customer gets what you write in their marketplace app."
-        />
-      )}
+      // The output of renderChatEmpty is drawn upside down. The footer is outside the inverted list.
+      renderChatFooter={() => items.length === 0 && <EmptyState />}
       loadEarlierMessagesProps={{
         isAvailable: query.hasNextPage,
         isLoading: query.isFetching,
