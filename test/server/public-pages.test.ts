@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountDeletionEndpoints } from '@rumfa/contract/account-deletion/endpoints';
 import { branchEndpoints } from '@rumfa/contract/branches/endpoints';
 import { collectionEndpoints } from '@rumfa/contract/collections/endpoints';
 import { getPayPath } from '@rumfa/contract/public-pages/paths';
@@ -13,6 +14,7 @@ import {
 } from '@rumfa/dev/actors/collections';
 import { addService } from '@rumfa/dev/actors/bookings';
 import { marketplaceOf } from '@rumfa/dev/actors/customer';
+import { serveOrder } from '@rumfa/dev/actors/orders';
 import { addProduct } from '@rumfa/dev/actors/products';
 import {
   addBranch,
@@ -20,6 +22,7 @@ import {
   updateBranch,
   updateBusiness,
 } from '@rumfa/dev/actors/profile';
+import { postReview } from '@rumfa/dev/actors/reviews';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -61,6 +64,14 @@ describe('the branch page', () => {
     expect(await fetchHtml(pageUrl)).toMatch(
       /Party jollof.*₦3,500\.00.*Private room.*₦8,000\.00 an hour/s,
     );
+  });
+
+  test('shows the rating', async () => {
+    const shop = await openShop(stack);
+    const { id } = await serveOrder(shop, (await shop.paidOrder()).id);
+    await postReview(marketplace, { purchase: { type: 'order', id }, rating: 4 });
+    const pageUrl = await fetchPageUrl(marketplace, shop.branchId);
+    expect(await fetchHtml(pageUrl)).toContain('★ 4.0 · 1 review');
   });
 
   test('shows a dated exception in place of its weekday', async () => {
@@ -273,6 +284,13 @@ describe('the Pay form', () => {
     const { owner, pageUrl } = await createPage();
     await addBranch(owner);
     await owner.call(branchEndpoints.branchArchive, { branchId: owner.branchId });
+    expect(await submitPayForm(pageUrl)).toMatchObject({ status: 410 });
+    expect(await listPayments(owner)).toEqual([]);
+  });
+
+  test('takes no payment once the owner has deleted their account', async () => {
+    const { owner, pageUrl } = await createPage();
+    await owner.call(accountDeletionEndpoints.accountDelete, { body: { forfeitKobo: 0 } });
     expect(await submitPayForm(pageUrl)).toMatchObject({ status: 410 });
     expect(await listPayments(owner)).toEqual([]);
   });
