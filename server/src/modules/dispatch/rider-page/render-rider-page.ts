@@ -120,17 +120,12 @@ export function renderRiderPage({
   return { title, body, css: CSS, script: LOCATION_SCRIPT };
 }
 
-const ENDED_CSS = `
-.card{justify-items:center;margin-top:18vh;padding:32px 24px;text-align:center}
-.disc{display:grid;place-items:center;width:72px;height:72px;border-radius:50%;background:var(--brand);color:var(--ink);font-size:32px}
-`;
-
 /** Shows nothing about the order or the customer. */
 export function renderEndedPage(status: DeliveryStatus): HtmlDocument {
   const isDelivered = status === 'delivered';
   const title = isDelivered ? 'Delivered' : 'This delivery has ended';
   const body = html`<main>
-    <section class="card">
+    <section class="card center">
       <span class="disc" aria-hidden="true">${isDelivered ? '✓' : '!'}</span>
       <h1>${title}</h1>
       <p>
@@ -139,5 +134,5 @@ export function renderEndedPage(status: DeliveryStatus): HtmlDocument {
       <p class="caption">This link no longer works, and your position is no longer shared.</p>
     </section>
   </main>`;
-  return { title, body, css: ENDED_CSS };
+  return { title, body, css: '.card{margin-top:18vh}' };
 }
