@@ -20,7 +20,7 @@ export function sampleNearbyCampaigns(
   viewer: Point,
   sampleSize: number,
 ): Promise<NearbyCampaign[]> {
-  // The equirectangular approximation, which is within 0.1% of the true distance at RADIUS_KM.max in Nigeria.
+  // The equirectangular approximation, which is accurate at distances up to RADIUS_KM.max.
   const kmPerDegreeLng = KM_PER_DEGREE_LAT * Math.cos((viewer.lat * Math.PI) / 180);
   const distanceKm = sql<number>`sqrt(
     ((branch.lat - ${viewer.lat}) * ${KM_PER_DEGREE_LAT}) ^ 2 +

@@ -34,22 +34,11 @@ async function claimMedia(
   }
 }
 
-/** Ends the uses by `recordIds`. A file left unused is deleted a day later. */
-export async function releaseMedia(tx: Tx, recordIds: string[]): Promise<void> {
-  await sql`
-    with released as (
-      delete from media_uses where record_id = any(${recordIds})
-      returning url
-    )
-    update media set check_at = ${addMinutes(tx.now, DAY_MINUTES)}
-    where url in (select url from released)`.execute(tx.db);
-}
-
 /**
  * A file left unused is deleted a day later. Record ids are made by clients and come from several
  * tables, so they are matched only within `businessId`.
  */
-async function deleteUses(tx: Tx, businessId: string, recordIds: string[]): Promise<void> {
+async function releaseMedia(tx: Tx, businessId: string, recordIds: string[]): Promise<void> {
   await sql`
     with released as (
       delete from media_uses using media
@@ -69,7 +58,7 @@ export async function setMediaUses(
 ): Promise<void> {
   const uses = records.flatMap(({ id, urls }) => urls.map((url) => ({ recordId: id, url })));
   const urls = uses.map(({ url }) => url);
-  await deleteUses(
+  await releaseMedia(
     tx,
     mediaUser.businessId,
     records.map(({ id }) => id),
