@@ -1,6 +1,5 @@
 import type { AdFunding } from '@rumfa/contract/ads/schemas';
 import { formatNaira } from '@rumfa/contract/core/money';
-import { countOf } from '@rumfa/contract/core/words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -12,7 +11,7 @@ import { useWalletSummary } from '@/lib/endpoints/wallet';
 
 function describeFunding(funding: AdFunding | undefined): string {
   if (!funding?.activeCount) return 'Ads are paid from this, one day at a time';
-  return `${formatNaira(funding.dailyBudgetKobo)} is due at midnight for ${countOf(funding.activeCount, 'ad')}`;
+  return `Due at midnight: ${formatNaira(funding.dailyBudgetKobo)}`;
 }
 
 export function FundingCard(): ReactNode {

@@ -30,14 +30,16 @@ export function formatCampaignDates({ startDate, endDate }: CampaignSettings): s
   return startDate === endDate ? lastDay : `${formatDate(startDate, 'D MMM')} – ${lastDay}`;
 }
 
-/** Returns why customers do not see a started campaign, or null when there is nothing to explain. */
+/** Returns why customers do not see `campaign`, or null when there is nothing to explain. */
 export function getHiddenReason(campaign: Campaign, today: string): string | null {
   const { status, target, dailyBudgetKobo, startDate } = campaign;
-  if (status === 'draft' || status === 'ended') return null;
+  if (status === 'ended') return null;
+  if (status === 'draft')
+    return `Once you start this ad, it takes ${formatNaira(dailyBudgetKobo)} from your wallet for each day that it runs.`;
   if (target.availability === 'deleted')
     return `The ${target.type} was removed, so this ad no longer shows. It ends at midnight.`;
   if (status === 'insufficient_funds')
-    return `This ad starts again by itself when your available balance reaches ${formatNaira(dailyBudgetKobo)}.`;
+    return `This ad runs by itself once your available balance reaches ${formatNaira(dailyBudgetKobo)}.`;
   if (status === 'paused')
     return 'Nothing more is taken from your wallet until you resume this ad.';
   if (target.availability === 'unavailable')

@@ -16,7 +16,7 @@ function openLinkPicker(): void {
 }
 
 export function ReelFields({ captionError }: { captionError: string | undefined }): ReactNode {
-  const { draft, updateDraft } = useReelDraft();
+  const { draft, updateDetails } = useReelDraft();
   return (
     <>
       <Card>
@@ -27,7 +27,7 @@ export function ReelFields({ captionError }: { captionError: string | undefined 
           value={draft.caption}
           hint={`${countCharacters(draft.caption.trim())} of ${MAX_CAPTION_LENGTH}`}
           error={captionError}
-          onChangeText={(caption) => updateDraft({ caption })}
+          onChangeText={(caption) => updateDetails({ caption })}
         />
       </Card>
       {draft.linkedItem ? (
@@ -39,7 +39,7 @@ export function ReelFields({ captionError }: { captionError: string | undefined 
               icon="close"
               label="Remove link"
               fill="grey"
-              onPress={() => updateDraft({ linkedItem: null })}
+              onPress={() => updateDetails({ linkedItem: null })}
             />
           }
           onPress={openLinkPicker}

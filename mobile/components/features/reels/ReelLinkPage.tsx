@@ -15,11 +15,11 @@ import { useReelDraft } from './use-reel-draft';
 
 export function ReelLinkPage(): ReactNode {
   const { category } = useWorkplace();
-  const { draft, updateDraft } = useReelDraft();
+  const { draft, updateDetails } = useReelDraft();
   const [type, setType] = useState(draft.linkedItem?.type ?? getDefaultCatalogueType(category));
 
   function linkItem(linkedItem: CatalogueItem): void {
-    updateDraft({ linkedItem });
+    updateDetails({ linkedItem });
     navigateBack();
   }
 

@@ -18,7 +18,7 @@ import { useVideoPicker } from './use-video-picker';
 
 export function VideoUploadArea(): ReactNode {
   const { openSettings } = usePorts();
-  const { draft, updateDraft, replaceVideo } = useReelDraft();
+  const { draft, updateVideo, replaceVideo } = useReelDraft();
   const { state, pickVideo, resetState } = useVideoPicker(replaceVideo);
   const { video } = draft;
 
@@ -45,13 +45,13 @@ export function VideoUploadArea(): ReactNode {
               key={video.uri + video.coverUri}
               videoUri={video.uri}
               coverUri={video.coverUri}
-              aspectRatio={2 / 3}
+              aspectRatio={5 / 8}
             />
           </View>
           <CoverPicker
             frameUris={video.frameUris}
             value={video.coverUri}
-            onChange={(coverUri) => updateDraft({ video: { ...video, coverUri } })}
+            onChange={(coverUri) => updateVideo({ ...video, coverUri })}
           />
         </View>
       ) : (

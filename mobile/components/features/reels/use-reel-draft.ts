@@ -15,49 +15,50 @@ export interface DraftVideo {
   videoUrl?: string;
 }
 
-interface ReelDraft {
-  video: DraftVideo | null;
+interface ReelDetails {
   caption: string;
   linkedItem: CatalogueItem | null;
 }
 
 interface ReelDraftStore {
-  draft: ReelDraft;
-  updateDraft(changes: Partial<ReelDraft>): void;
+  draft: ReelDetails & { video: DraftVideo | undefined };
+  updateDetails(changes: Partial<ReelDetails>): void;
+  updateVideo(video: DraftVideo): void;
   /** Also deletes the files of the previous video. */
   replaceVideo(video: DraftVideo): void;
   /** Also deletes the draft's files. */
   deleteDraft(): void;
 }
 
-const EMPTY_DRAFT: ReelDraft = { video: null, caption: '', linkedItem: null };
+const EMPTY_DETAILS: ReelDetails = { caption: '', linkedItem: null };
 
 /** The selected branch's one unposted reel. */
 export function useReelDraft(): ReelDraftStore {
   const { localFiles } = usePorts();
   const { branchId } = useWorkplace();
-  const {
-    value: draft = EMPTY_DRAFT,
-    saveValue,
-    deleteValue,
-  } = useDraft<ReelDraft>(`reel:${branchId}`);
+  // Separate keys, so that a slow video step cannot overwrite a caption that was typed meanwhile.
+  const videoDraft = useDraft<DraftVideo>(`reel-video:${branchId}`);
+  const detailsDraft = useDraft<ReelDetails>(`reel-details:${branchId}`);
+  const details = detailsDraft.value ?? EMPTY_DETAILS;
 
   function deleteVideoFiles(): void {
-    if (!draft.video) return;
-    const { uri, compressedUri, frameUris } = draft.video;
+    if (!videoDraft.value) return;
+    const { uri, compressedUri, frameUris } = videoDraft.value;
     const fileUris = [uri, compressedUri, ...frameUris].filter((fileUri) => fileUri !== undefined);
     void Promise.allSettled(fileUris.map((fileUri) => localFiles.deleteFile(fileUri)));
   }
 
   return {
-    draft,
-    updateDraft: (changes) => saveValue({ ...draft, ...changes }),
+    draft: { ...details, video: videoDraft.value },
+    updateDetails: (changes) => detailsDraft.saveValue({ ...details, ...changes }),
+    updateVideo: videoDraft.saveValue,
     replaceVideo(video) {
-      saveValue({ ...draft, video });
+      videoDraft.saveValue(video);
       deleteVideoFiles();
     },
     deleteDraft() {
-      deleteValue();
+      videoDraft.deleteValue();
+      detailsDraft.deleteValue();
       deleteVideoFiles();
     },
   };

@@ -21,7 +21,7 @@ interface ReelPosting {
 export function useReelPosting(onPosted: () => void): ReelPosting {
   const dispatch = useAppDispatch();
   const { branchId } = useWorkplace();
-  const { draft, updateDraft } = useReelDraft();
+  const { draft, updateVideo } = useReelDraft();
   const reelCreate = useReelCreate();
   const controllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState<StepProgress | null>(null);
@@ -34,7 +34,7 @@ export function useReelPosting(onPosted: () => void): ReelPosting {
       uploadDraftVideo(video, {
         signal,
         onProgress: setProgress,
-        onCheckpoint: (checkpoint) => updateDraft({ video: checkpoint }),
+        onCheckpoint: updateVideo,
       }),
     );
     const { caption, linkedItem } = draft;
@@ -44,7 +44,7 @@ export function useReelPosting(onPosted: () => void): ReelPosting {
       ({ code, message }) => {
         setErrorMessage(message);
         // The server deletes an upload that stays unused, so the retry has to send it again.
-        if (code === 'media_not_found') updateDraft({ video: { ...video, videoUrl: undefined } });
+        if (code === 'media_not_found') updateVideo({ ...video, videoUrl: undefined });
       },
     );
     if (reel) onPosted();

@@ -3,7 +3,7 @@ import type { AdTarget, Campaign } from '@rumfa/contract/ads/schemas';
 import { lagosDate } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
 import { countOf } from '@rumfa/contract/core/words';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -24,6 +24,7 @@ import { StepIndicator } from './StepIndicator';
 import { TargetStep } from './TargetStep';
 
 const STEPS = ['target', 'budget', 'radius', 'dates', 'review'] as const;
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface CampaignWizardProps {
   draft: Campaign | undefined;
@@ -47,6 +48,7 @@ function NextStepFooter({
 }
 
 export function CampaignWizard({ draft, initialTarget }: CampaignWizardProps): ReactNode {
+  const navigation = useNavigation();
   const today = lagosDate(useServerTime());
   const requestId = useRequestId();
   const campaignId = draft?.id ?? requestId;
@@ -59,8 +61,11 @@ export function CampaignWizard({ draft, initialTarget }: CampaignWizardProps): R
   const settings = { ...getInitialSettings(draft, today), ...edits };
   const isDirty = target?.id !== initialTarget?.id || Object.keys(edits).length > 0;
 
-  // After the first step, every way of going back returns to the previous step.
-  usePreventRemove(stepIndex > 0 && !isSaved, () => setStepIndex(stepIndex - 1));
+  // Going back returns to the previous step. Other navigation, such as to a new order, proceeds.
+  usePreventRemove(stepIndex > 0 && !isSaved, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setStepIndex(stepIndex - 1);
+    else navigation.dispatch(action);
+  });
   useEffect(() => {
     if (isSaved) router.dismissTo(`/ads/${campaignId}`);
   }, [isSaved, campaignId]);
