@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountDeletionEndpoints } from '@rumfa/contract/account-deletion/endpoints';
 import { distanceKm } from '@rumfa/contract/addresses/distance';
 import { adEndpoints } from '@rumfa/contract/ads/endpoints';
 import { DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
@@ -70,6 +71,13 @@ describe('reels in the feed', () => {
     await postProcessedReel(stack, advertiser);
     await advertiser.addCampaign();
     await archiveBranch(advertiser);
+    expect(await fetchBranchItems(advertiser)).toEqual([]);
+  });
+
+  test('the reels of a deleted business are absent', async () => {
+    const advertiser = await createIsolatedAdvertiser(0);
+    await postProcessedReel(stack, advertiser);
+    await advertiser.call(accountDeletionEndpoints.accountDelete, { body: { forfeitKobo: 0 } });
     expect(await fetchBranchItems(advertiser)).toEqual([]);
   });
 });

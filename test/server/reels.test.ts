@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, readdir, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { accountDeletionEndpoints } from '@rumfa/contract/account-deletion/endpoints';
 import { addMinutes, DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
 import { BYTES_PER_MEGABYTE } from '@rumfa/contract/media/schemas';
 import { reelEndpoints } from '@rumfa/contract/reels/endpoints';
@@ -28,6 +29,10 @@ function uploadVideo(file) {
 async function listReelIds({ call, branchId }) {
   const { items } = await call(reelEndpoints.reelList, { branchId, query: {} });
   return items.map(({ id }) => id);
+}
+
+async function fetchVideoStatus({ videoUrl }) {
+  return (await fetch(stack.url + videoUrl, { method: 'HEAD' })).status;
 }
 
 function removeReel({ call, branchId }, { id }) {
@@ -174,7 +179,7 @@ describe('posting', () => {
     const reel = await postProcessedReel(stack, await newOwner(stack));
     await addProduct(owner, { id: reel.id });
     await stack.passTime(DAY_MINUTES);
-    expect((await fetch(stack.url + reel.videoUrl, { method: 'HEAD' })).status).toBe(200);
+    expect(await fetchVideoStatus(reel)).toBe(200);
   });
 });
 
@@ -184,7 +189,15 @@ describe('removal', () => {
     const reel = await postProcessedReel(stack, merchant);
     await removeReel(merchant, reel);
     await stack.passTime(DAY_MINUTES);
-    expect((await fetch(stack.url + reel.videoUrl, { method: 'HEAD' })).status).toBe(404);
+    expect(await fetchVideoStatus(reel)).toBe(404);
+  });
+
+  test("a deleted business's video is deleted", async () => {
+    const merchant = await newOwner(stack);
+    const reel = await postProcessedReel(stack, merchant);
+    await merchant.call(accountDeletionEndpoints.accountDelete, { body: { forfeitKobo: 0 } });
+    await stack.passTime(0);
+    expect(await fetchVideoStatus(reel)).toBe(404);
   });
 
   test("another business's reel cannot be removed", async () => {
