@@ -91,8 +91,9 @@ async function recordResponse(
   { id: providerId, status }: ProviderRefund,
 ): Promise<void> {
   const refund = await lockRefund(tx, claimed.reference);
-  // The response is stale if the refund finished or was queued again during the call.
-  if (refund?.providerRef !== claimed.providerRef || refund.status === 'processed') return;
+  // The response is stale if the refund was queued again or claimed by a later run during the call.
+  if (refund?.providerRef !== claimed.providerRef || refund.attempts !== claimed.attempts + 1)
+    return;
   const isFinal = status === 'processed' || status === 'failed';
   await recordProgress(tx, refund, { providerId, status, ...(isFinal && { checkAt: null }) });
 }

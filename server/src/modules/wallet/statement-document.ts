@@ -10,8 +10,8 @@ import { readBusiness } from '../businesses/queries';
 import { readOpeningBalance, type StatementRow, streamStatementRows } from './statement';
 
 const CSS = `
-  @page { margin: 14mm }
-  body { margin: 0; font: 11px/1.4 system-ui, sans-serif; color: ${colors.ink} }
+  @page { margin: 10mm }
+  body { margin: 16px; font: 11px/1.4 system-ui, sans-serif; color: ${colors.ink} }
   header { border-top: 6px solid ${colors.brand}; padding: 12px 0 }
   h1 { margin: 0; font-size: 24px; font-weight: 900 }
   p { margin: 2px 0 }

@@ -26,6 +26,13 @@ export async function settleCharge(runtime: Runtime, charge: Charge): Promise<vo
   await transact(runtime, async (tx) => PAYABLES[payment.purpose].receive(tx, payment, charge));
 }
 
+/** Every minute for the first 30 minutes, then at growing intervals, and always at `expiresAt`. */
+function getNextAwaitingCheck({ createdAt, expiresAt }: PaymentRow, now: Date): Date {
+  const ageMinutes = (now.getTime() - createdAt.getTime()) / MINUTE_MS;
+  const checkAt = addMinutes(now, Math.max(1, ageMinutes / 30));
+  return checkAt < expiresAt ? checkAt : expiresAt;
+}
+
 /** A checkout link still works after we stop waiting, so we look at it again, ever less often. */
 function nextLateCheck(payment: PaymentRow, now: Date): Date | null {
   const ageMinutes = (now.getTime() - payment.createdAt.getTime()) / MINUTE_MS;
@@ -44,7 +51,8 @@ export async function verifyPayment(runtime: Runtime, reference: string): Promis
   const charge = await runtime.ports.charges.findCharge(payment.chargeRef);
   if (charge) return settleCharge(runtime, charge);
   if (payment.status === 'awaiting') {
-    if (payment.expiresAt > now) return;
+    if (payment.expiresAt > now)
+      return scheduleCheck(runtime, reference, getNextAwaitingCheck(payment, now));
     await transact(runtime, async (tx) => PAYABLES[payment.purpose].expire(tx, payment));
   }
   await scheduleCheck(runtime, reference, nextLateCheck(payment, now));
