@@ -21,7 +21,7 @@ export interface HeldRefund {
   status: 'pending' | 'processing' | 'processed' | 'failed' | 'needs-attention';
 }
 
-export interface RecipientRecord {
+interface RecipientRecord {
   id: number;
   recipient_code: string;
   name: string;
@@ -50,7 +50,7 @@ export interface TransferRecord {
     | 'rejected';
 }
 
-export interface DisputeRecord {
+interface DisputeRecord {
   id: number;
   transaction_reference: string;
   refund_amount: number;

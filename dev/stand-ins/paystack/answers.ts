@@ -4,6 +4,12 @@ export function succeed(data: unknown, meta?: object): object {
   return { status: true, message: 'OK', data, meta };
 }
 
-export function refuse(reply: FastifyReply, status: number, message: string): FastifyReply {
-  return reply.status(status).send({ status: false, message });
+/** Only some of Paystack's errors carry `details`. */
+export function refuse(
+  reply: FastifyReply,
+  status: number,
+  message: string,
+  details?: { type: string; code: string },
+): FastifyReply {
+  return reply.status(status).send({ status: false, message, ...details });
 }

@@ -41,7 +41,10 @@ export function serveTransfers(api: FastifyInstance, account: PaystackAccount): 
     if (amount < MIN_TRANSFER_KOBO)
       return refuse(reply, 400, 'The minimum amount you may send is NGN 100.00');
     if (account.hasLowBalance)
-      return refuse(reply, 400, 'Your balance is not enough to fulfil this request');
+      return refuse(reply, 400, 'Your balance is not enough to fulfil this request', {
+        type: 'api_error',
+        code: 'insufficient_balance',
+      });
     if (account.findTransfer(reference)) return refuse(reply, 400, 'Duplicate Transfer Reference');
 
     const transfer: TransferRecord = {

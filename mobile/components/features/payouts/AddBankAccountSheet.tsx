@@ -27,6 +27,8 @@ function AccountNameNotice({
   query: QueryState<{ accountName: string }>;
 }): ReactNode {
   if (data) return <Notice tone="good" icon="checkmark-circle" message={data.accountName} />;
+  if (error?.code === 'account_not_found')
+    return <Notice tone="bad" icon="alert-circle-outline" message={error.message} />;
   if (!error || isFetching)
     return (
       <Notice tone="neutral" icon="search-outline" message="Checking the name with the bank…" />
@@ -104,7 +106,7 @@ export function AddBankAccountSheet({ onSaved, onClose }: AddBankAccountSheetPro
       <PickerField label="Bank" displayValue={bank.name} onPress={() => setBank(null)} />
       <TextField
         label="Account number"
-        hint={`${ACCOUNT_NUMBER_LENGTH} digits. If it is your phone number, leave out the first 0.`}
+        hint={`${ACCOUNT_NUMBER_LENGTH} digits. A phone number drops its first 0.`}
         inputMode="numeric"
         autoFocus
         value={accountNumber}

@@ -13,13 +13,15 @@ import { useAccount } from '@/hooks/use-workplace';
 import type { RequestError } from '@/lib/backend/request-errors';
 import { useCodeConfirm, useCodeRequest } from '@/lib/endpoints/identity';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Sends a one-time code to the signed-in user and confirms the session with it. */
 export function CodeStep({ onConfirmed }: { onConfirmed(): void }): ReactNode {
   const address = getUserAddress(useAccount().user);
   const codeRequest = useCodeRequest();
   const codeConfirm = useCodeConfirm();
   const [challengeId, setChallengeId] = useState<string>();
-  const recipient = formatAddress(address);
+  const recipient = formatAddress(address).replaceAll(' ', NO_BREAK_SPACE);
 
   async function requestCode(): Promise<void> {
     const challenge = await codeRequest.mutate({ body: parseAddress(address) });

@@ -36,6 +36,11 @@ function describeDay(date: string, today: string): string {
   return daysAgo === 1 ? 'Yesterday' : formatDate(date, 'dddd, D MMMM YYYY');
 }
 
+/** Only payout rows have neither a sale nor a branch. */
+function describeSource(txn: WalletTxn): string {
+  return txn.purpose ? describeSale(txn) : (txn.branchName ?? 'Bank transfer');
+}
+
 interface TxnRowProps {
   txn: WalletTxn;
   /** The row above. A date heading is shown when it is from another day. */
@@ -60,9 +65,7 @@ export function TxnRow({ txn, previousTxn, today, onPress }: TxnRowProps): React
         icon={REASON_ICONS[txn.reason]}
         tone={isCredit ? 'good' : 'neutral'}
         title={TXN_REASON_LABELS[txn.reason]}
-        caption={[lagosTime(txn.createdAt), describeSale(txn) || txn.branchName]
-          .filter(Boolean)
-          .join(' · ')}
+        caption={`${lagosTime(txn.createdAt)} · ${describeSource(txn)}`}
         amount={formatSignedNaira(txn.amountKobo)}
         amountColor={isCredit ? 'good' : 'ink'}
         badge={

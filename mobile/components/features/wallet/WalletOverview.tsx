@@ -71,9 +71,7 @@ export function WalletOverview({
               value: formatNaira(group.amountKobo),
             }))}
           />
-          <Text variant="caption">
-            A sale is available {CLEARING_HOURS} hours after you complete it.
-          </Text>
+          <Text variant="caption">Sales clear {CLEARING_HOURS} hours after completion.</Text>
         </Card>
       )}
       <View className="flex-row gap-3">

@@ -53,7 +53,7 @@ export function RefundsCard({ paymentRef }: { paymentRef: string }): ReactNode {
           />
         )}
       </Card>
-      {refundSheet.isOpen && (
+      {canRefund && refundSheet.isOpen && (
         <RefundSheet
           paymentRef={paymentRef}
           refundableKobo={data.refundableKobo}
