@@ -65,6 +65,21 @@ test('a new salon adds a service and serves a walk-in', async ({ page, stack, si
   await expect(getVisibleText(page, '₦9,000.00 paid at the venue')).toBeVisible();
 });
 
+test('deleting a service with unsaved edits returns to the list', async ({
+  page,
+  stack,
+  signInAs,
+}) => {
+  await signInAs(await createSalon(stack));
+  await page.goto('/services');
+  await getButton(page, /^Wash and set/).click();
+  await getField(page, 'Name').fill('Wash');
+  await getButton(page, 'Delete service').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getVisibleText(page, 'No services yet')).toBeVisible();
+});
+
 test('a block warns about the booking under it, and can be removed again', async ({
   page,
   stack,

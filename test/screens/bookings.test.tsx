@@ -156,6 +156,20 @@ test('the slot preview follows the timing fields', async () => {
   ).toBeOnTheScreen();
 });
 
+test('an invalid duration does not prevent saving once the service becomes a room type', async () => {
+  const ports = createBookingPorts();
+  await renderApp('/services/new', ports);
+  await typeText('Name', 'Suite');
+  await typeText('Price', '45,000');
+  await typeText('How long it takes', '');
+  await pressControl('Per night', 'radio');
+  await pressControl('Save room type');
+
+  expect(ports.backend.getRequests(serviceEndpoints.serviceCreate)).toMatchObject([
+    { body: { pricingType: 'per_night' } },
+  ]);
+});
+
 test('saving a service sends only the edited fields', async () => {
   const ports = createBookingPorts();
   await renderApp('/services', ports);

@@ -15,7 +15,7 @@ import { newOwner } from './shop';
 
 /** Tests start on Monday 1 March at 09:00. */
 export const TODAY = '2027-03-01';
-export const WEDNESDAY = '2027-03-03';
+const WEDNESDAY = '2027-03-03';
 
 export function toIsoTime(time: string, date = WEDNESDAY) {
   return lagosInstant(date, time).toISOString();

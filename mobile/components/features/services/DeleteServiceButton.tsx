@@ -5,16 +5,19 @@ import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useServiceDelete } from '@/lib/endpoints/services';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+
+interface DeleteServiceButtonProps {
+  service: Service;
+  label: string;
+  onDeleted(): void;
+}
 
 export function DeleteServiceButton({
   service,
   label,
-}: {
-  service: Service;
-  label: string;
-}): ReactNode {
+  onDeleted,
+}: DeleteServiceButtonProps): ReactNode {
   const serviceDelete = useServiceDelete();
   const sheet = useDisclosure();
 
@@ -22,7 +25,8 @@ export function DeleteServiceButton({
     if (!(await serviceDelete.mutate({ branchId: service.branchId, serviceId: service.id })))
       return;
     showToast('good', `${service.name} was deleted.`);
-    navigateBack();
+    sheet.close();
+    onDeleted();
   }
 
   return (

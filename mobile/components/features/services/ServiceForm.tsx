@@ -6,7 +6,7 @@ import {
   type ServiceFields,
   serviceFields,
 } from '@rumfa/contract/services/schemas';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { AffectedBookings } from '@/components/shared/bookings/AffectedBookings';
@@ -24,13 +24,15 @@ import { ServiceResourcesCard } from './ServiceResourcesCard';
 import { BookingRulesCard, PricingCard, RoomsCard, TimingCard } from './ServiceFormCards';
 import { SlotPreviewCard } from './SlotPreviewCard';
 
+const TIMING_FIELD_NAMES = ['durationMin', 'slotMin', 'bufferMin'] as const;
+
 export function ServiceForm({ service }: { service?: Service }): ReactNode {
   const { branchId, category } = useWorkplace();
   const requestId = useRequestId();
   const serviceCreate = useServiceCreate();
   const serviceUpdate = useServiceUpdate();
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, handleSubmit, setError } = useForm<ServiceFields>({
+  const [isFinished, setIsFinished] = useState(false);
+  const { control, handleSubmit, resetField, setError } = useForm<ServiceFields>({
     resolver: zodResolver(serviceFields),
     defaultValues: service ?? {
       ...DEFAULT_SERVICE_FIELDS,
@@ -50,6 +52,11 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   const mayAffectBookings =
     service && (capacity < service.capacity || 'resourceIds' in dirtyFields);
 
+  // A room type hides the timing fields, so an invalid value in one could not be corrected.
+  useEffect(() => {
+    if (isRoomType) for (const name of TIMING_FIELD_NAMES) resetField(name);
+  }, [isRoomType, resetField]);
+
   async function saveService(fields: ServiceFields): Promise<void> {
     const onError = createFormErrorHandler(setError);
     // Only edited fields are sent, so that a save never overwrites someone else's change.
@@ -59,7 +66,7 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
     const savedService = service
       ? await serviceUpdate.mutate({ branchId, serviceId: service.id, body: editedFields }, onError)
       : await serviceCreate.mutate({ branchId, body: { ...fields, id: requestId } }, onError);
-    setIsSaved(savedService !== null);
+    setIsFinished(savedService !== null);
   }
 
   return (
@@ -89,9 +96,15 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
           <AffectedBookings change={{ service: { id: service.id, capacity, resourceIds } }} />
         )}
         <BookingRulesCard control={control} />
-        {service && <DeleteServiceButton service={service} label={`Delete ${noun}`} />}
+        {service && (
+          <DeleteServiceButton
+            service={service}
+            label={`Delete ${noun}`}
+            onDeleted={() => setIsFinished(true)}
+          />
+        )}
       </PageScroll>
-      <UnsavedChangesGuard isDirty={isDirty} isFinished={isSaved} />
+      <UnsavedChangesGuard isDirty={isDirty} isFinished={isFinished} />
     </StackPage>
   );
 }

@@ -13,7 +13,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/use-server-time';
-import { usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { useWorkplace } from '@/hooks/use-workplace';
 import { useBookingSummary } from '@/lib/endpoints/bookings';
 
 import { BookingRow } from './BookingRow';
@@ -69,7 +69,7 @@ function NextAppointments({
       <LinkRow
         icon="calendar-outline"
         tone="neutral"
-        title="No more appointments today"
+        title="No more bookings today"
         caption="Open the calendar"
         onPress={openCalendar}
       />
@@ -96,8 +96,6 @@ function OverdueBookingsRow(): ReactNode {
 
 /** Today's stays or next appointments, and the number of bookings left unfinished. */
 export function BookingsToday(): ReactNode {
-  const { category } = useWorkplace();
-  const canEditServices = usePermission('catalogue');
   const now = useServerTime();
   const today = lagosDate(now);
   const servicesQuery = useAllServices();
@@ -107,19 +105,9 @@ export function BookingsToday(): ReactNode {
 
   if (!services || !bookings)
     return <QueryFallback query={services ? calendarQuery : servicesQuery} />;
-  if (services.length === 0) {
-    return canEditServices ? (
-      <LinkRow
-        icon="calendar-outline"
-        title={category === 'hotel' ? 'Add your rooms' : 'Add your services'}
-        caption="Customers can then book you"
-        onPress={() => router.push('/services/new')}
-      />
-    ) : null;
-  }
   const hasRooms = services.some(isNightly);
   return (
-    <Section title={hasRooms ? 'Front desk' : 'Next appointments'}>
+    <Section title={hasRooms ? 'Front desk' : 'Next bookings'}>
       {hasRooms && <StayCounts stays={bookings.filter(isNightly)} today={today} />}
       {!services.every(isNightly) && <NextAppointments bookings={bookings} now={now} />}
       <OverdueBookingsRow />

@@ -31,7 +31,7 @@ export async function lockSchedule(tx: Tx, branchId: string): Promise<{ business
 }
 
 /** The active bookings and the blocks that overlap `period`. */
-export async function readOccupancy(
+async function readOccupancy(
   { db }: Reader,
   branchId: string,
   period: TimeRange,
