@@ -220,6 +220,7 @@ describe("an owner's last balance", () => {
     });
     await stack.passTime(0);
     await stack.paystack.account.moveRefund(refundsAtPaystack(stack, paymentRef)[0], 'processed');
+    await stack.passTime(0);
     await deleteAccount(shop);
 
     expect(await listDeletedBusinessDebts({ db })).toMatchObject([

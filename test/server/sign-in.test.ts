@@ -152,3 +152,11 @@ test("a code sent to another phone does not confirm the user's session", async (
     call(identityEndpoints.codeConfirm, { body: await askForCode() }),
   ).rejects.toMatchObject({ code: 'code_wrong' });
 });
+
+test.each(['signInChallenges', 'sessions'] as const)('expired %s are deleted', async (table) => {
+  const { contact } = await signIn(stack, newContact());
+  await askForCode(contact);
+  await stack.passTime(365 * DAY_MINUTES);
+
+  expect(await stack.server.runtime.db.selectFrom(table).select('id').execute()).toEqual([]);
+});
