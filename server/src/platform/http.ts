@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { notFound } from '@rumfa/contract/core/refusal';
 import { once } from 'es-toolkit';
@@ -36,9 +37,11 @@ function addSecurityHeaders(http: FastifyInstance): void {
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
   });
-  http.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  http.addHook('onRequest', (request, reply, done) => {
+    // Keeps responses out of the phone's HTTP cache, which a sign-out does not clear.
+    reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
+  });
 }
 
 function guardEveryRoute(http: FastifyInstance, runtime: Runtime, gatekeeper: Gatekeeper): void {
@@ -89,10 +92,11 @@ export async function createHttpServer(
     return reply.status(status).send(body);
   });
   http.setNotFoundHandler((_request, reply) =>
-    reply.removeHeader('cache-control').status(404).send(notFound('page').body),
+    reply.header('cache-control', 'no-store').status(404).send(notFound('page').body),
   );
 
   addSecurityHeaders(http);
+  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',
