@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { resolveMediaUri } from '@/lib/media-uri';
 import { usePorts } from '@/lib/ports/ports-context';
@@ -9,11 +9,13 @@ import { usePorts } from '@/lib/ports/ports-context';
 export function CoverImage({ uri }: { uri: string }): ReactNode {
   const { backend } = usePorts();
   return (
-    <Image
-      alt=""
-      source={resolveMediaUri(backend, uri)}
-      recyclingKey={uri}
-      style={StyleSheet.absoluteFill}
-    />
+    <View aria-hidden className="absolute inset-0">
+      <Image
+        alt=""
+        source={resolveMediaUri(backend, uri)}
+        recyclingKey={uri}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
