@@ -14,7 +14,7 @@ interface TestFixtures {
   signInAs(person: { contact: Contact }): Promise<void>;
 }
 
-export async function submitSignInCode(page: Page, stack: Stack, contact: Contact) {
+export async function submitSignInCode(page: Page, stack: Pick<Stack, 'inbox'>, contact: Contact) {
   await page.goto('/');
   if ('email' in contact) await page.getByRole('tab', { name: 'E-mail' }).click();
   await page.getByRole('textbox').fill(addressOf(contact));
