@@ -8,6 +8,7 @@ import getPort from 'get-port';
 
 import { DatabaseUnreachable, dropDatabase, ensureDatabase } from './databases';
 import { PREVIEW_DIRECTORY, runExpo } from './expo';
+import { getLanApiUrl } from './lan-address';
 import { DEV_PORTS, localUrl } from './local-settings';
 import { addSampleData } from './sample/add-sample-data';
 import { SAMPLE_LOGINS } from './sample/logins';
@@ -22,7 +23,7 @@ const MEDIA_DIR = fileURLToPath(new URL(`../.data/${DATABASE}`, import.meta.url)
 const SAVE_EVERY_MS = 2000;
 
 const { values: flags } = parseArgs({
-  options: { reset: { type: 'boolean' }, lan: { type: 'string' } },
+  options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
 });
 
 async function startWithSampleData(): Promise<Stack> {
@@ -37,7 +38,7 @@ async function startWithSampleData(): Promise<Stack> {
     environment: {
       DATABASE_URL: await ensureDatabase(DATABASE),
       MEDIA_DIR,
-      ...(flags.lan && { HOST: '0.0.0.0', PUBLIC_URL: `http://${flags.lan}:${DEV_PORTS.api}` }),
+      ...(flags.lan && { HOST: '0.0.0.0', PUBLIC_URL: getLanApiUrl() }),
     },
   });
   if (resuming) restoreState(stack, saved);
@@ -85,6 +86,7 @@ const controls = await serveControls(stack, network, DEV_PORTS.controls);
 while (metro.exitCode === null && !(await fetch(`${app.url}/status`).catch(() => null)))
   await pause(250);
 if (metro.exitCode === null) console.log(welcome(network.url, stack.url));
+if (flags.lan) console.log(`Phones on this network reach the API at ${getLanApiUrl()}.`);
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), metroEnded]);
 clearInterval(saving);

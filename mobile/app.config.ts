@@ -4,6 +4,12 @@ import colors from '@rumfa/contract/core/colors.json';
 
 const APPLICATION_ID = 'ng.rumfa.merchant';
 
+/** Increment for each upload to a store. */
+const BUILD_NUMBER = 1;
+
+/** Google Maps crashes an Android build that has no key, and draws a blank map with an invalid one. */
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || 'not-set';
+
 if (process.env.NODE_ENV === 'production') {
   const errors = [
     !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://') &&
@@ -23,9 +29,19 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   backgroundColor: colors.canvas,
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Required by "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription:
+        'Rumfa adds your QR code to your photos when you choose to save it there.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // The offline cache holds customers' names and addresses, which must stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -33,7 +49,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: colors.brand,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Added by the project template, expo-notifications and NetInfo, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -70,7 +91,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
