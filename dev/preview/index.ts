@@ -29,7 +29,7 @@ const apiUrl = `${window.location.origin}/api`;
 registerRootComponent(
   createApp({
     backend: createHttpBackend(apiUrl),
-    realtime: createSocketRealtime(apiUrl),
+    realtime: createSocketRealtime(apiUrl, browserConnectivity),
     secureStore: browserStorage,
     storage: browserStorage,
     connectivity: browserConnectivity,

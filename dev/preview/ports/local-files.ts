@@ -3,6 +3,7 @@ import type { LocalFiles } from '@/lib/ports/local-files';
 import { deleteAllFiles, deleteFile, readFile } from './file-store';
 
 export const browserLocalFiles: LocalFiles = {
+  restoreFileUri: (storedValue) => storedValue,
   deleteFile,
   deleteDraftFiles: deleteAllFiles,
 

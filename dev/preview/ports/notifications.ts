@@ -5,6 +5,8 @@ const PERMISSION_NAMES = { default: 'undetermined', granted: 'granted', denied: 
 
 const pressListeners = new Set<(payload: NotificationPayload) => void>();
 
+const shownNotifications = new Set<Notification>();
+
 export const browserNotifications: LocalNotifications = {
   getPermission: async () => PERMISSION_NAMES[Notification.permission],
   requestPermission: async () => PERMISSION_NAMES[await Notification.requestPermission()],
@@ -14,10 +16,16 @@ export const browserNotifications: LocalNotifications = {
       body: payload.title,
       tag: payload.id,
     });
+    shownNotifications.add(notification);
+    notification.addEventListener('close', () => shownNotifications.delete(notification));
     notification.addEventListener('click', () => {
       window.focus();
       for (const listener of pressListeners) listener(payload);
     });
+  },
+
+  async dismissAllNotifications() {
+    for (const notification of shownNotifications) notification.close();
   },
 
   addPressListener(listener) {

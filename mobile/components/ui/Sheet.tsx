@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { MotiView } from 'moti';
 import { type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
@@ -22,10 +23,13 @@ interface SheetProps {
 /** A modal bottom sheet. It is open while mounted, so its state resets on each opening. */
 export function Sheet({ title, footer, children, onClose }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isPageFocused = useIsFocused();
   useEffect(() => restoreToast, []);
 
   return (
     <Modal
+      // A modal covers every page, including an order that a notification opens meanwhile.
+      visible={isPageFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

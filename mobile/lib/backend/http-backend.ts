@@ -18,7 +18,6 @@ export function createHttpBackend(baseUrl: string): Backend {
     input: InputOf<E>,
     token: string | null,
   ): Promise<AnswerOf<E>> {
-    // React Native's AbortSignal has no static timeout().
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {

@@ -8,7 +8,8 @@ const VIBRATION_PATTERN_MS = [0, 600, 1400];
 
 export const deviceAlarm: Alarm = {
   startRinging() {
-    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    // Any other mode requests Android's audio focus, and a player that loses the focus stays paused.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     const player = createAudioPlayer(ringtone);
     player.loop = true;
     player.play();
@@ -16,7 +17,9 @@ export const deviceAlarm: Alarm = {
     return () => {
       Vibration.cancel();
       player.pause();
+      // remove() only unregisters the player. release() frees its native decoder.
       player.remove();
+      player.release();
     };
   },
 };

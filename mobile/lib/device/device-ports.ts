@@ -19,7 +19,7 @@ import { deviceVideos } from './videos';
 export function createDevicePorts(apiUrl: string): Ports {
   return {
     backend: createHttpBackend(apiUrl),
-    realtime: createSocketRealtime(apiUrl),
+    realtime: createSocketRealtime(apiUrl, deviceConnectivity),
     secureStore: deviceSecureStore,
     storage: AsyncStorage,
     connectivity: deviceConnectivity,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -30,10 +31,23 @@ async function writeToCache({ name, content }: OutputFile): Promise<File> {
   return file;
 }
 
+/** On Android the `name` of a picked file is an opaque document id. A copy gets its display name. */
+async function copyToCache(pickedFile: File): Promise<File> {
+  const directory = new Directory(Paths.cache, randomUUID());
+  directory.create();
+  await pickedFile.copy(directory);
+  const [copiedFile] = directory.list();
+  if (!(copiedFile instanceof File))
+    throw new Error(`Cannot copy ${pickedFile.uri} to ${directory.uri}.`);
+  return copiedFile;
+}
+
 export const deviceDocuments: Documents = {
   async pickDocument() {
-    const { result: file } = await File.pickFileAsync({});
-    return file && { uri: file.uri, name: file.name, sizeBytes: file.size };
+    const { result: pickedFile } = await File.pickFileAsync({});
+    if (!pickedFile) return null;
+    const file = await copyToCache(pickedFile);
+    return { uri: file.uri, name: file.name, sizeBytes: file.size };
   },
 
   async shareFile(output) {

@@ -4,6 +4,8 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { LocalFiles } from '@/lib/ports/local-files';
 
+const DRAFT_FILE_URI_PATTERN = /^file:\/\/.+\/drafts\/([\w.-]+)$/;
+
 const draftsDirectory = new Directory(Paths.document, 'drafts');
 
 /** Moves a file out of the cache directory, which the system may purge, and returns its new URI. */
@@ -30,6 +32,11 @@ export const deviceLocalFiles: LocalFiles = {
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     });
+  },
+
+  restoreFileUri(storedValue) {
+    const fileName = DRAFT_FILE_URI_PATTERN.exec(storedValue)?.[1];
+    return fileName ? new File(draftsDirectory, fileName).uri : storedValue;
   },
 
   async deleteFile(fileUri) {

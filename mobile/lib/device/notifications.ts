@@ -2,9 +2,12 @@ import { notificationNew } from '@rumfa/contract/notifications/events';
 import * as Notifications from 'expo-notifications';
 
 import { NOTIFICATION_HEADINGS } from '@/lib/notification-targets';
-import type { LocalNotifications } from '@/lib/ports/notifications';
+import type { LocalNotifications, NotificationPermission } from '@/lib/ports/notifications';
 
-const CHANNEL_ID = 'alerts';
+/** Orders have their own Android channel, so that muting other alerts does not mute them. */
+const CHANNEL_NAMES = { orders: 'Orders', alerts: 'Bookings, payments and messages' };
+
+let hasRequestedPermission = false;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -16,25 +19,32 @@ Notifications.setNotificationHandler({
 });
 
 /** Idempotent, and does nothing on iOS. */
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Orders, bookings and payments',
+async function createChannel(channelId: keyof typeof CHANNEL_NAMES): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: CHANNEL_NAMES[channelId],
     importance: Notifications.AndroidImportance.MAX,
   });
 }
 
+/** Android 13 reports `denied` before its first prompt. It may prompt at most once per launch. */
+async function getPermission(): Promise<NotificationPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && canAskAgain && !hasRequestedPermission ? 'undetermined' : status;
+}
+
 export const deviceNotifications: LocalNotifications = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  getPermission,
 
   async requestPermission() {
+    hasRequestedPermission = true;
     // Android 13 shows the permission prompt only after a channel exists.
-    await createChannel();
+    await createChannel('orders');
     return (await Notifications.requestPermissionsAsync()).status;
   },
 
   async showNotification(payload) {
-    // Before Android 13 the permission is granted at install, so requestPermission never runs.
-    await createChannel();
+    const channelId = payload.type === 'order' ? 'orders' : 'alerts';
+    await createChannel(channelId);
     await Notifications.scheduleNotificationAsync({
       identifier: payload.id,
       content: {
@@ -43,9 +53,11 @@ export const deviceNotifications: LocalNotifications = {
         data: payload,
         sound: true,
       },
-      trigger: { channelId: CHANNEL_ID },
+      trigger: { channelId },
     });
   },
+
+  dismissAllNotifications: Notifications.dismissAllNotificationsAsync,
 
   addPressListener(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {

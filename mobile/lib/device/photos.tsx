@@ -1,18 +1,28 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@rumfa/contract/media/schemas';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 
 import type { Photos, PhotoViewerProps } from '@/lib/ports/photos';
 
-import { moveToDraftsDirectory } from './local-files';
+import { saveDraftJpeg } from './save-draft-jpeg';
 
-const JPEG_QUALITY = 0.8;
+const ANDROID_10_API_LEVEL = 29;
+
+/** Before Android 10, `launchCameraAsync` also requires the storage permission. */
+async function requestCameraPermissions(): Promise<{ granted: boolean }> {
+  const cameraPermission = await ImagePicker.requestCameraPermissionsAsync();
+  const requiresStorage = Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL;
+  return cameraPermission.granted && requiresStorage
+    ? ImagePicker.requestMediaLibraryPermissionsAsync()
+    : cameraPermission;
+}
 
 const PICKERS = {
   camera: {
-    requestPermission: ImagePicker.requestCameraPermissionsAsync,
+    requestPermission: requestCameraPermissions,
     launchPicker: ImagePicker.launchCameraAsync,
   },
   library: {
@@ -33,17 +43,15 @@ async function downscalePhoto({
       width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS },
     );
   }
-  const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
-  return moveToDraftsDirectory(saved.uri);
+  return saveDraftJpeg(context);
 }
 
 function DevicePhotoViewer({ uris, initialIndex, onClose }: PhotoViewerProps): ReactNode {
   return (
     <ImageViewing
       visible
+      // Hides Android's status bar, which would cover the close button in an edge-to-edge window.
+      presentationStyle="overFullScreen"
       images={uris.map((uri) => ({ uri }))}
       imageIndex={initialIndex}
       onRequestClose={onClose}

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@rumfa/contract/core/lagos-time';
 import { useEventListener } from 'expo';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import {
   createVideoPlayer,
@@ -16,9 +16,9 @@ import { StyleSheet } from 'react-native';
 import type { VideoPlayerProps, Videos } from '@/lib/ports/videos';
 
 import { moveToDraftsDirectory } from './local-files';
+import { saveDraftJpeg } from './save-draft-jpeg';
 
 const MAX_EDGE_PIXELS = 960;
-const FRAME_JPEG_QUALITY = 0.8;
 const PROGRESS_STEP_PERCENT = 2;
 
 function DeviceVideoPlayer({ uri, onError }: VideoPlayerProps): ReactNode {
@@ -49,11 +49,9 @@ function loadSource(player: VideoPlayer, uri: string): Promise<void> {
 }
 
 async function saveFrame(frame: VideoThumbnail): Promise<string> {
-  const context = ImageManipulator.manipulate(frame);
-  const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: FRAME_JPEG_QUALITY });
-  for (const nativeObject of [image, context, frame]) nativeObject.release();
-  return moveToDraftsDirectory(saved.uri);
+  const frameUri = await saveDraftJpeg(ImageManipulator.manipulate(frame));
+  frame.release();
+  return frameUri;
 }
 
 export const deviceVideos: Videos = {

@@ -10,6 +10,7 @@ export interface LocalNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   showNotification(payload: NotificationPayload): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
   /** Also reports the notification whose tap launched the app. */
   addPressListener(listener: (payload: NotificationPayload) => void): Unsubscribe;
 }

@@ -19,6 +19,8 @@ export const api = createApi({
   baseQuery: dispatchRequest,
   tagTypes: CACHE_TAGS,
   refetchOnMountOrArgChange: FRESH_FOR_SECONDS,
+  // By default every refetch waits for all running requests, so an upload would delay a new order.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

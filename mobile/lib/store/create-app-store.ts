@@ -7,6 +7,7 @@ import {
   persistStore,
 } from 'redux-persist';
 
+import type { LocalFiles } from '@/lib/ports/local-files';
 import type { Ports } from '@/lib/ports/ports';
 
 import { api } from './api';
@@ -38,13 +39,23 @@ async function discardOutdatedCache(state: PersistedState): Promise<PersistedSta
   return state?._persist.version === OFFLINE_CACHE_VERSION ? state : undefined;
 }
 
+function restoreFileUris(state: PersistedState, localFiles: LocalFiles): PersistedState {
+  if (!state) return state;
+  return JSON.parse(JSON.stringify(state), (_key, value) =>
+    typeof value === 'string' ? localFiles.restoreFileUri(value) : value,
+  );
+}
+
 export function createAppStore(ports: Ports): PersistedStore {
-  const { storage, secureStore } = ports;
+  const { storage, secureStore, localFiles } = ports;
   const reducer = {
     api: api.reducer,
     connection: connectionSlice.reducer,
     session: persistSlice(sessionSlice, { storage: secureStore }),
-    drafts: persistSlice(draftsSlice, { storage }),
+    drafts: persistSlice(draftsSlice, {
+      storage,
+      migrate: async (state) => restoreFileUris(state, localFiles),
+    }),
     preferences: persistSlice(preferencesSlice, { storage }),
     offlineCache: persistSlice(offlineCacheSlice, {
       storage,
@@ -62,6 +73,8 @@ export function createAppStore(ports: Ports): PersistedStore {
         serializableCheck: false,
         immutableCheck: false,
       }).concat(api.middleware),
+    // The default waits for an animation frame, and a backgrounded Android app gets none.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return { store, persistor: persistStore(store) };
 }

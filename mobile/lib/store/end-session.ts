@@ -5,11 +5,12 @@ import { deleteAllDrafts } from './drafts-slice';
 import { clearSession } from './session-slice';
 import type { AppThunk } from './store-hooks';
 
-/** Deletes the token and all cached responses. Drafts stay for the same user's next session. */
+/** Deletes the token, cached responses and shown notifications. Drafts stay for the same user. */
 export function endSession(): AppThunk {
-  return (dispatch) => {
+  return (dispatch, _getState, { notifications }) => {
     dispatch(clearSession());
     dispatch(api.util.resetApiState());
+    void notifications.dismissAllNotifications();
   };
 }
 

@@ -64,6 +64,7 @@ export function createFakePorts() {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       showNotification: jest.fn(async () => undefined),
+      dismissAllNotifications: jest.fn(async () => undefined),
       addPressListener: notificationPresses.addListener,
       pressNotification: notificationPresses.notifyListeners,
     },
@@ -71,6 +72,7 @@ export function createFakePorts() {
     alarm: createFakeAlarm(),
     localFiles: {
       uploadFile: jest.fn(),
+      restoreFileUri: jest.fn((storedValue) => storedValue),
       deleteFile: jest.fn(async () => undefined),
       deleteDraftFiles: jest.fn(async () => undefined),
     },

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +16,9 @@ export function PostingCard({
   coverUri: string;
   progress: StepProgress;
 }): ReactNode {
+  // A locked screen suspends the app, which stops the compression and the upload.
+  useKeepAwake('reel-posting', { suppressDeactivateWarnings: true });
+
   return (
     <Card>
       <View className="my-2 h-60 w-40 self-center overflow-hidden rounded-22 bg-night">

@@ -33,6 +33,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
   }
 
   async function removeMember(): Promise<void> {
+    // Closed before the request, because iOS cannot dismiss two nested modals in one update.
+    removeSheet.close();
     if (!(await memberRemove.mutate(memberKey))) return;
     showToast('good', `${member.name} is removed.`);
     onClose();
@@ -46,7 +48,12 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
         isLoading={memberUpdate.isPending}
         onPress={saveChanges}
       />
-      <MutationButton label="Remove from team" fill="dangerSoft" onPress={removeSheet.open} />
+      <MutationButton
+        label="Remove from team"
+        fill="dangerSoft"
+        isLoading={memberRemove.isPending}
+        onPress={removeSheet.open}
+      />
     </>
   );
   return (
@@ -69,7 +76,6 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
           message={`${member.name} will lose access to ${member.branchName} at once. You can invite them again later.`}
           confirmLabel="Remove"
           isDestructive
-          isLoading={memberRemove.isPending}
           onConfirm={removeMember}
           onClose={removeSheet.close}
         />

@@ -6,7 +6,7 @@ import { PhotoGrid, type PhotoGridProps } from '@/components/shared/media/PhotoG
 import type { FieldBinding } from './FormText';
 
 type FormPhotosProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
-  Pick<PhotoGridProps, 'label' | 'hint' | 'maxCount'>;
+  Pick<PhotoGridProps, 'label' | 'hint' | 'maxCount' | 'keepsLocalFiles'>;
 
 export function FormPhotos<Values extends FieldValues, Output>({
   control,

@@ -1,5 +1,5 @@
 import { isMediaUrl } from '@rumfa/contract/media/schemas';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
@@ -15,23 +15,38 @@ import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PhotoUploader } from './PhotoUploader';
 import { Thumbnail } from './Thumbnail';
 
-const TILE_SIZE = 84;
+const TILE_SIZE = 70;
 
 export interface PhotoGridProps extends FieldFrameProps {
   /** Media URLs, and local file URIs that are replaced by URLs as their uploads finish. */
   uris: string[];
   maxCount: number;
+  /** Set when a draft stores `uris`. Otherwise unmounting deletes the files that were not uploaded. */
+  keepsLocalFiles?: boolean;
   onChange(uris: string[]): void;
 }
 
 /** Adds, uploads, reorders, views and removes photos. */
-export function PhotoGrid({ uris, maxCount, onChange, ...frameProps }: PhotoGridProps): ReactNode {
+export function PhotoGrid({
+  uris,
+  maxCount,
+  keepsLocalFiles = false,
+  onChange,
+  ...frameProps
+}: PhotoGridProps): ReactNode {
   const { backend, photos, localFiles } = usePorts();
   const sourceSheet = useDisclosure();
   const viewer = useDisclosure();
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const selectedUri = uris[selectedIndex];
-  const uploadingUri = uris.find((uri) => !isMediaUrl(uri));
+  const localUris = uris.filter((uri) => !isMediaUrl(uri));
+  const [uploadingUri] = localUris;
+
+  const handleUnmount = useEffectEvent(() => {
+    if (keepsLocalFiles) return;
+    for (const uri of localUris) void localFiles.deleteFile(uri);
+  });
+  useEffect(() => () => handleUnmount(), []);
 
   function replacePhoto(uri: string, replacements: string[]): void {
     const index = uris.indexOf(uri);

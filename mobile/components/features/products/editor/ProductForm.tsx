@@ -84,6 +84,7 @@ export function ProductForm({ product }: { product?: StoredProduct }): ReactNode
             label="Photos"
             hint={`Up to ${PRODUCT_LIMITS.images}. Customers see the first one in lists.`}
             maxCount={PRODUCT_LIMITS.images}
+            keepsLocalFiles
           />
           <FormText control={control} name="name" label="Name" />
           <FormNumber control={control} name="priceKobo" format="naira" label="Price" />
