@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { adEndpoints } from '@rumfa/contract/ads/endpoints';
 import { payoutEndpoints } from '@rumfa/contract/payouts/endpoints';
 import type { BankAccount, Payout } from '@rumfa/contract/payouts/schemas';
@@ -7,6 +7,7 @@ import type { Refund } from '@rumfa/contract/refunds/schemas';
 import { walletEndpoints } from '@rumfa/contract/wallet/endpoints';
 import type { WalletTxn } from '@rumfa/contract/wallet/schemas';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createWorkplacePorts, pressControl, renderApp, typeText } from './support/render-app';
 import { NOW, WORKPLACE } from './support/workplace-fixtures';
@@ -202,4 +203,17 @@ test('a failed refund can be sent again from the list', async () => {
   expect(ports.backend.getRequests(refundEndpoints.refundRetry)).toEqual([
     { branchId: WORKPLACE.branchId, reference: FAILED_REFUND.id },
   ]);
+});
+
+test('a refund that needs attention starts an e-mail to support with its reference', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const ports = createWalletPorts();
+  ports.backend.setResponse(refundEndpoints.refundList, {
+    items: [{ ...FAILED_REFUND, id: 'refund-7', status: 'needs_attention' }],
+    nextCursor: null,
+  });
+  await renderApp('/refunds', ports);
+  await pressControl('E-mail Rumfa support');
+
+  expect(openUrl).toHaveBeenCalledWith('mailto:hello@rumfa.test?subject=Refund%20refund-7');
 });

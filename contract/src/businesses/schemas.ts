@@ -91,6 +91,7 @@ export const accountSchema = z.object({
   lastBranchId: id.nullable(),
   workplaces: z.array(workplaceSchema),
   invitations: z.array(receivedInvitationSchema),
+  supportEmail: z.string().describe("The operator's e-mail address"),
 });
 
 export const businessRefusal = defineRefusals({ business_closed: 409, business_limit: 409 });

@@ -14,6 +14,12 @@ export const WORKPLACE: Workplace = {
   role: 'owner',
 };
 
+export const SECOND_WORKPLACE: Workplace = {
+  ...WORKPLACE,
+  branchId: '00000000-0000-4000-8000-000000000005',
+  branchName: 'Ikeja GRA',
+};
+
 export const ACCOUNT = {
   user: {
     id: '00000000-0000-4000-8000-000000000003',
@@ -25,6 +31,7 @@ export const ACCOUNT = {
   lastBranchId: WORKPLACE.branchId,
   workplaces: [WORKPLACE],
   invitations: [],
+  supportEmail: 'hello@rumfa.test',
 };
 
 export const BRANCH: Branch = {
@@ -56,5 +63,6 @@ export const DASHBOARD: Dashboard = {
   today: { takingsKobo: 18_450_000, netKobo: 17_527_500, sales: 23 },
   orderCounts: { new: 0, preparing: 0, ready: 0, out_for_delivery: 0 },
   waitingOrders: [],
+  hasProducts: true,
   lowStock: [],
 };

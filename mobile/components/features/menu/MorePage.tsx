@@ -1,4 +1,5 @@
 import { can } from '@rumfa/contract/core/roles';
+import { ROLE_NAMES } from '@rumfa/contract/staff/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Section } from '@/components/ui/Section';
 import { TabPage } from '@/components/ui/TabPage';
+import { useEmailSupport } from '@/hooks/use-email-support';
 import { useAccount, useWorkplace } from '@/hooks/use-workplace';
 
 import { KeepAwakeRow } from './KeepAwakeRow';
@@ -13,7 +15,8 @@ import { MENU_SECTIONS } from './menu-sections';
 
 export function MorePage(): ReactNode {
   const { businessName, branchName, role } = useWorkplace();
-  const { user } = useAccount();
+  const { user, supportEmail } = useAccount();
+  const emailSupport = useEmailSupport();
   const permittedSections = MENU_SECTIONS.map(({ title, items }) => ({
     title,
     items: items.filter(({ permission }) => can(role, permission)),
@@ -25,7 +28,7 @@ export function MorePage(): ReactNode {
         <LinkRow
           icon="person-outline"
           title={user.name}
-          caption="Your account and sign out"
+          caption={`${ROLE_NAMES[role]} · Your account and sign out`}
           onPress={() => router.push('/account')}
         />
         {permittedSections.map((section) => (
@@ -43,6 +46,14 @@ export function MorePage(): ReactNode {
         ))}
         <Section title="This phone">
           <KeepAwakeRow />
+        </Section>
+        <Section title="Help">
+          <LinkRow
+            icon="mail-outline"
+            title="E-mail Rumfa support"
+            caption={supportEmail}
+            onPress={() => emailSupport(`${businessName}, ${branchName}`)}
+          />
         </Section>
       </PageScroll>
     </TabPage>

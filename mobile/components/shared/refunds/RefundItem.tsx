@@ -8,8 +8,10 @@ import { View } from 'react-native';
 import { CopyReferenceButton } from '@/components/shared/CopyReferenceButton';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useEmailSupport } from '@/hooks/use-email-support';
 import { useServerTime } from '@/hooks/use-server-time';
 import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useRefundRetry } from '@/lib/endpoints/refunds';
@@ -18,11 +20,10 @@ import { showToast } from '@/lib/toast';
 const STUCK_ADVICE: Partial<Record<RefundStatus, string>> = {
   requested:
     'Paystack has not accepted this refund yet. We try again every hour, so do not pay the customer yourself.',
-  processing:
-    'This is taking longer than usual. Give the reference to Rumfa support, who can trace it with Paystack.',
+  processing: 'This is taking longer than usual. Rumfa support can trace it with Paystack.',
   failed: 'The money did not reach the customer. Send it again; your wallet is not charged twice.',
   needs_attention:
-    "Paystack needs the customer's bank and account number. Give them to Rumfa support with the reference.",
+    "Paystack needs the customer's bank and account number. Send them to Rumfa support.",
 };
 
 function getRefundBadge({ kind, status, stuck }: Refund): BadgeProps {
@@ -52,12 +53,27 @@ function RetryRefundButton({ reference }: { reference: string }): ReactNode {
   );
 }
 
+function SupportButtons({ reference }: { reference: string }): ReactNode {
+  const emailSupport = useEmailSupport();
+  return (
+    <>
+      <Button
+        label="E-mail Rumfa support"
+        icon="mail-outline"
+        shape="compact"
+        onPress={() => emailSupport(`Refund ${reference}`)}
+      />
+      <CopyReferenceButton reference={reference} />
+    </>
+  );
+}
+
 /** A refund's amount and status. For a stuck refund, a manager also sees what to do. */
 export function RefundItem({ refund }: { refund: Refund }): ReactNode {
   const now = useServerTime();
   const hasRefundPermission = usePermission('refund');
   const advice = refund.stuck && hasRefundPermission ? STUCK_ADVICE[refund.status] : undefined;
-  const ActionButton = refund.status === 'failed' ? RetryRefundButton : CopyReferenceButton;
+  const Actions = refund.status === 'failed' ? RetryRefundButton : SupportButtons;
 
   return (
     <View className="gap-3">
@@ -76,7 +92,7 @@ export function RefundItem({ refund }: { refund: Refund }): ReactNode {
       {advice !== undefined && (
         <>
           <Notice message={advice} />
-          <ActionButton key={refund.id} reference={refund.id} />
+          <Actions key={refund.id} reference={refund.id} />
         </>
       )}
     </View>

@@ -12,6 +12,11 @@ import { createInvitation, resendInvitation } from './create-invitation';
 import { listOpenInvitations, listReceivedInvitations } from './invitation-queries';
 import { listMembers, removeMember, updateMember } from './members';
 
+/** `mailbox` is `Name <address>` or a bare address. */
+function extractEmailAddress(mailbox: string): string {
+  return /<([^>]+)>/.exec(mailbox)?.[1] ?? mailbox;
+}
+
 export const staff: Module = {
   routes: [
     route(businessEndpoints.accountDetail, async ({ caller }, runtime) => {
@@ -23,7 +28,8 @@ export const staff: Module = {
         runtime.now(),
       );
       const workplaces = await listWorkplaces(runtime, user.id);
-      return { user, lastBranchId: user.lastBranchId, workplaces, invitations };
+      const supportEmail = extractEmailAddress(runtime.settings.MAIL_FROM);
+      return { user, lastBranchId: user.lastBranchId, workplaces, invitations, supportEmail };
     }),
     route(endpoints.memberList, ({ caller, query }, runtime) =>
       listMembers(runtime, caller.businessId, query),
