@@ -17,6 +17,13 @@ export function useWorkplace(): Workplace {
   return workplace;
 }
 
+/** The user's workplace at `branchId`, unless that is the selected branch. */
+export function useOtherWorkplace(branchId: string | undefined): Workplace | undefined {
+  const { workplaces } = useAccount();
+  const isSelected = useWorkplace().branchId === branchId;
+  return isSelected ? undefined : workplaces.find((workplace) => workplace.branchId === branchId);
+}
+
 export function usePermission(permission: Permission): boolean {
   return can(useWorkplace().role, permission);
 }

@@ -25,4 +25,11 @@ export const homeEndpoints = defineEndpoints({
     summary: "Today's figures and what needs attention",
     response: dashboardSchema,
   },
+  waitingOrderList: {
+    method: 'GET',
+    path: '/me/waiting-orders',
+    access: 'user',
+    summary: "List the most urgent paid orders that await an answer in any of the user's branches",
+    response: z.object({ orders: z.array(orderSummarySchema), totalCount: z.int() }),
+  },
 });

@@ -7,3 +7,4 @@ export const useDashboard = defineQuery(
   ['order', 'product', 'booking', 'payment', 'refund'],
   { offlinePriority: 'high' },
 );
+export const useWaitingOrderList = defineQuery(homeEndpoints.waitingOrderList, ['order']);

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatOrderItems } from '@/components/shared/orders/format-order-items';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -41,9 +42,7 @@ export function OrderCard({
             </View>
           </View>
         </View>
-        <Text numberOfLines={2}>
-          {order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}
-        </Text>
+        <Text numberOfLines={2}>{formatOrderItems(order)}</Text>
         <ReadyTime order={order} />
       </Pressable>
       {children}

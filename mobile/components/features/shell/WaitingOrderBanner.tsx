@@ -1,7 +1,5 @@
-import { SECOND_MS } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -10,12 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useServerTime } from '@/hooks/use-server-time';
-import { useWorkplace } from '@/hooks/use-workplace';
-import { useDashboard } from '@/lib/endpoints/home';
+import { useOpenInBranch } from '@/hooks/use-open-in-branch';
+import { useOtherWorkplace, useWorkplace } from '@/hooks/use-workplace';
 import { usePorts } from '@/lib/ports/ports-context';
 
-const DEADLINE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
+import { useWaitingOrder } from './use-waiting-order';
 
 function useAlarm(shouldRing: boolean): void {
   const { alarm } = usePorts();
@@ -24,20 +21,17 @@ function useAlarm(shouldRing: boolean): void {
 
 /** Shows the most urgent paid order on every page, and rings until it is answered or lapses. */
 export function WaitingOrderBanner(): ReactNode {
-  const { branchId } = useWorkplace();
   const isOnline = useIsOnline();
-  const now = useServerTime(DEADLINE_CHECK_INTERVAL_MS);
-  const dashboard = useDashboard({ branchId }).data;
+  const { order, otherOrderCount, shouldRing } = useWaitingOrder();
+  const currentWorkplace = useWorkplace();
+  const otherWorkplace = useOtherWorkplace(order?.branchId);
+  const openInBranch = useOpenInBranch();
   const [orderToAccept, setOrderToAccept] = useState<OrderSummary | null>(null);
   const [silencedOrderId, setSilencedOrderId] = useState<string | null>(null);
 
-  const order = dashboard?.waitingOrders.find(
-    ({ acceptBy }) => acceptBy && Date.parse(acceptBy) > now,
-  );
-  const otherOrderCount = (dashboard?.orderCounts.new ?? 0) - 1;
   // An order cannot be answered offline, so only then can the alarm be silenced.
   const isSilenced = !isOnline && order?.id === silencedOrderId;
-  useAlarm(order !== undefined && !isSilenced);
+  useAlarm(shouldRing && !isSilenced);
 
   return (
     <>
@@ -48,7 +42,7 @@ export function WaitingOrderBanner(): ReactNode {
         >
           <Pressable
             role="button"
-            onPress={() => router.navigate(`/orders/${order.id}`)}
+            onPress={() => openInBranch(otherWorkplace ?? currentWorkplace, `/orders/${order.id}`)}
             className="min-h-[44px] flex-1 flex-row items-center gap-3 active:opacity-60"
           >
             <Icon name="notifications" />
@@ -57,8 +51,8 @@ export function WaitingOrderBanner(): ReactNode {
                 New order #{order.number}
               </Text>
               <Text variant="label" color="ink" numberOfLines={1}>
-                {formatNaira(order.totalKobo)} ·{' '}
-                {otherOrderCount > 0 ? `${otherOrderCount} more waiting` : order.customerName}
+                {otherWorkplace ? `At ${otherWorkplace.branchName}` : formatNaira(order.totalKobo)}{' '}
+                · {otherOrderCount > 0 ? `${otherOrderCount} more waiting` : order.customerName}
               </Text>
             </View>
           </Pressable>

@@ -9,10 +9,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/use-server-time';
+import { useOtherWorkplace } from '@/hooks/use-workplace';
 import { useOrderAccept } from '@/lib/endpoints/orders';
 import { updatePreferences } from '@/lib/store/preferences-slice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/store-hooks';
 import { showToast } from '@/lib/toast';
+
+import { formatOrderItems } from './format-order-items';
 
 const PRESET_OPTIONS = [10, 15, 20, 30, 45].map((value) => ({ value, label: String(value) }));
 
@@ -26,6 +29,10 @@ export function AcceptOrderSheet({
   const dispatch = useAppDispatch();
   const now = useServerTime();
   const orderAccept = useOrderAccept();
+  const otherWorkplace = useOtherWorkplace(order.branchId);
+  const orderName = otherWorkplace
+    ? `${otherWorkplace.branchName} order #${order.number}`
+    : `Order #${order.number}`;
   const lastPrepMinutes = useAppSelector((state) => state.preferences.lastPrepMinutes);
   const [prepMinutes, setPrepMinutes] = useState(lastPrepMinutes);
   const validationError = prepMinutesSchema.safeParse(prepMinutes).error?.issues[0]?.message;
@@ -40,7 +47,7 @@ export function AcceptOrderSheet({
     if (!acceptedOrder) return;
     dispatch(updatePreferences({ lastPrepMinutes: prepMinutes }));
     void notificationAsync(NotificationFeedbackType.Success);
-    showToast('good', `Order #${order.number} is now in Preparing.`);
+    showToast('good', `${orderName} is now in Preparing.`);
     onClose();
   }
 
@@ -56,6 +63,9 @@ export function AcceptOrderSheet({
         />
       }
     >
+      <Text variant="strong" numberOfLines={3} className="text-center">
+        {formatOrderItems(order)}
+      </Text>
       <Stepper
         label="Minutes"
         unit="min"
@@ -77,7 +87,7 @@ export function AcceptOrderSheet({
         </Text>
       ) : (
         <Text color="ink-quiet" className="text-center">
-          Order #{order.number} will be ready at about {lagosTime(addMinutes(now, prepMinutes))}
+          {orderName} will be ready at about {lagosTime(addMinutes(now, prepMinutes))}
         </Text>
       )}
     </Sheet>

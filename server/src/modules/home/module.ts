@@ -6,6 +6,7 @@ import { route } from '../../platform/routes';
 import { countActiveOrders, listOrders } from '../orders/queries';
 import { listLowStock, productsOf } from '../products/queries';
 import { readTodayRevenue } from '../reports/revenue';
+import { listWaitingOrders } from './waiting-orders';
 
 const MOST_ROWS = 3;
 
@@ -32,5 +33,8 @@ export const home: Module = {
         lowStock,
       };
     }),
+    route(homeEndpoints.waitingOrderList, ({ caller }, runtime) =>
+      listWaitingOrders(runtime, caller.userId, MOST_ROWS),
+    ),
   ],
 };
