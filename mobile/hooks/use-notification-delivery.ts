@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@rumfa/contract/core/lagos-time';
 import { notificationNew } from '@rumfa/contract/notifications/events';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useNotificationList } from '@/lib/endpoints/notifications';
 import { getTargetHref } from '@/lib/notification-targets';
 import type { NotificationPayload } from '@/lib/ports/notifications';
 import { usePorts } from '@/lib/ports/ports-context';
@@ -14,9 +16,12 @@ import { showToast } from '@/lib/toast';
 import { useIsForeground } from './use-is-foreground';
 import { useIsOnline } from './use-is-online';
 import { useOpenNotification } from './use-open-notification';
+import { useServerTime } from './use-server-time';
 import { useSocketEvent } from './use-socket-event';
 
 const MAX_RECENT_IDS = 500;
+const POLLED_NOTIFICATION_COUNT = 5;
+const MAX_POLLED_AGE_MS = 10 * MINUTE_MS;
 
 /** Registration is idempotent, so it repeats on each reconnection, which also retries a failure. */
 function usePushRegistration(): void {
@@ -32,13 +37,30 @@ function usePushRegistration(): void {
   }, [push, dispatch, sessionToken, isOnline]);
 }
 
+/** After each refetch, calls `handler` with the recent unread notifications created since mount. */
+function usePolledNotifications(handler: (notification: NotificationPayload) => void): void {
+  const now = useServerTime();
+  const [mountedAt] = useState(now);
+  const newestFirst = useNotificationList({ query: { limit: POLLED_NOTIFICATION_COUNT } }).data;
+
+  const handleRefetch = useEffectEvent((notifications: NonNullable<typeof newestFirst>) => {
+    const cutoffTime = Math.max(mountedAt, now - MAX_POLLED_AGE_MS);
+    for (const { read, createdAt, ...notification } of [...notifications].reverse())
+      if (!read && Date.parse(createdAt) > cutoffTime) handler(notification);
+  });
+
+  useEffect(() => {
+    if (newestFirst) handleRefetch(newestFirst);
+  }, [newestFirst]);
+}
+
 function useIncomingNotifications(): void {
   const { notifications, push } = usePorts();
   const dispatch = useAppDispatch();
   const pathname = usePathname();
   const isForeground = useIsForeground();
   const isDenied = useAppSelector((state) => state.connection.notificationPermission === 'denied');
-  // The same notification can arrive by socket and by push, in either order.
+  // The same notification can arrive by socket, by push and by polling, in any order.
   const recentIdsRef = useRef<string[]>([]);
 
   function showOnce(notification: NotificationPayload): void {
@@ -60,6 +82,7 @@ function useIncomingNotifications(): void {
   });
 
   useSocketEvent(notificationNew, showOnce);
+  usePolledNotifications(showOnce);
   useEffect(() => push?.onReceive((notification) => handlePush(notification)), [push]);
 }
 

@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { notificationEndpoints } from '@rumfa/contract/notifications/endpoints';
 import { notificationNew } from '@rumfa/contract/notifications/events';
 import { act, screen } from '@testing-library/react-native';
@@ -44,6 +45,13 @@ async function deliverPush(ports) {
   await advanceTimers(50);
 }
 
+async function deliverByPolling(ports, { read = false } = {}) {
+  const items = [{ ...NOTIFICATION, read, createdAt: addMinutes(NOW, 0.5).toISOString() }];
+  ports.backend.setResponse(notificationEndpoints.notificationList, { items, nextCursor: null });
+  await advanceTimers(60_000);
+  await advanceTimers(50);
+}
+
 async function pressNotification(ports, changes: Partial<NotificationPayload>) {
   act(() => ports.notifications.pressNotification({ ...NOTIFICATION, ...changes }));
   await advanceTimers(50);
@@ -78,6 +86,34 @@ test('a notification that arrives by socket and by push is shown once', async ()
   await deliverPush(ports);
 
   expect(ports.notifications.showNotification).toHaveBeenCalledTimes(1);
+});
+
+test('polling raises a notification that the socket missed', async () => {
+  const { ports } = await renderPage('/more');
+  await deliverByPolling(ports);
+
+  expect(ports.notifications.showNotification.mock.calls).toEqual([[NOTIFICATION]]);
+});
+
+test('polling does not repeat a notification that the socket delivered', async () => {
+  const { ports } = await renderPage('/more');
+  await emitSocketEvent(ports, notificationNew, NOTIFICATION);
+  await deliverByPolling(ports);
+
+  expect(ports.notifications.showNotification).toHaveBeenCalledTimes(1);
+});
+
+test('polling ignores a notification that is already read', async () => {
+  const { ports } = await renderPage('/more');
+  await deliverByPolling(ports, { read: true });
+
+  expect(ports.notifications.showNotification).not.toHaveBeenCalled();
+});
+
+test('notifications from before the launch are not raised', async () => {
+  const { ports } = await renderPage('/more');
+
+  expect(ports.notifications.showNotification).not.toHaveBeenCalled();
 });
 
 test('a message in the visible chat raises no local notification', async () => {
