@@ -8,7 +8,13 @@ import { serviceEndpoints } from '@rumfa/contract/services/endpoints';
 import { DEFAULT_SERVICE_FIELDS, type Service } from '@rumfa/contract/services/schemas';
 import { screen } from '@testing-library/react-native';
 
-import { createWorkplacePorts, pressControl, renderApp, typeText } from './support/render-app';
+import {
+  advanceTimers,
+  createWorkplacePorts,
+  pressControl,
+  renderApp,
+  typeText,
+} from './support/render-app';
 import { NOW, WORKPLACE } from './support/workplace-fixtures';
 
 const toIsoTime = (time: string, date = '2027-03-01') => lagosInstant(date, time).toISOString();
@@ -54,6 +60,8 @@ const BOOKING: Booking = {
   timeline: [],
   createdAt: NOW.toISOString(),
 };
+
+const SUMMARY = { hasServices: true, todayCount: 1, pendingCount: 0, overdueCount: 0 };
 
 function createBookingPorts({
   service = SERVICE,
@@ -189,4 +197,70 @@ test('removing a stylist first lists their bookings', async () => {
   await pressControl('Remove Bisi');
 
   expect(await screen.findByText('This affects 1 booking')).toBeOnTheScreen();
+});
+
+test("today's booking opens offline without having been opened before", async () => {
+  const ports = createBookingPorts({ booking: { ...BOOKING, note: 'Tender scalp' } });
+  ports.backend.setResponse(bookingEndpoints.bookingSummary, SUMMARY);
+  await renderApp('/', ports);
+  await advanceTimers(50);
+  ports.backend.isReachable = false;
+  await pressControl(/^Ngozi Eze/);
+
+  expect(await screen.findByText('Tender scalp')).toBeOnTheScreen();
+});
+
+test('adding a walk-in guest leads straight to check-in', async () => {
+  const stay: Booking = {
+    ...BOOKING,
+    pricingType: 'per_night',
+    end: toIsoTime('12:00', '2027-03-02'),
+  };
+  const ports = createBookingPorts({
+    service: { ...SERVICE, pricingType: 'per_night' },
+    booking: stay,
+  });
+  ports.backend.setResponse(bookingEndpoints.bookingCreate, stay);
+  await renderApp('/bookings/new', ports);
+  await typeText("Customer's name", 'Ngozi Eze');
+  await pressControl('Add booking');
+
+  expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
+test('declining a request sends the chosen reason', async () => {
+  const ports = createBookingPorts({
+    booking: { ...BOOKING, status: 'pending', respondBy: BOOKING.start },
+  });
+  await renderApp(`/bookings/${BOOKING.id}`, ports);
+  await pressControl('Decline');
+  await pressControl('We are fully booked', 'radio');
+  await pressControl('Decline request');
+
+  expect(ports.backend.getRequests(bookingEndpoints.bookingDecline)).toMatchObject([
+    { bookingId: BOOKING.id, body: { reason: 'We are fully booked' } },
+  ]);
+});
+
+test('a booking that has started can be marked as a no-show', async () => {
+  const ports = createBookingPorts({ booking: { ...BOOKING, start: toIsoTime('08:30') } });
+  await renderApp(`/bookings/${BOOKING.id}`, ports);
+  await pressControl('No-show');
+  await pressControl('Mark as no-show');
+
+  expect(ports.backend.getRequests(bookingEndpoints.bookingNoShow)).toMatchObject([
+    { bookingId: BOOKING.id },
+  ]);
+});
+
+test('"Bookings today" on Home opens today after the calendar was left on another date', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(bookingEndpoints.bookingSummary, SUMMARY);
+  await renderApp('/bookings', ports);
+  await pressControl('Previous week');
+  await screen.findByText('February 2027');
+  await pressControl(/^Home/, 'tab');
+  await pressControl('Bookings today: 1');
+
+  expect(screen.getByText('March 2027')).toBeOnTheScreen();
 });

@@ -48,3 +48,11 @@ test('an unpaid order cannot be accepted', async () => {
   expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
 });
+
+test('marking an order ready says which tab it moved to', async () => {
+  const ports = await renderOrderList({ ...NEW_ORDER, status: 'preparing' });
+  ports.backend.setResponse(orderEndpoints.orderReady, { ...NEW_ORDER, status: 'ready' });
+  await pressControl('Mark ready');
+
+  expect(screen.getByText('Order #1042 is now in Ready.')).toBeOnTheScreen();
+});

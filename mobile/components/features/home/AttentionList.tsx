@@ -14,19 +14,29 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 
+const ORDER_STAGES = [
+  { tab: 'preparing', icon: 'flame-outline', label: 'in preparation' },
+  { tab: 'ready', icon: 'bag-check-outline', label: 'ready to go' },
+] as const;
+
 function describeOrder({ items, totalKobo }: OrderSummary): string {
   return `${countOf(countUnits(items), 'item')} · ${formatNaira(totalKobo)}`;
 }
 
 export function AttentionList({
-  dashboard: { waitingOrders, lowStock },
+  dashboard: { waitingOrders, orderCounts, lowStock },
   pendingBookingCount,
 }: {
   dashboard: Dashboard;
   pendingBookingCount: number;
 }): ReactNode {
   const [orderToAccept, setOrderToAccept] = useState<OrderSummary | null>(null);
-  const isEmpty = waitingOrders.length === 0 && lowStock.length === 0 && pendingBookingCount === 0;
+  const activeStages = ORDER_STAGES.filter(({ tab }) => orderCounts[tab] > 0);
+  const isEmpty =
+    waitingOrders.length === 0 &&
+    activeStages.length === 0 &&
+    lowStock.length === 0 &&
+    pendingBookingCount === 0;
 
   return (
     <Section title="Needs you">
@@ -54,6 +64,14 @@ export function AttentionList({
           onPress={() => router.push('/bookings/list?tab=requests')}
         />
       )}
+      {activeStages.map(({ tab, icon, label }) => (
+        <LinkRow
+          key={tab}
+          icon={icon}
+          title={`${countOf(orderCounts[tab], 'order')} ${label}`}
+          onPress={() => router.navigate(`/orders?tab=${tab}`)}
+        />
+      ))}
       {lowStock.map(({ id, name, left }) => (
         <LinkRow
           key={id}

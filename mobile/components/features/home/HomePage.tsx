@@ -39,6 +39,11 @@ export function HomePage(): ReactNode {
   const notificationSummary = useNotificationSummary({}).data;
   const branch = branchQuery.data;
   const dashboard = dashboardQuery.data;
+  const hasServices = bookingSummary?.hasServices === true;
+  const hasCatalogue = dashboard?.hasProducts === true || hasServices;
+  const nextSteps = branch && bookingSummary && (
+    <NextSteps branch={branch} hasCatalogue={hasCatalogue} />
+  );
 
   return (
     <TabPage
@@ -61,13 +66,15 @@ export function HomePage(): ReactNode {
           <PendingInvitations />
           <OpeningCard
             branch={branch}
+            hasServices={hasServices}
             activeOrderCount={Object.values(dashboard.orderCounts).reduce(
               (sum, count) => sum + count,
               0,
             )}
           />
           {tradingState(branch, now) === 'paused' && <PauseNotice branch={branch} />}
-          {category !== 'restaurant' && bookingSummary?.hasServices && <BookingsToday />}
+          {!hasCatalogue && nextSteps}
+          {category !== 'restaurant' && hasServices && <BookingsToday />}
           {dashboard.today && <RevenueCard {...dashboard.today} />}
           <View className="flex-row gap-3">
             <CountTile
@@ -93,14 +100,8 @@ export function HomePage(): ReactNode {
             dashboard={dashboard}
             pendingBookingCount={bookingSummary?.pendingCount ?? 0}
           />
-          {category === 'restaurant' && bookingSummary?.hasServices && <BookingsToday />}
-          {bookingSummary && (
-            <NextSteps
-              branch={branch}
-              hasProducts={dashboard.hasProducts}
-              hasServices={bookingSummary.hasServices}
-            />
-          )}
+          {category === 'restaurant' && hasServices && <BookingsToday />}
+          {hasCatalogue && nextSteps}
         </PageScroll>
       ) : (
         <QueryFallback query={branch ? dashboardQuery : branchQuery} />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { GlyphName } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
-import { usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { useAccount, usePermission, useWorkplace } from '@/hooks/use-workplace';
 
 interface Step {
   href: Href;
@@ -33,6 +33,13 @@ const CATALOGUE_STEPS: Record<Category, Step> = {
   hotel: { ...ADD_SERVICE_STEP, icon: 'bed-outline', title: 'Add your first room type' },
 };
 
+const COPY_PRODUCTS_STEP: Step = {
+  href: '/products/copy',
+  icon: 'copy-outline',
+  title: 'Copy from another branch',
+  caption: 'Bring its products, prices and photos here',
+};
+
 const PROFILE_STEP: Step = {
   href: '/profile',
   icon: 'images-outline',
@@ -42,16 +49,21 @@ const PROFILE_STEP: Step = {
 
 interface NextStepsProps {
   branch: Branch;
-  hasProducts: boolean;
-  hasServices: boolean;
+  /** True once the branch has a product or a service. */
+  hasCatalogue: boolean;
 }
 
 /** The set-up steps that this branch still lacks. */
-export function NextSteps({ branch, hasProducts, hasServices }: NextStepsProps): ReactNode {
-  const { category } = useWorkplace();
+export function NextSteps({ branch, hasCatalogue }: NextStepsProps): ReactNode {
+  const { businessId, category } = useWorkplace();
+  const ownedBranchCount = useAccount().workplaces.filter(
+    (workplace) => workplace.businessId === businessId && workplace.role === 'owner',
+  ).length;
   const canEdit = usePermission('catalogue');
   const steps: Step[] = [];
-  if (!hasProducts && !hasServices) steps.push(CATALOGUE_STEPS[category]);
+  if (!hasCatalogue) steps.push(CATALOGUE_STEPS[category]);
+  if (!hasCatalogue && category === 'restaurant' && ownedBranchCount > 1)
+    steps.push(COPY_PRODUCTS_STEP);
   if (branch.photos.length === 0) steps.push(PROFILE_STEP);
 
   if (!canEdit || branch.archived || steps.length === 0) return null;

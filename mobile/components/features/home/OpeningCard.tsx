@@ -37,11 +37,18 @@ function describeState(state: TradingState, closesAt: string | null, now: number
   return `Taking orders until ${closesWithinDay ? lagosTime(closesAt) : describeMoment(closesAt, now)}`;
 }
 
+function describeClosedState(canOpen: boolean, hasServices: boolean): string {
+  if (hasServices) return 'For orders only. Bookings still come in.';
+  return canOpen ? 'Switch on to take orders' : 'Ask a manager to open for orders';
+}
+
 export function OpeningCard({
   branch,
+  hasServices,
   activeOrderCount,
 }: {
   branch: Branch;
+  hasServices: boolean;
   activeOrderCount: number;
 }): ReactNode {
   const isOnline = useIsOnline();
@@ -75,7 +82,11 @@ export function OpeningCard({
     <>
       <Row
         title={title}
-        caption={describeState(state, branch.closesAt, now)}
+        caption={
+          state === 'closed'
+            ? describeClosedState(canOpen, hasServices)
+            : describeState(state, branch.closesAt, now)
+        }
         leading={<IconDisc icon={icon} tone={tone} />}
         control={
           canOpen && (

@@ -49,11 +49,18 @@ export const MENU_SECTIONS: { title: string; items: MenuItem[] }[] = [
         caption: 'By day, week and month',
       },
       {
-        href: '/collections',
+        href: '/collections/new',
         permission: 'collect',
         icon: 'cash-outline',
         title: 'Collect a payment',
-        caption: 'Charge at the counter and see who paid',
+        caption: 'Charge a customer at the counter',
+      },
+      {
+        href: '/collections',
+        permission: 'collect',
+        icon: 'checkmark-circle-outline',
+        title: 'Payments',
+        caption: 'See who paid by QR code or link',
       },
       {
         href: '/qr-code',

@@ -1,5 +1,8 @@
+import { closingTime } from '@rumfa/contract/businesses/hours';
+import { describeMoment } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { missingReadiness } from '@rumfa/contract/opening/rules';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { MutationButton } from '@/components/shared/MutationButton';
@@ -8,8 +11,10 @@ import { StackPage } from '@/components/shared/StackPage';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
+import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchDetail } from '@/lib/endpoints/businesses';
 import { useBranchOpen } from '@/lib/endpoints/opening';
@@ -19,6 +24,7 @@ const TITLE = 'Readiness check';
 
 export function ReadinessPage(): ReactNode {
   const { branchId, branchName } = useWorkplace();
+  const now = useServerTime();
   const branchQuery = useBranchDetail({ branchId });
   const branchOpen = useBranchOpen();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
@@ -33,6 +39,7 @@ export function ReadinessPage(): ReactNode {
   const { readinessItems } = branchQuery.data;
   const missingCount = missingReadiness(readinessItems, tickedIds).length;
   const isReady = missingCount === 0;
+  const closesAt = closingTime(branchQuery.data, new Date(now));
 
   function toggleItem(itemId: string): void {
     setTickedIds((ids) =>
@@ -81,6 +88,13 @@ export function ReadinessPage(): ReactNode {
             ))}
           </Card>
         )}
+        <LinkRow
+          icon="time-outline"
+          tone="neutral"
+          title={closesAt ? `Closes: ${describeMoment(closesAt, now)}` : 'Stays open day and night'}
+          caption="Change your opening hours"
+          onPress={() => router.push('/profile/hours')}
+        />
       </PageScroll>
     </StackPage>
   );

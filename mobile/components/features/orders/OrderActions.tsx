@@ -11,13 +11,14 @@ import { MutationButton } from '@/components/shared/MutationButton';
 import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
 import { Button } from '@/components/ui/Button';
 import { useOrderComplete, useOrderDispatch, useOrderReady } from '@/lib/endpoints/orders';
+import { showToast } from '@/lib/toast';
 
 import { RejectOrderSheet } from './RejectOrderSheet';
 
 const FORWARD_MOVES = [
-  { move: 'ready', label: 'Mark ready' },
-  { move: 'dispatch', label: 'Mark as sent' },
-  { move: 'complete', label: 'Complete' },
+  { move: 'ready', label: 'Mark ready', outcome: 'is now in Ready' },
+  { move: 'dispatch', label: 'Mark as sent', outcome: 'is out for delivery' },
+  { move: 'complete', label: 'Complete', outcome: 'is complete' },
 ] as const;
 
 const ACTION_SHEETS = {
@@ -90,6 +91,11 @@ export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): 
   } as const;
   const isAwaitingRider = isRiderPrimary && order.deliveryStatus === 'requested';
 
+  async function advanceOrder(outcome: string): Promise<void> {
+    if (await mutate({ branchId: order.branchId, orderId: order.id }))
+      showToast('good', `Order #${order.number} ${outcome}.`);
+  }
+
   return (
     <View className={isRiderPrimary ? 'flex-row-reverse gap-2' : 'flex-row gap-2'}>
       {needsRider && (
@@ -113,7 +119,7 @@ export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): 
           fill={isRiderPrimary ? 'grey' : 'brand'}
           className="flex-1"
           isLoading={isPending}
-          onPress={() => mutate({ branchId: order.branchId, orderId: order.id })}
+          onPress={() => advanceOrder(nextMove.outcome)}
         />
       )}
     </View>

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/lib/store/store-hooks';
 import { selectWorkplace, WorkplaceContext } from '@/lib/workplace-context';
 
 import { AccountLoadingPage } from './AccountLoadingPage';
+import { useAccessChange } from './use-access-change';
 import { WorkplaceBanners } from './WorkplaceBanners';
 import { WorkplaceEffects } from './WorkplaceEffects';
 
@@ -19,6 +20,7 @@ export function SessionNavigator(): ReactNode {
   const account = accountQuery.data;
   const workplace = account?.user.name ? selectWorkplace(account, branchId) : undefined;
   useServerSync(token);
+  useAccessChange({ account, workplace });
 
   if (token && !account) return <AccountLoadingPage query={accountQuery} />;
   return (

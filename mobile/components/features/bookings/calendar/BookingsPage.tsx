@@ -28,7 +28,8 @@ const VIEW_OPTIONS = [
   { value: 'week', label: 'Week' },
 ] as const;
 
-export function BookingsPage(): ReactNode {
+/** Without `selectedDate` it follows today, so a calendar left open overnight shows the new day. */
+export function BookingsPage({ selectedDate }: { selectedDate?: string }): ReactNode {
   const today = lagosDate(useServerTime());
   const isOnline = useIsOnline();
   const canBlock = usePermission('blocks');
@@ -36,8 +37,6 @@ export function BookingsPage(): ReactNode {
   const filters = useCalendarFilters();
   const blockSheet = useDisclosure();
   const [view, setView] = useState<CalendarView>('day');
-  // Null follows today, so that a calendar left open overnight shows the new day.
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [filterKey, setFilterKey] = useState<string>();
   const date = selectedDate ?? today;
   const filter = selectFilter(filters, filterKey);
@@ -46,7 +45,7 @@ export function BookingsPage(): ReactNode {
   const BlockSheet = filter.showsStays ? BlockRoomsSheet : BlockTimeSheet;
 
   function selectDate(newDate: string): void {
-    setSelectedDate(newDate === today ? null : newDate);
+    router.setParams({ date: newDate === today ? undefined : newDate });
   }
 
   function openDay(newDate: string): void {

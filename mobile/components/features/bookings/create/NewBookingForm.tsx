@@ -4,6 +4,7 @@ import { newStaffBookingSchema } from '@rumfa/contract/bookings/schemas';
 import { formatNaira } from '@rumfa/contract/core/money';
 import { formatServicePrice, isNightly } from '@rumfa/contract/services/pricing';
 import type { Service } from '@rumfa/contract/services/schemas';
+import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
@@ -90,6 +91,10 @@ export function NewBookingForm({
     showToast('good', `${booking.customerName} is booked for ${formatBookingPeriod(booking)}.`);
     setIsSaved(true);
   }
+
+  // A walk-in guest is checked in next, which happens on the booking's page.
+  if (isSaved && isNightly(service) && selection.isWalkIn)
+    return <Redirect href={`/bookings/${id}`} />;
 
   const footer = (
     <>

@@ -13,36 +13,42 @@ import { PageScroll } from '@/components/ui/PageScroll';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useWorkplace } from '@/hooks/use-workplace';
+import { useDashboard } from '@/lib/endpoints/home';
 import { useCatalogueCopy } from '@/lib/endpoints/products';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
+/** Copies from the selected branch, or into it while it has no products. */
 export function CopyCataloguePage(): ReactNode {
-  const { businessId, branchId, branchName } = useWorkplace();
+  const currentBranch = useWorkplace();
+  const { businessId, branchId, branchName } = currentBranch;
+  const dashboard = useDashboard({ branchId }).data;
+  // Fixed at mount, because the copy gives the branch products before the page closes.
+  const [isCurrentBranchTarget] = useState(dashboard?.hasProducts === false);
   const otherBranches = useAccount().workplaces.filter(
     (workplace) => workplace.businessId === businessId && workplace.branchId !== branchId,
   );
   const catalogueCopy = useCatalogueCopy();
   const [selectedBranchId, setSelectedBranchId] = useState<string>();
-  const targetBranch =
+  const otherBranch =
     otherBranches.find((branch) => branch.branchId === selectedBranchId) ?? otherBranches[0];
 
-  async function copyProducts(target: Workplace): Promise<void> {
+  async function copyProducts(source: Workplace, target: Workplace): Promise<void> {
     const result = await catalogueCopy.mutate({
-      branchId,
+      branchId: source.branchId,
       body: { targetBranchId: target.branchId },
     });
     if (!result) return;
     showToast(
       'good',
       result.addedCount === 0
-        ? `${target.branchName} already has every product.`
+        ? `${source.branchName} has no product that ${target.branchName} lacks.`
         : `Copied ${countOf(result.addedCount, 'product')} to ${target.branchName}.`,
     );
     navigateBack();
   }
 
-  if (!targetBranch) {
+  if (!otherBranch) {
     return (
       <StackPage title="Copy products">
         <StatusMessage
@@ -54,6 +60,8 @@ export function CopyCataloguePage(): ReactNode {
       </StackPage>
     );
   }
+  const sourceBranch = isCurrentBranchTarget ? otherBranch : currentBranch;
+  const targetBranch = isCurrentBranchTarget ? currentBranch : otherBranch;
   return (
     <StackPage
       title="Copy products"
@@ -62,19 +70,19 @@ export function CopyCataloguePage(): ReactNode {
           label="Copy products"
           shape="block"
           isLoading={catalogueCopy.isPending}
-          onPress={() => copyProducts(targetBranch)}
+          onPress={() => copyProducts(sourceBranch, targetBranch)}
         />
       }
     >
       <PageScroll>
-        <Card title={`From ${branchName} to`}>
+        <Card title={isCurrentBranchTarget ? `To ${branchName} from` : `From ${branchName} to`}>
           <View role="radiogroup" aria-label="Branch to copy to">
             {otherBranches.map((branch) => (
               <CheckRow
                 key={branch.branchId}
                 role="radio"
                 label={branch.branchName}
-                isChecked={branch === targetBranch}
+                isChecked={branch === otherBranch}
                 onPress={() => setSelectedBranchId(branch.branchId)}
               />
             ))}

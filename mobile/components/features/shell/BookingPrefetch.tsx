@@ -1,0 +1,48 @@
+import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
+import type { Booking, BookingSummary } from '@rumfa/contract/bookings/schemas';
+import { isConfirmed } from '@rumfa/contract/bookings/status';
+import { pathFor } from '@rumfa/contract/core/endpoint';
+import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
+import isDeepEqual from 'fast-deep-equal';
+import { type ReactNode, useEffect } from 'react';
+
+import { useCalendarData } from '@/components/shared/bookings/use-calendar-data';
+import { useServerTime } from '@/hooks/use-server-time';
+import { useWorkplace } from '@/hooks/use-workplace';
+import { useBookingSummary } from '@/lib/endpoints/bookings';
+import { fetchAndCache } from '@/lib/store/fetch-and-cache';
+import { type AppThunk, useAppDispatch } from '@/lib/store/store-hooks';
+
+const MAX_PREFETCHED_BOOKINGS = 50;
+
+function prefetchBookingIfOutdated(summary: BookingSummary): AppThunk {
+  return (dispatch, getState) => {
+    const input = { branchId: summary.branchId, bookingId: summary.id, query: {} };
+    const path = pathFor(bookingEndpoints.bookingDetail, input);
+    const cachedBooking = getState().offlineCache.entriesByPath[path]?.data as Booking | undefined;
+    const matchesSummary = isDeepEqual(cachedBooking, { ...cachedBooking, ...summary });
+    if (!matchesSummary) void dispatch(fetchAndCache(bookingEndpoints.bookingDetail, input, {}));
+  };
+}
+
+function TodayPrefetch(): ReactNode {
+  const dispatch = useAppDispatch();
+  const today = lagosDate(useServerTime());
+  const bookings = useCalendarData({ from: today, to: shiftDate(today, 1) }).data?.bookings;
+
+  useEffect(() => {
+    const activeBookings = (bookings ?? []).filter(
+      (booking) => booking.status === 'pending' || isConfirmed(booking),
+    );
+    for (const booking of activeBookings.slice(0, MAX_PREFETCHED_BOOKINGS))
+      dispatch(prefetchBookingIfOutdated(booking));
+  }, [dispatch, bookings]);
+
+  return null;
+}
+
+/** Keeps today's unfinished bookings in the offline cache, even if never opened. It draws nothing. */
+export function BookingPrefetch(): ReactNode {
+  const { branchId } = useWorkplace();
+  return useBookingSummary({ branchId }).data?.hasServices === true && <TodayPrefetch />;
+}
