@@ -1,3 +1,4 @@
+import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 
@@ -34,7 +35,29 @@ export interface Reader {
   db: Database;
 }
 
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+/**
+ * Runs `work` in a transaction, and again if PostgreSQL aborts it to break a deadlock. Foreign key
+ * checks lock rows implicitly, so the lock order alone cannot rule deadlocks out.
+ */
 export async function transact<Result>(
+  runtime: Runtime,
+  work: (tx: Tx) => Result | Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await runTransaction(runtime, work);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+      runtime.log.warn({ err: error, attempt }, 'retrying a transaction after a deadlock');
+    }
+  }
+}
+
+async function runTransaction<Result>(
   runtime: Runtime,
   work: (tx: Tx) => Result | Promise<Result>,
 ): Promise<Result> {

@@ -17,6 +17,19 @@ export function lockBranch(tx: Tx, branchId: string): Promise<BranchRow> {
     .executeTakeFirstOrThrow(() => notFound('branch'));
 }
 
+/**
+ * Excludes other writers of the branch, but not transactions that hold it. Use it instead of
+ * `lockBranch` before locking an order: a foreign key check can hold the branch after the order's lock.
+ */
+export function lockBranchAgainstWriters(tx: Tx, branchId: string): Promise<BranchRow> {
+  return tx.db
+    .selectFrom('branches')
+    .selectAll()
+    .where('id', '=', branchId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('branch'));
+}
+
 const HELD_COLUMNS = [
   'id',
   'businessId',

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Job } from '../../platform/jobs';
 import { transact } from '../../platform/runtime';
-import { lockBranch } from '../businesses/change-branch';
+import { lockBranchAgainstWriters } from '../businesses/change-branch';
 import { endWithRefund } from './end-order';
 import { pauseAfterMissedOrders } from './pause-after-missed-orders';
 import { lockOrder, readOrder } from './queries';
@@ -23,8 +23,9 @@ export const lapseOrderJob: Job = {
       .where('acceptBy', '<=', now),
   run: (runtime, orderId) =>
     transact(runtime, async (tx) => {
+      const { branchId } = await readOrder(tx, { orderId });
       // The branch lock also serialises simultaneous lapses, so each one counts those before it.
-      const branch = await lockBranch(tx, (await readOrder(tx, { orderId })).branchId);
+      const branch = await lockBranchAgainstWriters(tx, branchId);
       const order = await lockOrder(tx, { orderId });
       if (!hasLapsed(order, tx.now)) return;
       const reason = `Not accepted within ${ACCEPT_WINDOW_MINUTES} minutes`;

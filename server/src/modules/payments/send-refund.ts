@@ -111,11 +111,18 @@ export const sendRefundJob: Job = {
 
 /** A refund event names only its charge, so it is a cue to ask about each refund under way. */
 export async function checkRefundsNow(tx: Tx, paymentRef: string): Promise<void> {
-  await tx.db
-    .updateTable('refunds')
-    .set({ checkAt: tx.now })
+  // Locked in key order, because events for one payment arrive concurrently.
+  const sentRefunds = tx.db
+    .selectFrom('refunds')
+    .select('reference')
     .where('paymentRef', '=', paymentRef)
     .where('providerId', 'is not', null)
     .where('status', '!=', 'processed')
+    .orderBy('reference')
+    .forUpdate();
+  await tx.db
+    .updateTable('refunds')
+    .set({ checkAt: tx.now })
+    .where('reference', 'in', sentRefunds)
     .execute();
 }
