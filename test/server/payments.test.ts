@@ -2,7 +2,7 @@ import { marketplaceEndpoints } from '@rumfa/contract/marketplace/endpoints';
 import { openingEndpoints } from '@rumfa/contract/opening/endpoints';
 import { payAtCheckout } from '@rumfa/dev/actors/customer';
 import { signedWebhook } from '@rumfa/dev/stand-ins/paystack/account';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { alertsOf, ledgerOf, refundsAtPaystack } from '../support/records';
 import { openShop } from '../support/shop';
@@ -65,6 +65,25 @@ test.each([
   expect((await order.read()).status).toBe('cancelled');
   expect(refundsAtPaystack(stack, order.reference)).toMatchObject([{ amount: 800_000 }]);
   expect(await alertsOf(stack, order.shop, 'order')).toEqual([]);
+});
+
+test('a checkout opened while its order expires is still polled', async () => {
+  const shop = await openShop(stack, { priceKobo: 800_000 });
+  const { paymentRef: reference } = await shop.unpaidOrder();
+  const { charges } = stack.server.runtime.ports;
+  const { findCharge } = charges;
+  const spy = vi.spyOn(charges, 'findCharge').mockImplementation(async (chargeRef) => {
+    if (chargeRef === reference && !account.records.charges[reference])
+      await shop.marketplace(marketplaceEndpoints.checkoutOpen, { reference });
+    return findCharge(chargeRef);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await stack.passTime(30);
+
+  account.webhookCopies = 0;
+  await account.pay(reference);
+  await stack.passTime(30);
+  expect(refundsAtPaystack(stack, reference)).toMatchObject([{ amount: 800_000 }]);
 });
 
 test.each([{ amount: 700_000 }, { currency: 'USD' }])(

@@ -55,7 +55,9 @@ export async function verifyPayment(runtime: Runtime, reference: string): Promis
       return scheduleCheck(runtime, reference, getNextAwaitingCheck(payment, now));
     await transact(runtime, async (tx) => PAYABLES[payment.purpose].expire(tx, payment));
   }
-  await scheduleCheck(runtime, reference, nextLateCheck(payment, now));
+  // Read again, because the customer may have opened a checkout during the call to Paystack.
+  const closedPayment = await readPayment(runtime, reference);
+  await scheduleCheck(runtime, reference, nextLateCheck(closedPayment, now));
 }
 
 export const verifyPaymentJob: Job = {
