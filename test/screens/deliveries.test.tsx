@@ -167,6 +167,21 @@ test('a stale position shows its age and no ETA', async () => {
   expect(screen.queryByText('8 min')).not.toBeOnTheScreen();
 });
 
+test('a cancellation is forced only after the partner has refused it', async () => {
+  const { backend } = await renderTracking(DELIVERY);
+  backend.setResponse(deliveryEndpoints.deliveryCancel, ({ query }) => {
+    if (query.force === 'true') return { ...DELIVERY, status: 'cancelled' };
+    throw deliveryRefusal('cancellation_refused', 'Zuwa Riders could not cancel: Too late.');
+  });
+
+  await pressControl('Cancel rider');
+  await pressControl('Yes, cancel rider');
+  expect(await screen.findByText(/Zuwa Riders could not cancel: Too late/)).toBeOnTheScreen();
+  await pressControl('Cancel anyway');
+
+  expect(await screen.findByText('Rider cancelled. You can request another.')).toBeOnTheScreen();
+});
+
 test('staff can call the rider but cannot cancel', async () => {
   await renderTracking(DELIVERY, createWorkplacePorts({ role: 'staff' }));
 

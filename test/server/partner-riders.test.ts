@@ -433,6 +433,21 @@ describe('cancellation', () => {
     expect((await readDelivery()).status).toBe('picked_up');
   });
 
+  test('a forced cancellation lets the branch send another rider', async () => {
+    const { shop, orderId, deliveryId, cancelDelivery } = await createPickedUpDelivery();
+    await cancelDelivery(deliveryId, { force: 'true' });
+    expect((await assignOwnRider(shop, orderId)).status).toBe('assigned');
+  });
+
+  test('the branch is alerted when a cancelled rider delivers the order anyway', async () => {
+    const { shop, deliveryId, cancelDelivery } = await createPickedUpDelivery();
+    await cancelDelivery(deliveryId, { force: 'true' });
+    await fleet.deliverOrder(deliveryId);
+    expect(await alertsOf(stack, shop, 'order')).toContain(
+      'Zuwa Riders says order #1001 was delivered after all. Call the customer',
+    );
+  });
+
   test('an unreachable partner does not stop the branch from using its own rider', async () => {
     const { shop, orderId, deliveryId, cancelDelivery } = await createConfirmedDelivery();
     zuwa.outage = 'down';
@@ -541,6 +556,20 @@ describe('charges', () => {
     const { shop, deliveryId } = await createPickedUpDelivery();
     await fleet.deliverOrder(deliveryId, 210_000);
     expect(await listRiderCharges(shop)).toEqual([['rider', -210_000, 'pending']]);
+  });
+
+  test('a bill is capped at twice the quote', async () => {
+    const { shop, deliveryId } = await createPickedUpDelivery();
+    await fleet.deliverOrder(deliveryId, 18_000_000);
+    expect(await listRiderCharges(shop)).toEqual([['rider', -360_000, 'pending']]);
+  });
+
+  test("the order's timeline keeps the full amount of a capped bill", async () => {
+    const { deliveryId, readOrder } = await createPickedUpDelivery();
+    await fleet.deliverOrder(deliveryId, 18_000_000);
+    expect((await readOrder()).timeline.at(-1).what).toBe(
+      'Rider charge: ₦3,600.00, reduced from a bill of ₦180,000.00',
+    );
   });
 
   test('only the first bill is charged', async () => {

@@ -23,7 +23,7 @@ export async function createDeliveryOrder(
     readDelivery: async () =>
       (await shop.call(deliveryEndpoints.deliveryLatest, orderKey)).delivery,
     listQuotes: () => shop.call(deliveryEndpoints.deliveryQuoteList, orderKey),
-    cancelDelivery: (deliveryId: string) =>
-      shop.call(deliveryEndpoints.deliveryCancel, { ...orderKey, deliveryId }),
+    cancelDelivery: (deliveryId: string, query: { force?: string } = {}) =>
+      shop.call(deliveryEndpoints.deliveryCancel, { ...orderKey, deliveryId, query }),
   };
 }

@@ -50,6 +50,9 @@ export const deliveryEndpoints = defineEndpoints({
     path: '/branches/:branchId/orders/:orderId/deliveries/:deliveryId/cancel',
     access: 'deliveryChange',
     summary: 'Cancel a delivery, unless its partner refuses',
+    query: z.object({
+      force: z.stringbool().optional().describe('Ends the delivery even if its partner refuses'),
+    }),
     response: deliverySchema,
   },
   customerDeliveryLatest: {

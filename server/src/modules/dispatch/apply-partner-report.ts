@@ -1,5 +1,6 @@
 import { formatNaira } from '@rumfa/contract/core/money';
-import { isDeliveryLive } from '@rumfa/contract/deliveries/status';
+import { isDeliveryAborted, isDeliveryLive } from '@rumfa/contract/deliveries/status';
+import { hasOrderEnded } from '@rumfa/contract/orders/edit-rules';
 import { isEqual, pick } from 'es-toolkit';
 
 import type { Tx } from '../../platform/runtime';
@@ -15,6 +16,9 @@ import {
   notifyAboutOrder,
   transitionDelivery,
 } from './transition-delivery';
+
+/** Allows for a return trip. A ledger row is final, so a mistaken bill must not empty the wallet. */
+const MAX_CHARGE_TO_QUOTE_RATIO = 2;
 
 /** Writes only on a difference, so that a report with just a new position triggers no refetch. */
 async function applyDetails(
@@ -63,20 +67,43 @@ async function notifyOfLateFailure(
   );
 }
 
+/** The branch gave this delivery up and may have sent another rider, so the order is left to staff. */
+async function notifyOfLateDelivery(
+  tx: Tx,
+  { order, delivery }: LockedDelivery,
+  report: PartnerReport,
+): Promise<void> {
+  if (report.status !== 'delivered' || !isDeliveryAborted(delivery.status)) return;
+  if (delivery.isBilled || hasOrderEnded(order)) return;
+  await notifyAboutOrder(
+    tx,
+    order,
+    `${delivery.partnerName} says order #${order.number} was delivered after all. Call the customer`,
+  );
+}
+
 async function applyBill(
   tx: Tx,
   { order, delivery }: LockedDelivery,
   { status, billedKobo }: PartnerReport,
 ): Promise<void> {
   if (billedKobo === null || isDeliveryLive(status) || delivery.isBilled) return;
-  await billDelivery(tx, delivery.id, { paymentRef: order.paymentRef, feeKobo: billedKobo });
-  if (billedKobo > 0)
-    await changeOrder(
-      tx,
-      order,
-      {},
-      { what: `Rider charge: ${formatNaira(billedKobo)}`, by: delivery.partnerName },
-    );
+  const feeKobo = Math.min(billedKobo, delivery.feeKobo * MAX_CHARGE_TO_QUOTE_RATIO);
+  await billDelivery(tx, delivery.id, { paymentRef: order.paymentRef, feeKobo });
+  if (billedKobo === 0) return;
+
+  const isCapped = feeKobo < billedKobo;
+  const capNote = isCapped ? `, reduced from a bill of ${formatNaira(billedKobo)}` : '';
+  await changeOrder(
+    tx,
+    order,
+    {},
+    { what: `Rider charge: ${formatNaira(feeKobo)}${capNote}`, by: delivery.partnerName },
+  );
+  if (isCapped) {
+    const details = { deliveryId: delivery.id, partnerId: delivery.partnerId, billedKobo, feeKobo };
+    tx.afterCommit(({ log }) => log.warn(details, "a delivery partner's bill was capped"));
+  }
 }
 
 /** Applies a report from an event or a poll. A report that is not newer than the last is ignored. */
@@ -93,5 +120,6 @@ export async function applyPartnerReport(
   const transitioned = await transitionDelivery(tx, { order, delivery: detailedDelivery }, report);
   await applyPosition(tx, transitioned.delivery, report);
   await notifyOfLateFailure(tx, transitioned, report);
+  await notifyOfLateDelivery(tx, transitioned, report);
   await applyBill(tx, transitioned, report);
 }

@@ -45,15 +45,17 @@ async function cancelAtPartner(
   }
 }
 
+/** With `force`, the delivery ends whatever the partner says. The sync job still asks it to cancel. */
 export async function cancelDelivery(
   runtime: Runtime,
   key: DeliveryKey,
-  by: string,
+  { force, by }: { force?: boolean; by: string },
 ): Promise<DeliveryRow> {
   const unlockedDelivery = await readDelivery(runtime, key.deliveryId);
   const { id, branchId, orderId, partnerId, status } = unlockedDelivery;
   if (branchId !== key.branchId || orderId !== key.orderId) throw notFound('delivery');
-  if (partnerId && isDeliveryLive(status)) await cancelAtPartner(runtime, id, partnerId, by);
+  if (partnerId && isDeliveryLive(status) && !force)
+    await cancelAtPartner(runtime, id, partnerId, by);
 
   return transact(runtime, async (tx) => {
     const { order, delivery } = await lockDelivery(tx, unlockedDelivery);

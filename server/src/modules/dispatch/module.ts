@@ -43,8 +43,11 @@ export const dispatch: Module = {
         await transact(runtime, (tx) => assignOwnRider(tx, params, body, caller.userName)),
       ),
     ),
-    route(endpoints.deliveryCancel, async ({ caller, params }, runtime) =>
-      addRiderLink(runtime, await cancelDelivery(runtime, params, caller.userName)),
+    route(endpoints.deliveryCancel, async ({ caller, params, query }, runtime) =>
+      addRiderLink(
+        runtime,
+        await cancelDelivery(runtime, params, { ...query, by: caller.userName }),
+      ),
     ),
     route(endpoints.customerDeliveryLatest, async ({ params }, runtime) => ({
       delivery: await findOrderDelivery(runtime, params),
