@@ -5,6 +5,7 @@ import { addStaffBooking } from '@rumfa/dev/actors/bookings';
 import { payAtCheckout } from '@rumfa/dev/actors/customer';
 import { describe, expect, test } from 'vitest';
 
+import { archiveBranch } from '../support/ads';
 import { alertsOf, availableOf, ledgerOf } from '../support/records';
 import { newMember } from '../support/shop';
 import { createSalon, TODAY, toIsoTime } from '../support/venue';
@@ -69,6 +70,28 @@ describe('payment', () => {
     await stack.passTime(16);
     await checkout.submitPayment();
     expect((await salon.callBooking('bookingDetail', booking)).status).toBe('cancelled');
+    expect(await ledgerOf(stack, salon)).toContainEqual(FULL_REFUND);
+  });
+
+  test('a payment that an outage hid until after the booked time is refunded', async () => {
+    const salon = await createSalon(stack);
+    stack.paystack.account.webhookCopies = 0;
+    const booking = await salon.bookSlot('10:00', { start: toIsoTime('10:00', TODAY) });
+    stack.paystack.outage = 'down';
+    await stack.passTime(119);
+    stack.paystack.outage = 'none';
+    await stack.passTime(1);
+    expect((await salon.callBooking('bookingDetail', booking)).status).toBe('cancelled');
+    expect(await ledgerOf(stack, salon)).toContainEqual(FULL_REFUND);
+  });
+
+  test('a balance paid after the branch was archived is refunded', async () => {
+    const salon = await createSalon(stack);
+    const booking = await addStaffBooking(salon, salon.service, { isWalkIn: true });
+    await salon.callBooking('bookingComplete', booking, {});
+    const checkout = await openBalanceCheckout(salon, booking);
+    await archiveBranch(salon);
+    await checkout.submitPayment();
     expect(await ledgerOf(stack, salon)).toContainEqual(FULL_REFUND);
   });
 

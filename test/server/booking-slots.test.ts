@@ -232,6 +232,46 @@ describe('resources', () => {
     ).rejects.toThrow('Amaka is not free at that time.');
   });
 
+  test('ticking a stylist on a service gives her its upcoming bookings', async () => {
+    const salon = await createSalon(stack);
+    const booking = await salon.bookSlot('10:00');
+    await updateService(salon, { resourceIds: [(await addResource(salon, 'Bisi')).id] });
+    expect((await salon.callBooking('bookingDetail', booking)).resourceName).toBe('Bisi');
+  });
+
+  test("a deleted stylist's bookings go to one who is free", async () => {
+    const salon = await createSalonWithStylists('Bisi', 'Amaka');
+    const resourceId = salon.stylistIds[0];
+    const booking = await salon.bookSlot('10:00', { resourceId });
+    await salon.call(serviceEndpoints.resourceDelete, { branchId: salon.branchId, resourceId });
+    expect((await salon.callBooking('bookingDetail', booking)).resourceName).toBe('Amaka');
+  });
+
+  describe('a booking for which no stylist was free', () => {
+    /** Bisi becomes free at 10:00 only after she was ticked on the service. */
+    async function createUnassignedBooking() {
+      const salon = await createSalon(stack, { capacity: 5 });
+      const earlierBooking = await salon.bookSlot('09:30');
+      const booking = await salon.bookSlot('10:00');
+      const { id: resourceId } = await addResource(salon, 'Bisi');
+      await updateService(salon, { resourceIds: [resourceId] });
+      await salon.cancelAsCustomer(earlierBooking);
+      return { salon, booking, resourceId };
+    }
+
+    test('keeps a stylist who becomes free from being sold', async () => {
+      const { salon } = await createUnassignedBooking();
+      await expect(salon.holdSlot('10:00')).rejects.toMatchObject({ code: 'slot_full' });
+    });
+
+    test('can be reassigned to a stylist who becomes free', async () => {
+      const { salon, booking, resourceId } = await createUnassignedBooking();
+      expect(
+        (await salon.callBooking('bookingReassign', booking, { resourceId })).resourceName,
+      ).toBe('Bisi');
+    });
+  });
+
   test('a deleted stylist is removed from every service', async () => {
     const { call, branchId, service, stylistIds } = await createSalonWithStylists('Bisi', 'Amaka');
     await call(serviceEndpoints.resourceDelete, { branchId, resourceId: stylistIds[0] });

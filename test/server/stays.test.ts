@@ -78,6 +78,15 @@ test('a request for tonight made after check-in time can be answered until midni
   );
 });
 
+test('a request moved to tonight after check-in time can be answered until midnight', async () => {
+  const hotel = await createHotel(stack, { autoConfirm: false });
+  const stay = await hotel.bookStay('2027-03-02', '2027-03-03');
+  const evening = toIsoTime('20:00', TODAY);
+  stack.clock.set(evening);
+  const { respondBy } = await hotel.callBooking('bookingReschedule', stay, { start: evening });
+  expect(respondBy).toBe(toIsoTime('00:00', '2027-03-02'));
+});
+
 test('a guest who walks in at 01:00 can take the night that began the day before', async () => {
   const hotel = await createHotel(stack);
   stack.clock.set(toIsoTime('01:00', '2027-03-02'));
@@ -170,6 +179,25 @@ test('a moved stay keeps its number of nights and may overlap its old dates', as
     start: toIsoTime('00:00', '2027-03-13'),
   });
   expect(await listRoomsLeft(hotel, '2027-03-12', '2027-03-16')).toEqual([1, 0, 0, 1]);
+});
+
+test('a guest who is still checked in after check-out time holds a room tonight only', async () => {
+  const hotel = await createHotel(stack);
+  await checkIn(hotel, await hotel.bookStay(TODAY, '2027-03-02'));
+  stack.clock.set(toIsoTime('12:01', '2027-03-02'));
+  expect(await listRoomsLeft(hotel, '2027-03-02', '2027-03-04')).toEqual([0, 1]);
+  await expect(hotel.bookStay('2027-03-02', '2027-03-03')).rejects.toMatchObject({
+    code: 'slot_full',
+  });
+});
+
+test("an overstay does not block the guest's own extension", async () => {
+  const hotel = await createHotel(stack);
+  const stay = await checkIn(hotel, await hotel.bookStay(TODAY, '2027-03-02'));
+  stack.clock.set(toIsoTime('15:00', '2027-03-02'));
+  expect(await hotel.callBooking('bookingExtend', stay, { checkOut: '2027-03-03' })).toMatchObject({
+    balanceKobo: 4_500_000,
+  });
 });
 
 test("a guest who stays past the check-out date remains on today's calendar", async () => {

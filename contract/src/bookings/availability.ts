@@ -14,6 +14,8 @@ import { type BlockScope, MAX_DAYS_AHEAD } from './schemas';
 export interface Occupancy extends TimeRange {
   serviceId: string;
   resourceId: string | null;
+  /** A booking that needs a resource and has none holds all of its service's, until it is given one. */
+  awaitedResourceIds?: string[];
 }
 
 export interface Schedule {
@@ -114,7 +116,10 @@ export function checkCapacity(
     return rejectSlot(period, 'slot_blocked');
 
   const freeResourceIds = unblockedIds.filter((resourceId) =>
-    overlapping.every((occupancy) => occupancy.resourceId !== resourceId),
+    overlapping.every(
+      (occupancy) =>
+        occupancy.resourceId !== resourceId && !occupancy.awaitedResourceIds?.includes(resourceId),
+    ),
   );
   const sameService = overlapping.filter(({ serviceId }) => serviceId === service.id);
   const freeCapacity = service.capacity - countPeakOverlap(sameService, bufferedPeriod);

@@ -1,6 +1,7 @@
 import { isActionAllowed, isAwaitingPayment } from '@rumfa/contract/bookings/status';
 import { formatNaira } from '@rumfa/contract/core/money';
 
+import type { Tx } from '../../platform/runtime';
 import { holdBranch } from '../businesses/change-branch';
 import type { Payable } from '../payments/payable';
 import { closePayment } from '../payments/payment-rows';
@@ -10,11 +11,21 @@ import { startClearing } from '../payments/sale';
 import { endBookingWithRefund } from './cancel-booking';
 import { lockBooking } from './queries';
 import { submitRequest } from './requests';
+import type { BookingRow } from './tables';
 import { sendBookingAlert, updateBooking } from './update-booking';
+
+/** A hold lasts as long as Paystack is unreachable, so its payment can be recorded after `end`. */
+function submitOrRefundBooking(tx: Tx, booking: BookingRow): Promise<void> {
+  if (tx.now < booking.end) return submitRequest(tx, booking);
+  return endBookingWithRefund(tx, booking, 'cancel', {
+    reason: 'The payment came through after the booked time',
+    by: null,
+  });
+}
 
 export const bookingPayable: Payable = {
   async receive(tx, payment, charge) {
-    await holdBranch(tx, payment.branchId);
+    const branch = await holdBranch(tx, payment.branchId);
     const booking = await lockBooking(tx, { bookingId: payment.subjectId });
     if (!(await recordCharge(tx, payment, charge))) return;
 
@@ -22,7 +33,7 @@ export const bookingPayable: Payable = {
     const isAdvancePayment = isAwaitingPayment(booking);
     const isBalancePayment =
       isActionAllowed(booking, 'collect', tx.now) && payment.amountKobo <= booking.balanceKobo;
-    if (!isAdvancePayment && !isBalancePayment) {
+    if (branch.archived || (!isAdvancePayment && !isBalancePayment)) {
       await refundPayment(tx, payment.reference, { reason: 'Paid when it was no longer owed' });
       await updateBooking(
         tx,
@@ -39,7 +50,7 @@ export const bookingPayable: Payable = {
       { paidKobo: booking.paidKobo + payment.amountKobo },
       { what: `${amount} paid by Paystack`, by: null },
     );
-    if (isAdvancePayment) return submitRequest(tx, paidBooking);
+    if (isAdvancePayment) return submitOrRefundBooking(tx, paidBooking);
     if (booking.status === 'completed') await startClearing(tx, payment.reference);
     await sendBookingAlert(tx, booking, `${booking.customerName} paid ${amount}`);
   },

@@ -56,7 +56,7 @@ export const calendarRoutes: Route[] = [
   }),
   route(endpoints.roomNights, async ({ params: { branchId }, query }, runtime) => ({
     roomTypes: await listRoomNights(
-      runtime,
+      { db: runtime.db, now: runtime.now() },
       branchId,
       await listRoomTypes(runtime, branchId),
       query,
@@ -65,7 +65,14 @@ export const calendarRoutes: Route[] = [
   route(endpoints.listingRoomNights, async ({ params: { branchId }, query }, runtime) => {
     await assertBranchListed(runtime, branchId);
     const roomTypes = (await listRoomTypes(runtime, branchId)).filter(({ available }) => available);
-    return { roomTypes: await listRoomNights(runtime, branchId, roomTypes, query) };
+    return {
+      roomTypes: await listRoomNights(
+        { db: runtime.db, now: runtime.now() },
+        branchId,
+        roomTypes,
+        query,
+      ),
+    };
   }),
   route(endpoints.timeBlockList, ({ params, query }, runtime) =>
     listTimeBlocks(runtime, params.branchId, query),

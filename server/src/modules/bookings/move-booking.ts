@@ -1,4 +1,3 @@
-import { checkCapacity } from '@rumfa/contract/bookings/availability';
 import { formatBookingPeriod } from '@rumfa/contract/bookings/format';
 import { bookingRefusal } from '@rumfa/contract/bookings/schemas';
 import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
@@ -7,9 +6,10 @@ import { countMinutes, countNights, isNightly } from '@rumfa/contract/services/p
 import type { Tx } from '../../platform/runtime';
 import { readServiceIncludingDeleted } from '../services/queries';
 import { readResource } from '../services/resources';
+import { checkAssignment } from './assign-resources';
 import { calculateResponseDeadline } from './requests';
 import { type Reservation, reserveSlot, reserveStay } from './reservations';
-import { assertServiceResource, readSchedule } from './schedule';
+import { assertServiceResource } from './schedule';
 import type { BookingRow } from './tables';
 import { assertActionAllowed, updateBooking } from './update-booking';
 
@@ -47,11 +47,7 @@ export async function reassignBooking(
   const service = await readServiceIncludingDeleted(tx, booking.serviceId);
   assertServiceResource(service, resourceId);
   const { name } = await readResource(tx, { branchId: booking.branchId, resourceId });
-  const { error } = checkCapacity(
-    await readSchedule(tx, service, booking, booking.id),
-    booking,
-    resourceId,
-  );
+  const { error } = await checkAssignment(tx, service, booking, resourceId);
   if (error) throw bookingRefusal(error, `${name} is not free at that time.`);
   await updateBooking(tx, booking, { resourceId }, { what: `Given to ${name}`, by });
 }
@@ -79,7 +75,7 @@ export async function rescheduleBooking(
       status: booking.status === 'pending' ? 'pending' : 'rescheduled',
       respondBy:
         booking.requestedAt &&
-        calculateResponseDeadline({ ...booking, ...reservation }, booking.requestedAt),
+        calculateResponseDeadline({ ...booking, ...reservation }, booking.requestedAt, tx.now),
     },
     { what: `Moved from ${formatBookingPeriod(booking)}`, by },
   );

@@ -20,9 +20,10 @@ import { assertActionAllowed, sendBookingAlert, updateBooking } from './update-b
 export function calculateResponseDeadline(
   booking: Pick<BookingRow, 'pricingType' | 'start'>,
   requestedAt: Date,
+  now = requestedAt,
 ): Date {
   // A room can be requested for tonight after its check-in time. That request lasts until midnight.
-  const isLateArrival = isNightly(booking) && booking.start <= requestedAt;
+  const isLateArrival = isNightly(booking) && booking.start <= now;
   const startDeadline = isLateArrival
     ? lagosInstant(shiftDate(lagosDate(booking.start), 1))
     : booking.start;

@@ -1,4 +1,9 @@
-import { listSlots, type Schedule, type Slot } from '@rumfa/contract/bookings/availability';
+import {
+  listSlots,
+  type Occupancy,
+  type Schedule,
+  type Slot,
+} from '@rumfa/contract/bookings/availability';
 import type {
   DateRange,
   RoomTypeNights,
@@ -9,11 +14,14 @@ import {
   addMinutes,
   datesBetween,
   DAY_MINUTES,
+  lagosDate,
   lagosInstant,
+  shiftDate,
   type TimeRange,
 } from '@rumfa/contract/core/lagos-time';
 import { notFound } from '@rumfa/contract/core/refusal';
 import type { Service } from '@rumfa/contract/services/schemas';
+import { sql } from 'kysely';
 
 import { lockRequestId } from '../../platform/locks';
 import { invalidInput } from '../../platform/refusals';
@@ -39,9 +47,17 @@ async function readOccupancy(
 ): Promise<Pick<Schedule, 'occupancies' | 'blocks'>> {
   const bookings = await db
     .selectFrom('bookings')
-    .select(['id', 'serviceId', 'resourceId', 'start', 'occupiedUntil as end'])
-    .where('branchId', '=', branchId)
-    .where('tab', '<>', 'done')
+    .innerJoin('services', 'services.id', 'bookings.serviceId')
+    .select([
+      'bookings.id',
+      'serviceId',
+      'resourceId',
+      'resourceIds',
+      'start',
+      'occupiedUntil as end',
+    ])
+    .where('bookings.branchId', '=', branchId)
+    .where('tab', '<>', sql.lit('done'))
     .where(matchOverlap(period))
     .execute();
   const blocks = await db
@@ -51,7 +67,33 @@ async function readOccupancy(
     .where('end', '>', period.start)
     .where('start', '<', period.end)
     .execute();
-  return { occupancies: bookings.filter(({ id }) => id !== excludedBookingId), blocks };
+  const occupancies = bookings
+    .filter(({ id }) => id !== excludedBookingId)
+    .map(({ resourceIds, ...booking }) => ({
+      ...booking,
+      awaitedResourceIds: booking.resourceId ? [] : resourceIds,
+    }));
+  return { occupancies, blocks };
+}
+
+/** A guest who is still checked in after the stay's end holds a room from then through tonight. */
+async function listOverstays(
+  { db, now }: Reader & { now: Date },
+  branchId: string,
+  excludedBookingId?: string,
+): Promise<Occupancy[]> {
+  const stays = await db
+    .selectFrom('bookings')
+    .select(['id', 'serviceId', 'resourceId', 'end as start'])
+    .where('branchId', '=', branchId)
+    .where('tab', '=', sql.lit('confirmed'))
+    .where('roomNumber', 'is not', null)
+    .where('end', '<', now)
+    .execute();
+  const nextMidnight = lagosInstant(shiftDate(lagosDate(now), 1));
+  return stays
+    .filter(({ id }) => id !== excludedBookingId)
+    .map((stay) => ({ ...stay, end: nextMidnight }));
 }
 
 /** Everything that decides whether a booking of `service` within `period` fits. */
@@ -112,7 +154,7 @@ export async function listServiceSlots(
 }
 
 export async function listRoomNights(
-  reader: Reader,
+  reader: Reader & { now: Date },
   branchId: string,
   roomTypes: Service[],
   { from, to, excludedBookingId }: DateRange & { excludedBookingId?: string },
@@ -123,6 +165,7 @@ export async function listRoomNights(
     { start: lagosInstant(from), end: lagosInstant(to) },
     excludedBookingId,
   );
+  occupancy.occupancies.push(...(await listOverstays(reader, branchId, excludedBookingId)));
   const dates = datesBetween(from, to);
   return roomTypes.map((roomType) => ({
     serviceId: roomType.id,

@@ -59,10 +59,8 @@ export async function extendStay(
           ?.message;
   if (message) throw invalidInput([{ path: 'checkOut', message }]);
 
-  await assertRoomFree(tx, await readServiceIncludingDeleted(tx, booking.serviceId), {
-    checkIn: currentCheckOut,
-    checkOut,
-  });
+  const roomType = await readServiceIncludingDeleted(tx, booking.serviceId);
+  await assertRoomFree(tx, roomType, { checkIn: currentCheckOut, checkOut }, booking.id);
   const end = addMinutes(booking.end, extraNights * DAY_MINUTES);
   await updateBooking(
     tx,

@@ -3,8 +3,8 @@ import { serviceEndpoints as endpoints } from '@rumfa/contract/services/endpoint
 import type { Module } from '../../platform/module';
 import { changeRoute, OK, route } from '../../platform/routes';
 import { listServices, readService } from './queries';
-import { createResource, deleteResource, listResources, updateResource } from './resources';
-import { createService, deleteService, updateService } from './save-service';
+import { createResource, listResources, updateResource } from './resources';
+import { createService, deleteService } from './save-service';
 
 export const services: Module = {
   routes: [
@@ -18,7 +18,6 @@ export const services: Module = {
     changeRoute(endpoints.serviceCreate, ({ params, body }, tx) =>
       createService(tx, params.branchId, body),
     ),
-    changeRoute(endpoints.serviceUpdate, ({ params, body }, tx) => updateService(tx, params, body)),
     changeRoute(endpoints.serviceDelete, async ({ params }, tx) => {
       await deleteService(tx, params);
       return OK;
@@ -32,9 +31,5 @@ export const services: Module = {
     changeRoute(endpoints.resourceRename, ({ params, body }, tx) =>
       updateResource(tx, params, body),
     ),
-    changeRoute(endpoints.resourceDelete, async ({ params }, tx) => {
-      await deleteResource(tx, params);
-      return OK;
-    }),
   ],
 };
