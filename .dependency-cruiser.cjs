@@ -1,8 +1,8 @@
 /** A server module may import its own layer and the layers below it. */
 const SERVER_LAYERS = [
-  'webhooks|marketplace|public-pages|reports|home|opening|branches|account-deletion|chat|explore|refunds|dispatch|operations',
+  'webhooks|marketplace|public-pages|reports|home|opening|branches|account-deletion|chat|explore|refunds|payouts|dispatch|operations',
   'orders|bookings|ads|collections',
-  'payments|deliveries|payouts|reels|reviews',
+  'payments|deliveries|reels|reviews',
   'wallet|products|services|staff|purchases',
   'notifications',
   'businesses',

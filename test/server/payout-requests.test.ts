@@ -1,9 +1,11 @@
 import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
+import { addService, addStaffBooking } from '@rumfa/dev/actors/bookings';
 import { openForOrders } from '@rumfa/dev/actors/merchant';
 import { finishTransfer, requestPayout } from '@rumfa/dev/actors/payouts';
 import { expect, test } from 'vitest';
 
 import { availableOf, ledgerOf } from '../support/records';
+import { toIsoTime } from '../support/venue';
 import { createFundedShop } from '../support/wallet';
 import { outcomesOf, serverForTests } from './harness';
 
@@ -78,6 +80,14 @@ test('a closing payout is refused while money is pending', async () => {
   await shop.paidOrder();
   await expect(requestPayout(shop, 500_000, { closing: true })).rejects.toMatchObject({
     code: 'balance_not_final',
+  });
+});
+
+test('a closing payout is refused while a booking with no Paystack money is open', async () => {
+  const shop = await createFundedShop(stack);
+  await addStaffBooking(shop, await addService(shop), { start: toIsoTime('12:00') });
+  await expect(requestPayout(shop, 500_000, { closing: true })).rejects.toMatchObject({
+    code: 'work_outstanding',
   });
 });
 

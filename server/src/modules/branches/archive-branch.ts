@@ -12,7 +12,7 @@ import { setBranchArchived } from '../businesses/set-branch-archived';
 import type { BranchRow } from '../businesses/tables';
 import { countActiveOrders } from '../orders/queries';
 
-async function requireNoOutstandingWork(
+export async function requireNoOutstandingWork(
   tx: Tx,
   { id: branchId, businessId, name }: BranchRow,
 ): Promise<void> {

@@ -5,7 +5,9 @@ import { type NewPayout, payoutRefusal } from '@rumfa/contract/payouts/schemas';
 import { startJob } from '../../platform/jobs';
 import { lockRequestId } from '../../platform/locks';
 import type { Tx } from '../../platform/runtime';
+import { requireNoOutstandingWork } from '../branches/archive-branch';
 import { endTrading } from '../businesses/end-trading';
+import { listBranches } from '../businesses/queries';
 import { readBalances } from '../wallet/balances';
 import { lockBalance } from '../wallet/ledger';
 import { markBankAccountUsed } from './bank-accounts';
@@ -60,7 +62,11 @@ export async function requestPayout(
   // Branches are locked before the wallet. A refusal below rolls this back.
   if (closing) await endTrading(tx, businessId);
   await assertPayable(tx, businessId, amountKobo);
-  if (closing) await assertFinalBalance(tx, businessId, amountKobo);
+  if (closing) {
+    await assertFinalBalance(tx, businessId, amountKobo);
+    for (const branch of await listBranches(tx, businessId))
+      await requireNoOutstandingWork(tx, branch);
+  }
   const bankDetails = await markBankAccountUsed(tx, { businessId, bankAccountId });
 
   const payout = await tx.db
