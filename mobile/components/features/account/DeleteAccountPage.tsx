@@ -3,8 +3,8 @@ import { MIN_TRANSFER_KOBO } from '@rumfa/contract/payouts/schemas';
 import { type ReactNode, useState } from 'react';
 
 import { DeleteAccountSheet } from '@/components/shared/account/DeleteAccountSheet';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { MutationButton } from '@/components/shared/MutationButton';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/CheckRow';
@@ -24,11 +24,7 @@ export function DeleteAccountPage(): ReactNode {
   const [confirmedForfeitKobo, setConfirmedForfeitKobo] = useState(0);
 
   if (!checkQuery.data) {
-    return (
-      <StackPage title={TITLE}>
-        <QueryFallback query={checkQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title={TITLE} query={checkQuery} />;
   }
   const { blockers, forfeitKobo } = checkQuery.data;
   const isBlocked = blockers.length > 0;

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TargetRow } from '@/components/shared/ads/TargetRow';
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { StackPage } from '@/components/shared/StackPage';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,11 +28,7 @@ export function CampaignDetailPage({ campaignId }: { campaignId: string }): Reac
   const campaign = campaignQuery.data;
 
   if (!campaign) {
-    return (
-      <StackPage title="Ad">
-        <QueryFallback query={campaignQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Ad" query={campaignQuery} />;
   }
   const hiddenReason = getHiddenReason(campaign, today);
   const Actions = campaign.status === 'draft' ? DraftActions : CampaignActions;

@@ -1,8 +1,7 @@
 import { convertReelToTarget } from '@rumfa/contract/ads/targets';
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
-import { StackPage } from '@/components/shared/StackPage';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useCampaignDetail } from '@/lib/endpoints/ads';
 import { useReelDetail } from '@/lib/endpoints/reels';
@@ -22,11 +21,7 @@ export function CampaignEditorPage({ campaignId, reelId }: CampaignEditorPagePro
   const reelQuery = useReelDetail(reelId ? { branchId, reelId } : null);
 
   if ((campaignId && !draftQuery.data) || (reelId && !reelQuery.data)) {
-    return (
-      <StackPage title="Ad">
-        <QueryFallback query={campaignId ? draftQuery : reelQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Ad" query={campaignId ? draftQuery : reelQuery} />;
   }
   const initialTarget = reelQuery.data
     ? convertReelToTarget(reelQuery.data)

@@ -9,7 +9,7 @@ import { StackPage } from '@/components/shared/StackPage';
 import { ChipTabs } from '@/components/ui/ChipTabs';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBookingList, useBookingSummary } from '@/lib/endpoints/bookings';
 
@@ -51,9 +51,8 @@ const NO_MATCHES: StatusMessageProps = {
 export function BookingListPage({ initialTab }: { initialTab: BookingTab }): ReactNode {
   const { branchId } = useWorkplace();
   const [tab, setTab] = useState(initialTab);
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [bookingToDecline, setBookingToDecline] = useState<BookingSummary | null>(null);
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const bookingsQuery = useBookingList({ branchId, query: { tab, search } });
   const pendingCount = useBookingSummary({ branchId }).data?.pendingCount;
   const tabOptions = bookingTabSchema.options.map((value) => ({

@@ -2,8 +2,8 @@ import type { BranchSummary } from '@rumfa/contract/branches/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { Thumbnail } from '@/components/shared/media/Thumbnail';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -36,11 +36,7 @@ export function BranchesPage(): ReactNode {
   const branchesQuery = useBranchList({ businessId });
 
   if (!branchesQuery.data) {
-    return (
-      <StackPage title="Branches">
-        <QueryFallback query={branchesQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Branches" query={branchesQuery} />;
   }
   const activeBranches = branchesQuery.data.branches.filter(({ archived }) => !archived);
   const archivedBranches = branchesQuery.data.branches.filter(({ archived }) => archived);

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CallButton } from '@/components/shared/CallButton';
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { StackPage } from '@/components/shared/StackPage';
 import { Button } from '@/components/ui/Button';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useChatMessageList, useChatThreadDetail } from '@/lib/endpoints/chat';
-import { getPurchaseHref } from '@/lib/purchase-href';
+import { getSaleHref } from '@/lib/sale-href';
 
 import { Conversation } from './Conversation';
 
@@ -19,9 +19,10 @@ export function ChatPage({ threadId }: { threadId: string }): ReactNode {
 
   if (!thread || !messagesQuery.data) {
     return (
-      <StackPage title={thread?.customerName ?? 'Chat'}>
-        <QueryFallback query={thread ? messagesQuery : threadQuery} />
-      </StackPage>
+      <FallbackPage
+        title={thread?.customerName ?? 'Chat'}
+        query={thread ? messagesQuery : threadQuery}
+      />
     );
   }
   const { customerName, customerPhone, purchase } = thread;
@@ -37,7 +38,7 @@ export function ChatPage({ threadId }: { threadId: string }): ReactNode {
           shape="compactPill"
           fill="white"
           className="mb-2 max-w-[90%] self-center"
-          onPress={() => router.push(getPurchaseHref(purchase))}
+          onPress={() => router.push(getSaleHref(purchase.type, purchase.id))}
         />
       )}
       <Conversation thread={thread} messagesQuery={messagesQuery} />

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { CheckoutLinkCard } from '@/components/shared/payments/CheckoutLinkCard';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,11 +24,7 @@ export function CollectionDetailPage({ collectionId }: { collectionId: string })
   const collection = collectionQuery.data;
 
   if (!collection) {
-    return (
-      <StackPage title="Payment">
-        <QueryFallback query={collectionQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Payment" query={collectionQuery} />;
   }
   const isAwaiting = collection.status === 'awaiting';
   return (

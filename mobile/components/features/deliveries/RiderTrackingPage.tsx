@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { StackPage } from '@/components/shared/StackPage';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useWorkplace } from '@/hooks/use-workplace';
@@ -8,17 +8,8 @@ import { useBranchDetail } from '@/lib/endpoints/businesses';
 import { useDeliveryLatest } from '@/lib/endpoints/deliveries';
 import { useOrderDetail } from '@/lib/endpoints/orders';
 import { navigateBack } from '@/lib/navigation';
-import type { QueryState } from '@/lib/store/define-query';
 
 import { RiderTracking } from './RiderTracking';
-
-function FallbackPage({ query }: { query: QueryState<unknown> }): ReactNode {
-  return (
-    <StackPage title="Rider">
-      <QueryFallback query={query} />
-    </StackPage>
-  );
-}
 
 export function RiderTrackingPage({ orderId }: { orderId: string }): ReactNode {
   const { branchId } = useWorkplace();
@@ -26,9 +17,9 @@ export function RiderTrackingPage({ orderId }: { orderId: string }): ReactNode {
   const deliveryQuery = useDeliveryLatest({ branchId, orderId });
   const branchQuery = useBranchDetail({ branchId });
 
-  if (!orderQuery.data) return <FallbackPage query={orderQuery} />;
-  if (!deliveryQuery.data) return <FallbackPage query={deliveryQuery} />;
-  if (!branchQuery.data) return <FallbackPage query={branchQuery} />;
+  if (!orderQuery.data) return <FallbackPage title="Rider" query={orderQuery} />;
+  if (!deliveryQuery.data) return <FallbackPage title="Rider" query={deliveryQuery} />;
+  if (!branchQuery.data) return <FallbackPage title="Rider" query={branchQuery} />;
 
   const order = orderQuery.data;
   if (order.addressLat === null || order.addressLng === null) {

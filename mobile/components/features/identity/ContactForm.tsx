@@ -2,9 +2,10 @@ import { formatPhone } from '@rumfa/contract/core/contact';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ContactInput, useContactInput } from '@/components/shared/ContactInput';
+import { ContactInput } from '@/components/shared/ContactInput';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { useContactInput } from '@/hooks/use-contact-input';
 import { useCodeRequest } from '@/lib/endpoints/identity';
 
 export function ContactForm(): ReactNode {

@@ -2,7 +2,7 @@ import type { Order } from '@rumfa/contract/orders/schemas';
 import { type ReactNode, useState } from 'react';
 
 import { RiderCard } from '@/components/shared/deliveries/RiderCard';
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
@@ -38,11 +38,7 @@ export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
   const order = orderQuery.data;
 
   if (!order) {
-    return (
-      <StackPage title="Order">
-        <QueryFallback query={orderQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Order" query={orderQuery} />;
   }
   return (
     <StackPage

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StackPage } from '@/components/shared/StackPage';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useOrderSearch } from '@/lib/endpoints/orders';
 
@@ -12,8 +12,7 @@ import { OrderList } from './OrderList';
 
 export function OrderSearchPage(): ReactNode {
   const { branchId } = useWorkplace();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { searchText, setSearchText, search } = useSearch();
   const ordersQuery = useOrderSearch(search ? { branchId, query: { search } } : null);
 
   return (

@@ -6,7 +6,7 @@ import {
 import { type ReactNode, useState } from 'react';
 
 import { MutationButton } from '@/components/shared/MutationButton';
-import { Button } from '@/components/ui/Button';
+import { RetryNotice } from '@/components/shared/RetryNotice';
 import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -33,14 +33,7 @@ function AccountNameNotice({
     return (
       <Notice tone="neutral" icon="search-outline" message="Checking the name with the bank…" />
     );
-  return (
-    <Notice
-      tone="bad"
-      icon="alert-circle-outline"
-      message={error.message}
-      control={<Button label="Try again" shape="compact" fill="white" onPress={refetch} />}
-    />
-  );
+  return <RetryNotice message={error.message} onRetry={refetch} />;
 }
 
 interface AddBankAccountSheetProps {

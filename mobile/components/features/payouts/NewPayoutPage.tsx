@@ -2,7 +2,7 @@ import { formatNaira } from '@rumfa/contract/core/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { StackPage } from '@/components/shared/StackPage';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePayoutInProgress } from '@/hooks/use-payout-in-progress';
@@ -36,11 +36,7 @@ export function NewPayoutPage({ isClosing }: { isClosing: boolean }): ReactNode 
     );
   }
   if (!summaryQuery.data || !accountsQuery.data) {
-    return (
-      <StackPage title={title}>
-        <QueryFallback query={summaryQuery.data ? accountsQuery : summaryQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title={title} query={summaryQuery.data ? accountsQuery : summaryQuery} />;
   }
   return (
     <PayoutForm

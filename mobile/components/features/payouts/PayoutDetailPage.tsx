@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CopyReferenceButton } from '@/components/shared/CopyReferenceButton';
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
 import { Badge } from '@/components/ui/Badge';
@@ -39,11 +39,7 @@ export function PayoutDetailPage({ payoutId }: { payoutId: string }): ReactNode 
   const payout = payoutQuery.data;
 
   if (!payout) {
-    return (
-      <StackPage title="Payout">
-        <QueryFallback query={payoutQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Payout" query={payoutQuery} />;
   }
 
   const { icon, tone, label } = PAYOUT_STATUS_STYLES[payout.status];

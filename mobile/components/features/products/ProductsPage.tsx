@@ -9,8 +9,8 @@ import { ChipTabs } from '@/components/ui/ChipTabs';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useSearch } from '@/hooks/use-search';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useProductCategoryList, useProductList } from '@/lib/endpoints/products';
 
@@ -73,10 +73,9 @@ export function ProductsPage(): ReactNode {
   const { draftsByKey, deleteDraft } = useProductDrafts();
   const bulkActionsSheet = useDisclosure();
   const [draftKeyToDiscard, setDraftKeyToDiscard] = useState<string | null>(null);
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [tabValue, setTabValue] = useState(ALL_TAB.value);
 
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const categoryNames = useProductCategoryList({ branchId }).data?.names ?? [];
   const tabs = [ALL_TAB, LOW_STOCK_TAB, ...categoryNames.map(createCategoryTab)];
   const tab = tabs.find(({ value }) => value === tabValue) ?? ALL_TAB;

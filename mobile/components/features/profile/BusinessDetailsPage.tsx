@@ -2,13 +2,10 @@ import { type BusinessProfile, businessProfileSchema } from '@rumfa/contract/bus
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { CATEGORY_OPTIONS } from '@/components/shared/businesses/category-options';
+import { BusinessIdentityFields } from '@/components/shared/businesses/BusinessIdentityFields';
 import { ProfileEditor } from '@/components/shared/businesses/ProfileEditor';
-import { FormChips } from '@/components/shared/form/FormChips';
-import { FormText } from '@/components/shared/form/FormText';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { PhotoGrid } from '@/components/shared/media/PhotoGrid';
-import { QueryFallback } from '@/components/shared/QueryFallback';
-import { StackPage } from '@/components/shared/StackPage';
 import { Card } from '@/components/ui/Card';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBusinessDetail, useBusinessUpdate } from '@/lib/endpoints/businesses';
@@ -32,20 +29,9 @@ function BusinessDetailsFields({ control }: { control: Control<BusinessProfile> 
         error={fieldState.error?.message}
         onChange={([uri]) => setLogoUri(uri ?? null)}
       />
-      <FormText control={control} name="name" label="Business name" autoCapitalize="words" />
-      <FormChips
+      <BusinessIdentityFields
         control={control}
-        name="category"
-        label="Kind of business"
-        options={CATEGORY_OPTIONS}
-      />
-      <FormText
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What are you known for?"
-        hint="Customers see these details at all your branches."
-        multiline
+        descriptionHint="Customers see these details at all your branches."
       />
     </Card>
   );
@@ -57,11 +43,7 @@ export function BusinessDetailsPage(): ReactNode {
   const businessUpdate = useBusinessUpdate();
 
   if (!businessQuery.data) {
-    return (
-      <StackPage title={TITLE}>
-        <QueryFallback query={businessQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title={TITLE} query={businessQuery} />;
   }
   const { logoUrl, name, category, description } = businessQuery.data;
   return (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { TargetRow } from '@/components/shared/ads/TargetRow';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { QueryFallback } from '@/components/shared/QueryFallback';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { formatViews } from '@/components/shared/reels/format-views';
 import { StackPage } from '@/components/shared/StackPage';
 import { Badge } from '@/components/ui/Badge';
@@ -44,11 +44,7 @@ export function ReelDetailPage({ reelId }: { reelId: string }): ReactNode {
   }
 
   if (!reel) {
-    return (
-      <StackPage title="Reel">
-        <QueryFallback query={reelQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Reel" query={reelQuery} />;
   }
   return (
     <StackPage

@@ -9,10 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { type Option, OptionSheet } from '@/components/ui/OptionSheet';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Segments } from '@/components/ui/Segments';
+import { useBranchOptions } from '@/hooks/use-branch-options';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useDocuments } from '@/hooks/use-documents';
 import { useServerTime } from '@/hooks/use-server-time';
-import { useAccount, usePermission, useWorkplace } from '@/hooks/use-workplace';
+import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useBranchRevenue, useBusinessRevenue } from '@/lib/endpoints/reports';
 
 import { NetRevenueCard } from './NetRevenueCard';
@@ -29,7 +30,6 @@ const ALL_BRANCHES = { value: null, label: 'All branches' };
 
 export function RevenuePage(): ReactNode {
   const { businessId, branchId: currentBranchId, businessName } = useWorkplace();
-  const { workplaces } = useAccount();
   const canSeeAllBranches = usePermission('wallet');
   const today = lagosDate(useServerTime());
   const documents = useDocuments();
@@ -45,9 +45,7 @@ export function RevenuePage(): ReactNode {
   const reportQuery = branchId ? branchQuery : businessQuery;
   const report = reportQuery.data;
 
-  const branchOptions = workplaces
-    .filter((workplace) => workplace.businessId === businessId)
-    .map((workplace) => ({ value: workplace.branchId, label: workplace.branchName }));
+  const branchOptions = useBranchOptions();
   const branchName = (branchOptions.find(({ value }) => value === branchId) ?? ALL_BRANCHES).label;
 
   function selectPeriod(selectedPeriod: Period): void {

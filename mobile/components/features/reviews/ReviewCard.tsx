@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { InitialsDisc } from '@/components/ui/InitialsDisc';
 import { Text } from '@/components/ui/Text';
 import { formatListTime } from '@/lib/format-list-time';
-import { getPurchaseHref } from '@/lib/purchase-href';
+import { getSaleHref } from '@/lib/sale-href';
 
 import { RatingStars } from './RatingStars';
 
@@ -53,7 +53,7 @@ export function ReviewCard({ review, now, onReply }: ReviewCardProps): ReactNode
           shape="compact"
           fill="grey"
           className="flex-1"
-          onPress={() => router.push(getPurchaseHref(purchase))}
+          onPress={() => router.push(getSaleHref(purchase.type, purchase.id))}
         />
         <MutationButton
           label={reply ? 'Edit reply' : 'Reply'}

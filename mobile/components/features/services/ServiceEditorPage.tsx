@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
-import { StackPage } from '@/components/shared/StackPage';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useServiceDetail } from '@/lib/endpoints/services';
 
@@ -15,11 +14,7 @@ export function ServiceEditorPage({ serviceId }: { serviceId?: string }): ReactN
   if (serviceQuery.data && serviceQuery.data !== service) setService(serviceQuery.data);
 
   if (serviceId && !service) {
-    return (
-      <StackPage title="Edit service">
-        <QueryFallback query={serviceQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Edit service" query={serviceQuery} />;
   }
   return <ServiceForm service={service} />;
 }

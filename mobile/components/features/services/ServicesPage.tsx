@@ -3,7 +3,7 @@ import { countOf } from '@rumfa/contract/core/words';
 import { formatServicePrice, isNightly } from '@rumfa/contract/services/pricing';
 import type { Service } from '@rumfa/contract/services/schemas';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/shared/PagedList';
@@ -15,7 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useServiceList } from '@/lib/endpoints/services';
 
@@ -44,8 +44,7 @@ function describeService(service: Service): string {
 
 export function ServicesPage(): ReactNode {
   const { branchId, category } = useWorkplace();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
   const servicesQuery = useServiceList({ branchId, query: { search } });
   const showsResourcesLink = !search && servicesQuery.data?.some((service) => !isNightly(service));
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SelectField } from '@/components/ui/SelectField';
-import { useAccount, useWorkplace } from '@/hooks/use-workplace';
+import { useBranchOptions } from '@/hooks/use-branch-options';
 
 const ROLE_OPTIONS = [
   { role: 'staff', caption: 'Handles orders, bookings and chat, and collects payments.' },
@@ -22,11 +22,7 @@ interface AssignmentFieldsProps {
 }
 
 export function AssignmentFields({ value, onChange }: AssignmentFieldsProps): ReactNode {
-  const { workplaces } = useAccount();
-  const { businessId } = useWorkplace();
-  const branchOptions = workplaces
-    .filter((workplace) => workplace.businessId === businessId)
-    .map(({ branchId, branchName }) => ({ value: branchId, label: branchName }));
+  const branchOptions = useBranchOptions();
 
   return (
     <>

@@ -1,12 +1,13 @@
 import { type Assignment, INVITATION_VALIDITY_DAYS } from '@rumfa/contract/staff/schemas';
 import { type ReactNode, useState } from 'react';
 
-import { ContactInput, useContactInput } from '@/components/shared/ContactInput';
+import { ContactInput } from '@/components/shared/ContactInput';
 import { UnsavedChangesGuard } from '@/components/shared/form/UnsavedChangesGuard';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { StackPage } from '@/components/shared/StackPage';
 import { Card } from '@/components/ui/Card';
 import { PageScroll } from '@/components/ui/PageScroll';
+import { useContactInput } from '@/hooks/use-contact-input';
 import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useInvitationCreate } from '@/lib/endpoints/staff';

@@ -3,8 +3,8 @@ import { type Invitation, type Member, ROLE_NAMES } from '@rumfa/contract/staff/
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { PagedList } from '@/components/shared/PagedList';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { InitialsDisc } from '@/components/ui/InitialsDisc';
 import { Badge } from '@/components/ui/Badge';
@@ -54,11 +54,7 @@ export function StaffPage(): ReactNode {
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null);
 
   if (!invitationsQuery.data) {
-    return (
-      <StackPage title="Staff">
-        <QueryFallback query={invitationsQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Staff" query={invitationsQuery} />;
   }
   const { invitations } = invitationsQuery.data;
   const header = invitations.length > 0 && (

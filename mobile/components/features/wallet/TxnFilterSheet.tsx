@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAccount, useWorkplace } from '@/hooks/use-workplace';
+import { useBranchOptions } from '@/hooks/use-branch-options';
 
 import { DateRangeFields } from './DateRangeFields';
 
@@ -27,12 +27,8 @@ export function TxnFilterSheet({
   onApply,
   onClose,
 }: TxnFilterSheetProps): ReactNode {
-  const { businessId } = useWorkplace();
-  const { workplaces } = useAccount();
   const [filter, setFilter] = useState(initialFilter);
-  const branchOptions = workplaces
-    .filter((workplace) => workplace.businessId === businessId)
-    .map(({ branchId, branchName }) => ({ value: branchId, label: branchName }));
+  const branchOptions = useBranchOptions();
 
   function updateFilter(changes: TxnFilter): void {
     setFilter({ ...filter, ...changes });

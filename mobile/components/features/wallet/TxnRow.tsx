@@ -1,4 +1,4 @@
-import { daysBetween, formatDate, lagosDate, lagosTime } from '@rumfa/contract/core/lagos-time';
+import { lagosDate, lagosTime } from '@rumfa/contract/core/lagos-time';
 import {
   describeSale,
   formatSignedNaira,
@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { AmountRow } from '@/components/ui/AmountRow';
 import type { GlyphName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { formatDayHeading } from '@/lib/format-day-heading';
 
 const REASON_ICONS: Record<TxnReason, GlyphName> = {
   order: 'receipt-outline',
@@ -29,12 +30,6 @@ const REASON_ICONS: Record<TxnReason, GlyphName> = {
   ad_day_unused: 'megaphone-outline',
   forfeit: 'close-circle-outline',
 };
-
-function describeDay(date: string, today: string): string {
-  const daysAgo = daysBetween(date, today);
-  if (daysAgo === 0) return 'Today';
-  return daysAgo === 1 ? 'Yesterday' : formatDate(date, 'dddd, D MMMM YYYY');
-}
 
 /** Only payout rows have neither a sale nor a branch. */
 function describeSource(txn: WalletTxn): string {
@@ -58,7 +53,7 @@ export function TxnRow({ txn, previousTxn, today, onPress }: TxnRowProps): React
     <View className="gap-2">
       {isFirstOfDay && (
         <Text role="heading" variant="label" className="px-1 pt-1">
-          {describeDay(date, today)}
+          {formatDayHeading(date, today, 'dddd, D MMMM YYYY')}
         </Text>
       )}
       <AmountRow

@@ -4,8 +4,8 @@ import type { TxnFilter, WalletTxn } from '@rumfa/contract/wallet/schemas';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { PagedList } from '@/components/shared/PagedList';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { ChipTabs } from '@/components/ui/ChipTabs';
 import { IconButton } from '@/components/ui/IconButton';
@@ -47,11 +47,7 @@ export function WalletPage(): ReactNode {
   const txnsQuery = useWalletTxnList({ businessId, query: filter });
 
   if (!summaryQuery.data) {
-    return (
-      <StackPage title="Wallet">
-        <QueryFallback query={summaryQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Wallet" query={summaryQuery} />;
   }
 
   const { type, ...sheetFilter } = filter;

@@ -4,12 +4,12 @@ import { convertProductToItem, convertServiceToItem } from '@rumfa/contract/reel
 import type { CatalogueItem } from '@rumfa/contract/reels/schemas';
 import type { Service } from '@rumfa/contract/services/schemas';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/shared/PagedList';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useProductList } from '@/lib/endpoints/products';
 import { useServiceList } from '@/lib/endpoints/services';
@@ -58,8 +58,7 @@ export function CataloguePicker({
   onSelect,
 }: CataloguePickerProps): ReactNode {
   const { branchId } = useWorkplace();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
   const input = { branchId, query: { search } };
   const productsQuery = useProductList(type === 'product' ? input : null);
   const servicesQuery = useServiceList(type === 'service' ? input : null);

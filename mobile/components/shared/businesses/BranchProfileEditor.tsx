@@ -3,8 +3,7 @@ import type { Branch } from '@rumfa/contract/businesses/schemas';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
-import { StackPage } from '@/components/shared/StackPage';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchDetail, useBranchUpdate } from '@/lib/endpoints/businesses';
 
@@ -33,11 +32,7 @@ export function BranchProfileEditor<Values extends Partial<BranchProfile>>({
   const branch = branchQuery.data;
 
   if (!branch) {
-    return (
-      <StackPage title={title}>
-        <QueryFallback query={branchQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title={title} query={branchQuery} />;
   }
   return (
     <ProfileEditor

@@ -3,6 +3,7 @@ import type { DeliveryQuote } from '@rumfa/contract/deliveries/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RetryNotice } from '@/components/shared/RetryNotice';
 import { Button } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Loader } from '@/components/ui/Loader';
@@ -24,13 +25,7 @@ function PartnerOptions({
   onSelectPartner,
 }: CarrierOptionsProps): ReactNode {
   if (error && !isFetching) {
-    return (
-      <Notice
-        tone="bad"
-        message={error.message}
-        control={<Button label="Try again" shape="compact" fill="white" onPress={refetch} />}
-      />
-    );
+    return <RetryNotice message={error.message} onRetry={refetch} />;
   }
   if (!data || isFetching) {
     return (

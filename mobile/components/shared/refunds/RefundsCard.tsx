@@ -1,10 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { MutationButton } from '@/components/shared/MutationButton';
-import { Button } from '@/components/ui/Button';
+import { RetryNotice } from '@/components/shared/RetryNotice';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { Notice } from '@/components/ui/Notice';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { NO_RESPONSE_STATUS } from '@/lib/backend/request-errors';
@@ -23,13 +22,7 @@ export function RefundsCard({ paymentRef }: { paymentRef: string }): ReactNode {
   if (!data) {
     // The offline banner already explains a request that got no response.
     if (!error || error.status === NO_RESPONSE_STATUS) return null;
-    return (
-      <Notice
-        tone="bad"
-        message="Refunds did not load."
-        control={<Button label="Try again" shape="compact" fill="white" onPress={refetch} />}
-      />
-    );
+    return <RetryNotice message="Refunds did not load." onRetry={refetch} />;
   }
 
   const canRefund = hasRefundPermission && data.refundableKobo > 0;

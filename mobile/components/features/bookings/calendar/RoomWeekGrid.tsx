@@ -10,8 +10,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TONE_COLORS } from '@/constants/theme';
 
+import { DayLabel } from './DayLabel';
 import { getWeekRange, listWeekDates } from './week-dates';
-import { DayLabel } from './WeekStrip';
 
 interface NightCellProps {
   roomTypeName: string;

@@ -11,8 +11,8 @@ import type { Tone } from '@/constants/theme';
 
 import { getEventTone, isBooking, listEvents } from './calendar-events';
 import { clipToDay, formatHour, getHourRange, layoutDay, listHours } from './day-layout';
+import { DayLabel } from './DayLabel';
 import { listWeekDates } from './week-dates';
-import { DayLabel } from './WeekStrip';
 
 const HOUR_HEIGHT = 24;
 

@@ -3,8 +3,8 @@ import { isConfirmed } from '@rumfa/contract/bookings/status';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { MutationButton } from '@/components/shared/MutationButton';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
@@ -14,7 +14,7 @@ import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useBookingDetail } from '@/lib/endpoints/bookings';
 
 import { RequestActions } from '../RequestActions';
-import { useServiceResources } from '../ResourcePicker';
+import { useServiceResources } from '../use-service-resources';
 import { listSheetActions, type SheetName } from './booking-actions';
 import type { BookingSheetProps } from './booking-sheet';
 import { BookingCustomerCard } from './BookingCustomerCard';
@@ -102,11 +102,7 @@ export function BookingDetailPage({ bookingId }: { bookingId: string }): ReactNo
   const { branchId } = useWorkplace();
   const bookingQuery = useBookingDetail({ branchId, bookingId });
   if (!bookingQuery.data) {
-    return (
-      <StackPage title="Booking">
-        <QueryFallback query={bookingQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Booking" query={bookingQuery} />;
   }
   return <BookingDetails booking={bookingQuery.data} onRefresh={bookingQuery.refetch} />;
 }

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useBookingReassign } from '@/lib/endpoints/bookings';
 
-import { useServiceResources } from '../ResourcePicker';
+import { useServiceResources } from '../use-service-resources';
 import { type BookingSheetProps, closeOnSuccess, getBookingKey } from './booking-sheet';
 
 export function ReassignSheet({ booking, onClose }: BookingSheetProps): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/shared/QueryFallback';
-import { StackPage } from '@/components/shared/StackPage';
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useProductDetail, useProductList } from '@/lib/endpoints/products';
 import { isAccessError } from '@/lib/store/fetch-and-cache';
@@ -26,11 +25,7 @@ export function ProductEditorPage({ productId }: { productId: string }): ReactNo
     listedProducts?.find(({ id }) => id === productId);
 
   if (!product || isAccessError(productQuery.error)) {
-    return (
-      <StackPage title="Edit product">
-        <QueryFallback query={productQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title="Edit product" query={productQuery} />;
   }
   return <ProductForm key={productId} product={product} />;
 }
