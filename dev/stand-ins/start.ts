@@ -24,7 +24,7 @@ export async function startStandIns(
 ): Promise<StandIns> {
   const inbox = new Inbox();
   const [paystack, smtp, smpp, zuwa, kiakia] = await Promise.all([
-    startPaystack(paystackPort),
+    startPaystack(clock, paystackPort),
     startSmtp(inbox),
     startSmpp(inbox),
     startCourier(COURIER_PROFILES.zuwa, serverUrl, clock),

@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import { LOCAL_SECRETS } from '../../local-settings';
+import type { MovableClock } from '../clock';
 
 export interface HeldCharge {
   id: number;
@@ -10,6 +11,7 @@ export interface HeldCharge {
   amount: number;
   requested_amount: number;
   callback_url?: string;
+  createdAt: string;
 }
 
 export interface HeldRefund {
@@ -19,6 +21,7 @@ export interface HeldRefund {
   transaction_reference: string;
   amount: number;
   status: 'pending' | 'processing' | 'processed' | 'failed' | 'needs-attention';
+  createdAt: string;
 }
 
 interface RecipientRecord {
@@ -48,6 +51,7 @@ export interface TransferRecord {
     | 'abandoned'
     | 'blocked'
     | 'rejected';
+  createdAt: string;
 }
 
 interface DisputeRecord {
@@ -55,6 +59,7 @@ interface DisputeRecord {
   transaction_reference: string;
   refund_amount: number;
   resolution: 'merchant-accepted' | 'declined';
+  createdAt: string;
 }
 
 export function serializeTransfer(transfer: TransferRecord): object {
@@ -96,19 +101,32 @@ export class PaystackAccount {
   webhookCopies = 1;
   /** Accounts on Paystack's older refund API drop the reference that we send. */
   keepsRefundReferences = true;
+  /** When false, the refund list ignores its undocumented `transaction` filter. */
+  filtersRefundsByCharge = true;
   /** When true, new transfers are refused because the platform's own balance is too low. */
   hasLowBalance = false;
   /** When true, every API call is answered with 429. */
   isRateLimited = false;
+
+  /** Makes one attempt. Replace it to add Paystack's retries. */
+  deliverWebhook = async (request: RequestInit): Promise<unknown> =>
+    (await fetch(this.webhookUrl, request)).text();
+
+  constructor(private readonly clock: MovableClock) {}
+
+  getTimestamp(): string {
+    return this.clock.now().toISOString();
+  }
 
   nextId(): number {
     return (this.records.lastId += 1);
   }
 
   async announce(event: string, data: object): Promise<void> {
-    const deliver = async (): Promise<string> =>
-      (await fetch(this.webhookUrl, signedWebhook(event, data))).text();
-    await Promise.allSettled(Array.from({ length: this.webhookCopies }, deliver));
+    const request = signedWebhook(event, data);
+    await Promise.allSettled(
+      Array.from({ length: this.webhookCopies }, () => this.deliverWebhook(request)),
+    );
   }
 
   /** The customer pays. `actual` makes them pay another amount or currency than was asked. */
@@ -141,6 +159,16 @@ export class PaystackAccount {
       await this.announce(`transfer.${status}`, serializeTransfer(transfer));
   }
 
+  serializeDispute(dispute: DisputeRecord): object {
+    const charge = this.records.charges[dispute.transaction_reference];
+    return {
+      ...dispute,
+      status: 'resolved',
+      transaction_reference: null,
+      transaction: charge && describeCharge(charge),
+    };
+  }
+
   /** Opens a dispute on the charge `reference` and resolves it. By default the whole charge is lost. */
   async disputeCharge(
     reference: string,
@@ -155,18 +183,15 @@ export class PaystackAccount {
       transaction_reference: reference,
       refund_amount,
       resolution,
+      createdAt: this.getTimestamp(),
     };
     this.records.disputes.push(dispute);
 
-    const eventData = {
-      ...dispute,
-      transaction_reference: null,
-      transaction: describeCharge(charge),
-    };
+    const eventData = this.serializeDispute(dispute);
     const unresolvedData = { ...eventData, status: 'awaiting-merchant-feedback', resolution: null };
     await this.announce('charge.dispute.create', unresolvedData);
     await this.announce('charge.dispute.remind', unresolvedData);
-    await this.announce('charge.dispute.resolve', { ...eventData, status: 'resolved' });
+    await this.announce('charge.dispute.resolve', eventData);
     return dispute;
   }
 }

@@ -2,7 +2,7 @@ import { MIN_CHARGE_KOBO } from '@rumfa/contract/payments/schemas';
 import type { FastifyInstance } from 'fastify';
 
 import { describeCharge, type HeldRefund, type PaystackAccount } from './account';
-import { refuse, succeed } from './answers';
+import { type ListQuery, paginateRecords, refuse, succeed } from './answers';
 
 interface Initialize {
   Body: { reference: string; amount: number; email?: string; callback_url?: string };
@@ -10,6 +10,10 @@ interface Initialize {
 
 interface CreateRefund {
   Body: { transaction: string; amount?: number; reference?: string };
+}
+
+interface ListRefunds {
+  Querystring: ListQuery & { reference?: string; transaction?: string };
 }
 
 export function serveCharges(api: FastifyInstance, account: PaystackAccount): void {
@@ -27,6 +31,7 @@ export function serveCharges(api: FastifyInstance, account: PaystackAccount): vo
       amount,
       requested_amount: amount,
       callback_url,
+      createdAt: account.getTimestamp(),
     };
     return succeed({
       reference,
@@ -68,20 +73,20 @@ export function serveCharges(api: FastifyInstance, account: PaystackAccount): vo
       transaction_reference: charge.reference,
       amount,
       status: 'pending',
+      createdAt: account.getTimestamp(),
     };
     refunds.push(refund);
     return succeed({ ...refund, transaction: describeCharge(charge) });
   });
 
-  api.get<{ Querystring: { reference?: string; transaction?: string } }>('/refund', ({ query }) =>
-    succeed(
-      account.records.refunds.filter((refund) =>
-        query.transaction
-          ? String(refund.transaction) === query.transaction
-          : !account.keepsRefundReferences || refund.reference === query.reference,
-      ),
-    ),
-  );
+  api.get<ListRefunds>('/refund', ({ query }) => {
+    let { refunds } = account.records;
+    if (query.transaction && account.filtersRefundsByCharge)
+      refunds = refunds.filter((refund) => String(refund.transaction) === query.transaction);
+    if (query.reference && account.keepsRefundReferences)
+      refunds = refunds.filter((refund) => refund.reference === query.reference);
+    return paginateRecords(refunds, query);
+  });
 
   api.get<{ Params: { id: string } }>('/refund/:id', ({ params }, reply) => {
     const refund = account.records.refunds.find(({ id }) => String(id) === params.id);

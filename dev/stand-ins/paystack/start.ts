@@ -2,12 +2,14 @@ import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
 
 import { LOCAL_SECRETS } from '../../local-settings';
+import type { MovableClock } from '../clock';
 import { type Outage, sufferOutages } from '../outage';
 import { PaystackAccount } from './account';
 import { refuse } from './answers';
 import { serveBanks } from './bank-api';
 import { serveCharges } from './charge-api';
 import { serveCheckout } from './checkout-page';
+import { serveHistory } from './history-api';
 import { serveTransfers } from './transfer-api';
 
 export interface PaystackStandIn {
@@ -17,9 +19,9 @@ export interface PaystackStandIn {
   stop(): Promise<void>;
 }
 
-export async function startPaystack(port = 0): Promise<PaystackStandIn> {
+export async function startPaystack(clock: MovableClock, port = 0): Promise<PaystackStandIn> {
   const http = Fastify({ forceCloseConnections: true });
-  const account = new PaystackAccount();
+  const account = new PaystackAccount(clock);
   const standIn: PaystackStandIn = { url: '', account, outage: 'none', stop: () => http.close() };
 
   await http.register(formBody);
@@ -35,6 +37,7 @@ export async function startPaystack(port = 0): Promise<PaystackStandIn> {
     serveCharges(api, account);
     serveBanks(api);
     serveTransfers(api, account);
+    serveHistory(api, account);
   });
   standIn.url = await http.listen({ host: '127.0.0.1', port });
   return standIn;

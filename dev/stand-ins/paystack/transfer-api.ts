@@ -54,6 +54,7 @@ export function serveTransfers(api: FastifyInstance, account: PaystackAccount): 
       reason,
       recipient,
       status: 'pending',
+      createdAt: account.getTimestamp(),
     };
     account.records.transfers.push(transfer);
     // `recipient` is a number here, and an object in a verification or an event.

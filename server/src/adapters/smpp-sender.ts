@@ -1,12 +1,15 @@
+import { isIP } from 'node:net';
+
 import smpp, { type Pdu, type Session } from 'smpp';
 
 import type { SmsSender } from '../ports/messaging';
 import { faultOf } from '../ports/provider-fault';
+import { encodeGsmText } from './gsm-text';
 
 const TIME_OUT_MS = 6000;
 const KEEP_ALIVE_MS = 30_000;
 const SMPP_3_4 = 0x34;
-const ONE_TEXT_CHARACTERS = 160;
+const MAX_SHORT_MESSAGE_SEPTETS = 160;
 const NAMED_SENDER = { source_addr_ton: 5, source_addr_npi: 0 };
 const INTERNATIONAL_RECIPIENT = { dest_addr_ton: 1, dest_addr_npi: 1 };
 
@@ -32,11 +35,16 @@ function ask(session: Session, command: Command, fields: object): Promise<void> 
 }
 
 export function createSmppSender(url: string, sender: string): SmsSender {
-  const { protocol, host, username, password } = new URL(url);
+  const { protocol, host, hostname, username, password } = new URL(url);
   let link: { session: Session; bound: Promise<void> } | undefined;
 
   function connect(): NonNullable<typeof link> {
-    const session = smpp.connect({ url: `${protocol}//${host}`, rejectUnauthorized: true });
+    const session = smpp.connect({
+      url: `${protocol}//${host}`,
+      // tls.connect sends no server name unless it is given one.
+      servername: isIP(hostname) ? undefined : hostname,
+      rejectUnauthorized: true,
+    });
     const drop = (): void => session.destroy();
     const keepAlive = setInterval(
       () => ask(session, 'enquire_link', {}).catch(drop),
@@ -44,7 +52,10 @@ export function createSmppSender(url: string, sender: string): SmsSender {
     );
     session.setMaxListeners(0);
     session.on('error', drop);
-    session.on('unbind', drop);
+    session.on('unbind', (pdu: Pdu) => {
+      session.send(pdu.response());
+      session.close();
+    });
     session.on('enquire_link', (pdu: Pdu) => session.send(pdu.response()));
     session.on('close', () => {
       clearInterval(keepAlive);
@@ -62,6 +73,7 @@ export function createSmppSender(url: string, sender: string): SmsSender {
   return {
     async send({ to, text }) {
       const { session, bound } = (link ??= connect());
+      const septets = encodeGsmText(text);
       try {
         await bound;
         await ask(session, 'submit_sm', {
@@ -70,7 +82,8 @@ export function createSmppSender(url: string, sender: string): SmsSender {
           source_addr: sender,
           destination_addr: to.replace('+', ''),
           data_coding: 0,
-          [text.length > ONE_TEXT_CHARACTERS ? 'message_payload' : 'short_message']: text,
+          [septets.length > MAX_SHORT_MESSAGE_SEPTETS ? 'message_payload' : 'short_message']:
+            septets,
         });
       } catch (error) {
         throw faultOf('the SMS gateway', error);

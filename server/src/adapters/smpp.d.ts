@@ -20,12 +20,14 @@ declare module 'smpp' {
     submit_sm: Request;
     enquire_link: Request;
     send(pdu: Pdu): boolean;
+    close(): void;
     destroy(): void;
   }
 
   const smpp: {
-    connect(options: { url: string; rejectUnauthorized?: boolean }): Session;
+    connect(options: { url: string; servername?: string; rejectUnauthorized?: boolean }): Session;
     createServer(onSession: (session: Session) => void): Server & { sessions: Session[] };
+    encodings: { ASCII: { match(text: string): boolean; encode(text: string): Buffer } };
     ESME_RBINDFAIL: number;
   };
   export default smpp;

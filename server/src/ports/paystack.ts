@@ -1,3 +1,4 @@
+import type { TimeRange } from '@rumfa/contract/core/lagos-time';
 import type { RefundStatus } from '@rumfa/contract/payments/schemas';
 
 /** Money that Paystack took from a customer. */
@@ -12,6 +13,7 @@ export interface Charge {
 export interface ProviderRefund {
   id: string;
   reference: string | null;
+  chargeId: string;
   amountKobo: number;
   status: Exclude<RefundStatus, 'requested'>;
 }
@@ -65,4 +67,22 @@ export interface TransferGateway {
   }): Promise<TransferStatus>;
   /** Null when Paystack has never seen the reference. */
   findTransferStatus(reference: string): Promise<TransferStatus | null>;
+}
+
+export const MOVEMENT_KINDS = ['charge', 'refund', 'dispute', 'transfer'] as const;
+export type MovementKind = (typeof MOVEMENT_KINDS)[number];
+
+/** A paid charge, a refund that has not failed, a lost dispute or a transfer. */
+export interface Movement {
+  /** Paystack's id, or for a transfer its reference. */
+  id: string;
+  reference: string | null;
+  /** 0 for a transfer that failed or was reversed. */
+  amountKobo: number;
+}
+
+export interface MovementGateway {
+  /** `range` applies to the time at which Paystack created the record. */
+  listMovements(kind: MovementKind, range: TimeRange): Promise<Movement[]>;
+  findMovement(kind: MovementKind, id: string): Promise<Movement | null>;
 }

@@ -12,12 +12,17 @@ const transactionSchema = z.object({
   requested_amount: z.coerce.number().int().nullish(),
 });
 
-/** Reads a verified transaction or a `charge.success` event. Null unless money was taken. */
-export function readCharge(data: unknown): Charge | null {
+export function parseTransaction(data: unknown): { status: string; charge: Charge } {
   const { id, status, reference, currency, amount, requested_amount } =
     transactionSchema.parse(data);
-  if (status !== 'success') return null;
-  return { id, reference, currency, amountKobo: Math.min(amount, requested_amount || amount) };
+  const amountKobo = Math.min(amount, requested_amount || amount);
+  return { status, charge: { id, reference, currency, amountKobo } };
+}
+
+/** Reads a verified transaction or a `charge.success` event. Null unless money was taken. */
+export function readCharge(data: unknown): Charge | null {
+  const { status, charge } = parseTransaction(data);
+  return status === 'success' ? charge : null;
 }
 
 const REFUND_STATUSES: Record<string, ProviderRefund['status']> = {
@@ -26,24 +31,29 @@ const REFUND_STATUSES: Record<string, ProviderRefund['status']> = {
   'needs-attention': 'needs_attention',
 };
 
-const refundSchema = z
-  .object({
-    id: paystackId,
-    reference: z.string().nullish(),
-    amount: z.coerce.number(),
-    status: z.string(),
-  })
-  .transform((refund): ProviderRefund => ({
-    id: refund.id,
-    reference: refund.reference ?? null,
-    amountKobo: refund.amount,
-    status: REFUND_STATUSES[refund.status] ?? 'processing',
-  }));
+const refundSchema = z.object({
+  id: paystackId,
+  reference: z.string().nullish(),
+  transaction: z.union([paystackId, z.object({ id: paystackId }).transform(({ id }) => id)]),
+  amount: z.coerce.number(),
+  status: z.string(),
+});
+
+export function parseRefund(data: unknown): ProviderRefund {
+  const { id, reference, transaction, amount, status } = refundSchema.parse(data);
+  return {
+    id,
+    reference: reference ?? null,
+    chargeId: transaction,
+    amountKobo: amount,
+    status: REFUND_STATUSES[status] ?? 'processing',
+  };
+}
 
 export function createChargeGateway(paystack: PaystackClient): ChargeGateway {
   async function listRefunds(filter: Record<string, string>): Promise<ProviderRefund[]> {
     const { data } = await paystack(`/refund?${new URLSearchParams(filter)}`);
-    return z.array(refundSchema).parse(data);
+    return z.array(z.unknown()).parse(data).map(parseRefund);
   }
 
   return {
@@ -71,18 +81,21 @@ export function createChargeGateway(paystack: PaystackClient): ChargeGateway {
         amount: amountKobo,
         reference,
       });
-      return refundSchema.parse(sent.data);
+      return parseRefund(sent.data);
     },
     async readRefund(id) {
-      return refundSchema.parse((await paystack(`/refund/${encodeURIComponent(id)}`)).data);
+      return parseRefund((await paystack(`/refund/${encodeURIComponent(id)}`)).data);
     },
     async findRefunds({ reference, chargeId }) {
-      const [named, ofCharge] = await Promise.all([
+      const [referenceResults, chargeResults] = await Promise.all([
         listRefunds({ reference }),
         listRefunds({ transaction: chargeId }),
       ]);
-      // A server that ignores the newer `reference` filter would answer with everyone's refunds.
-      return [...named.filter((refund) => refund.reference === reference), ...ofCharge];
+      // Neither filter is in Paystack's OpenAPI file, and an ignored filter returns every refund.
+      return [
+        ...referenceResults.filter((refund) => refund.reference === reference),
+        ...chargeResults.filter((refund) => refund.chargeId === chargeId),
+      ];
     },
   };
 }

@@ -9,7 +9,7 @@ const envelopeSchema = z.object({
   message: z.string().catch(''),
   code: z.string().nullish(),
   data: z.unknown().optional(),
-  meta: z.object({ next: z.string().nullish() }).catch({}),
+  meta: z.object({ next: z.string().nullish(), pageCount: z.coerce.number().optional() }).catch({}),
 });
 type Envelope = z.infer<typeof envelopeSchema>;
 
@@ -20,7 +20,9 @@ export const paystackId = z.union([z.string(), z.number()]).transform(String);
 
 /** Quotes ids before parsing, since a JavaScript number would round the largest. */
 export function parsePaystackJson(body: string): unknown {
-  return JSON.parse(body.replace(/(?<!\\)("id"\s*:\s*)(\d{16,})(?=\s*[,}])/g, '$1"$2"'));
+  return JSON.parse(
+    body.replace(/(?<!\\)("(?:id|transaction)"\s*:\s*)(\d{16,})(?=\s*[,}])/g, '$1"$2"'),
+  );
 }
 
 /** For `.catch`: turns one expected refusal into null and lets every other fault through. */
