@@ -5,7 +5,7 @@ import manifest from './package.json';
 // The contract is TypeScript source, so it is bundled in; every other package stays installed.
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/reconcile.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

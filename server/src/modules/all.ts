@@ -15,6 +15,7 @@ import { marketplace } from './marketplace/module';
 import { media } from './media/module';
 import { notifications } from './notifications/module';
 import { opening } from './opening/module';
+import { operations } from './operations/module';
 import { orders } from './orders/module';
 import { payments } from './payments/module';
 import { payouts } from './payouts/module';
@@ -46,6 +47,7 @@ export const modules: Module[] = [
   media,
   notifications,
   opening,
+  operations,
   orders,
   payments,
   payouts,

@@ -1,6 +1,6 @@
 import type { Reader } from '../../platform/runtime';
 
-interface BusinessDebt {
+export interface BusinessDebt {
   businessId: string;
   businessName: string;
   closedAt: Date | null;

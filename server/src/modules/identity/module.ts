@@ -4,7 +4,6 @@ import type { Module } from '../../platform/module';
 import { changeRoute, OK, route } from '../../platform/routes';
 import { transact } from '../../platform/runtime';
 import { checkCode } from './check-code';
-import { deleteExpiredChallengeJob, deleteExpiredSessionJob } from './delete-expired';
 import { resendCode, sendCode } from './send-code';
 import { confirmSession, endSessions, startSession } from './sessions';
 import { changeUser } from './users';
@@ -34,5 +33,4 @@ export const identity: Module = {
       changeUser(tx, caller.userId, body),
     ),
   ],
-  jobs: [deleteExpiredChallengeJob, deleteExpiredSessionJob],
 };
