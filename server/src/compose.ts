@@ -6,10 +6,11 @@ import { type Logger, pino } from 'pino';
 import { modules } from './modules/all';
 import { gatekeeper } from './modules/businesses/gatekeeper';
 import { createBroadcaster } from './platform/broadcaster';
-import { openDatabase, openPool } from './platform/database';
+import { openDatabase } from './platform/database';
 import { createHttpServer } from './platform/http';
 import { createJobRunner, type JobRunner } from './platform/job-runner';
-import { migrate } from './platform/migrate';
+import { migrateDatabase } from './platform/migrate';
+import { openServerPools } from './platform/pools';
 import { createRateLimiter } from './platform/rate-limit';
 import type { Runtime } from './platform/runtime';
 import type { Settings } from './platform/settings';
@@ -17,6 +18,7 @@ import { createSocketServer, serveSockets } from './platform/sockets';
 import type { Ports } from './ports/ports';
 
 const MIGRATIONS = new URL('../migrations/', import.meta.url);
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RumfaServer {
   runtime: Runtime;
@@ -25,28 +27,31 @@ export interface RumfaServer {
   stop(): Promise<void>;
 }
 
+/** Waits for requests in flight, but not for the keep-alive timeout of their connections. */
+async function closeHttpServer(http: FastifyInstance): Promise<void> {
+  const timer = setInterval(() => http.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await http.close().finally(() => clearInterval(timer));
+}
+
 /** Migrates the database and wires the server. The caller starts the jobs and listens. */
 export async function compose(
   settings: Settings,
   ports: Ports,
   log: Logger = pino({ level: settings.LOG_LEVEL }),
 ): Promise<RumfaServer> {
-  const pool = openPool(settings.DATABASE_URL, 20, log);
-  const jobPool = openPool(settings.DATABASE_URL, 4, log);
-  const relayPool = openPool(settings.DATABASE_URL, 2, log);
-  const db = openDatabase(pool);
-  await migrate(db, jobPool, MIGRATIONS, log);
+  await migrateDatabase(settings.DATABASE_URL, MIGRATIONS, log);
   await mkdir(settings.MEDIA_DIR, { recursive: true });
 
+  const { queryPool, jobPool, relayPool, closePools } = openServerPools(settings.DATABASE_URL, log);
   const sockets = createSocketServer(relayPool, log);
   const runtime: Runtime = {
-    db,
+    db: openDatabase(queryPool),
     ports,
     settings,
     log,
     sockets,
     sendBroadcast: createBroadcaster(sockets),
-    limiter: createRateLimiter(pool, settings.APP_SECRET),
+    limiter: createRateLimiter(queryPool, settings.APP_SECRET),
     now: () => ports.clock.now(),
   };
   const http = await createHttpServer(
@@ -72,10 +77,10 @@ export async function compose(
     http,
     jobs,
     async stop() {
-      await Promise.all([http.close(), jobs.stop()]);
+      await Promise.all([closeHttpServer(http), jobs.stop()]);
       ports.mailer.close();
       ports.sms?.close();
-      await Promise.all([db.destroy(), jobPool.end(), relayPool.end()]);
+      await closePools();
     },
   };
 }

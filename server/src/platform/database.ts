@@ -35,8 +35,17 @@ export function openPool(
   connectionString: string,
   max: number,
   log: Pick<Logger, 'warn'>,
+  config: pg.PoolConfig = {},
 ): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 10_000,
+    // Without TCP probes, a connection that waits on an unreachable host never fails.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...config,
+  });
   const report = (error: Error): void => log.warn(`database connection lost: ${error.message}`);
   // The pool listens to idle clients only; an unheard error on a busy one would end the process.
   pool.on('connect', (client) => client.on('error', report));

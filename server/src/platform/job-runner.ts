@@ -1,25 +1,26 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 
+import { partition } from 'es-toolkit';
 import {
   Logger as WorkerLogger,
   run,
+  type Runner,
   type RunnerOptions,
   runOnce,
   type Task,
 } from 'graphile-worker';
-import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import { ProviderFault } from '../ports/provider-fault';
-import { type Job, queueing } from './jobs';
+import { hasUnfinishedJobs, sweepJobs } from './job-sweep';
+import type { Job } from './jobs';
 import type { Runtime } from './runtime';
 
-const SWEEP_EVERY_MS = 1000;
-const MOST_PER_SWEEP = 500;
-// Longer than any job runs. A lock this old belongs to a process that was killed.
-const ABANDONED_AFTER = sql`interval '60 seconds'`;
+const SWEEP_INTERVAL_MS = 1000;
+const DEADLINE_WORKER_COUNT = 4;
+const GENERAL_WORKER_COUNT = 10;
 
 const payloadSchema = z.object({ id: z.string() });
 
@@ -37,35 +38,6 @@ export function workerLogger(log: Logger): WorkerLogger {
   });
 }
 
-async function queueDueJobs({ db, now }: Runtime, jobs: Job[]): Promise<void> {
-  const searches = jobs.map(
-    (job) => sql`(
-      select ${sql.lit(job.name)} as name, due.id::text from ${job.due(db, now())} as due
-      where not exists (
-        select from graphile_worker.jobs as queued
-        where queued.key = ${sql.lit(`${job.name}:`)} || due.id
-          and (queued.locked_at is null or queued.locked_at > now() - ${ABANDONED_AFTER})
-      )
-      limit ${sql.lit(MOST_PER_SWEEP)}
-    )`,
-  );
-  await db.transaction().execute(async (sweep) => {
-    const turn = await sql<{ taken: boolean }>`
-      select pg_try_advisory_xact_lock(hashtext('rumfa sweep')) as taken`.execute(sweep);
-    if (turn.rows[0]?.taken) await queueing(sql.join(searches, sql` union all `)).execute(sweep);
-  });
-}
-
-/** Includes running jobs: graphile-worker deletes a finished job only after `runOnce` resolves. */
-async function hasUnfinishedJobs({ db }: Runtime): Promise<boolean> {
-  const { rows } = await sql`
-    select from graphile_worker.jobs
-    where locked_at > now() - ${ABANDONED_AFTER}
-      or (locked_at is null and run_at <= now() and attempts < max_attempts)
-    limit 1`.execute(db);
-  return rows.length > 0;
-}
-
 async function runJob(runtime: Runtime, job: Job, id: string): Promise<void> {
   try {
     await job.run(runtime, id);
@@ -75,44 +47,66 @@ async function runJob(runtime: Runtime, job: Job, id: string): Promise<void> {
   }
 }
 
-export function createJobRunner(runtime: Runtime, pgPool: pg.Pool, jobs: Job[]): JobRunner {
-  const tasks = jobs.map((job): [string, Task] => [
-    job.name,
-    (payload) => runJob(runtime, job, payloadSchema.parse(payload).id),
-  ]);
-  const options: RunnerOptions = {
-    pgPool,
-    taskList: Object.fromEntries(tasks),
-    concurrency: 10,
-    noHandleSignals: true,
-    logger: workerLogger(runtime.log),
-  };
-  const stopping = new AbortController();
-  let running: Promise<void> | undefined;
+/** Rejects if the first poll fails: graphile-worker caches that failure and would never run a job. */
+async function startWorkers(options: RunnerOptions): Promise<Runner> {
+  const runner = await run(options);
+  await new Promise((resolve, reject) => {
+    runner.events.once('job:start', resolve);
+    runner.events.once('worker:getJob:empty', resolve);
+    runner.events.once('worker:getJob:error', ({ error }) => reject(error));
+  });
+  return runner;
+}
 
-  async function keepSweeping(): Promise<void> {
-    while (!stopping.signal.aborted) {
-      await queueDueJobs(runtime, jobs).catch((error: unknown) =>
+export function createJobRunner(runtime: Runtime, pgPool: pg.Pool, jobs: Job[]): JobRunner {
+  const stopController = new AbortController();
+  let stopped: Promise<unknown> | undefined;
+
+  function createOptions(selectedJobs: Job[], concurrency: number): RunnerOptions {
+    const tasks = selectedJobs.map((job): [string, Task] => [
+      job.name,
+      (payload) => runJob(runtime, job, payloadSchema.parse(payload).id),
+    ]);
+    return {
+      pgPool,
+      taskList: Object.fromEntries(tasks),
+      concurrency,
+      noHandleSignals: true,
+      logger: workerLogger(runtime.log),
+    };
+  }
+
+  // Created once, because graphile-worker never evicts what it caches for an options object.
+  const catchUpOptions = createOptions(jobs, GENERAL_WORKER_COUNT);
+
+  async function sweepUntilStopped(): Promise<void> {
+    const { signal } = stopController;
+    while (!signal.aborted) {
+      await sweepJobs(runtime, jobs).catch((error: unknown) =>
         runtime.log.warn({ err: error }, 'the sweep for due jobs failed'),
       );
-      await pause(SWEEP_EVERY_MS, null, { signal: stopping.signal }).catch(() => null);
+      await delay(SWEEP_INTERVAL_MS, null, { signal }).catch(() => null);
     }
   }
 
   return {
     async start() {
-      const workers = await run(options);
-      running = keepSweeping().then(() => workers.stop());
+      const [deadlineJobs, generalJobs] = partition(jobs, (job) => job.isDeadline === true);
+      const runners = await Promise.all([
+        startWorkers(createOptions(deadlineJobs, DEADLINE_WORKER_COUNT)),
+        startWorkers(createOptions(generalJobs, GENERAL_WORKER_COUNT)),
+      ]);
+      stopped = sweepUntilStopped().then(() => Promise.all(runners.map((runner) => runner.stop())));
     },
     async catchUp() {
       do {
-        while (await hasUnfinishedJobs(runtime)) await runOnce(options);
-        await queueDueJobs(runtime, jobs);
+        while (await hasUnfinishedJobs(runtime)) await runOnce(catchUpOptions);
+        await sweepJobs(runtime, jobs);
       } while (await hasUnfinishedJobs(runtime));
     },
     async stop() {
-      stopping.abort();
-      await running;
+      stopController.abort();
+      await stopped;
     },
   };
 }

@@ -11,16 +11,22 @@ import type { Runtime, Tx } from './runtime';
  */
 export interface Job {
   name: string;
+  /** Runs the job on workers that no slow provider can occupy. It must use only the database. */
+  isDeadline?: boolean;
   /** Selects the `id` of each row whose time has come on the application's clock. */
   due(db: Database, now: Date): Expression<{ id: string }>;
   run(runtime: Runtime, id: string): Promise<unknown>;
 }
 
+/** Caps graphile-worker's delay of e^attempts seconds at 55 s. The sweep renews the last attempt. */
+export const MAX_JOB_ATTEMPTS = 4;
+
 /** Queues the `(name, id)` rows of `found`, one queue entry for each. */
 export function queueing(found: Expression<unknown>): RawBuilder<unknown> {
   return sql`
     select graphile_worker.add_job(
-      name, json_build_object('id', id), job_key => name || ':' || id
+      name, json_build_object('id', id), job_key => name || ':' || id,
+      max_attempts => ${sql.lit(MAX_JOB_ATTEMPTS)}
     ) from (${found}) as found`;
 }
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Job } from '../../platform/jobs';
 import { type Runtime, transact } from '../../platform/runtime';
 import { eraseBookingPersonalData } from '../bookings/erase-personal-data';
@@ -29,7 +31,13 @@ const ERASURE_STEPS = [
 ];
 
 async function eraseBusiness(runtime: Runtime, businessId: string): Promise<void> {
-  for (const runStep of ERASURE_STEPS) await transact(runtime, (tx) => runStep(tx, businessId));
+  for (const runStep of ERASURE_STEPS) {
+    await transact(runtime, async (tx) => {
+      // One statement rewrites every order of the business, however many there are.
+      await sql`set local statement_timeout = 0`.execute(tx.db);
+      await runStep(tx, businessId);
+    });
+  }
   await transact(runtime, (tx) => changeBusiness(tx, businessId, { eraseAt: null }));
 }
 

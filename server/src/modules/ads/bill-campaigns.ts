@@ -94,6 +94,7 @@ function selectDueBusinesses(db: Database, now: Date): Expression<{ id: string }
 /** Runs once for each business, so that its campaigns are charged in order. */
 export const billCampaignsJob: Job = {
   name: 'bill-campaigns',
+  isDeadline: true,
   due: selectDueBusinesses,
   run: (runtime, businessId) => transact(runtime, (tx) => billCampaigns(tx, businessId)),
 };

@@ -63,6 +63,7 @@ export async function confirmBooking(tx: Tx, booking: BookingRow, by: string): P
 
 export const expireRequestJob: Job = {
   name: 'expire-booking-request',
+  isDeadline: true,
   due: (db, now) =>
     db
       .selectFrom('bookings')

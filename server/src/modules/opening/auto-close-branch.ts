@@ -23,6 +23,7 @@ function selectBranchesToClose(
 
 export const autoCloseBranchJob: Job = {
   name: 'auto-close-branch',
+  isDeadline: true,
   due: selectBranchesToClose,
   run: (runtime, branchId) =>
     transact(runtime, async (tx) => {

@@ -15,6 +15,7 @@ export function hasLapsed(order: OrderRow, now: Date): boolean {
 
 export const lapseOrderJob: Job = {
   name: 'lapse-order',
+  isDeadline: true,
   due: (db, now) =>
     db
       .selectFrom('orders')

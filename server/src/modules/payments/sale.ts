@@ -51,6 +51,7 @@ export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Prom
 
 export const clearSaleJob: Job = {
   name: 'clear-sale',
+  isDeadline: true,
   due: (db, now) =>
     db
       .selectFrom('payments')
