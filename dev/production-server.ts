@@ -12,6 +12,8 @@ const HEALTH_POLL_INTERVAL_MS = 50;
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** The exit code, or the signal that ended the process. Null while it runs. */
+  getExitStatus(): number | NodeJS.Signals | null;
   /** Sends `signal` and waits for the process to exit. */
   stopProcess(signal?: NodeJS.Signals): Promise<void>;
 }
@@ -50,6 +52,7 @@ export async function startServerProcess({
   return {
     url,
     pid: Number(child.pid),
+    getExitStatus: () => child.exitCode ?? child.signalCode,
     async stopProcess(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;
