@@ -20,6 +20,9 @@ const HEADER_SEARCH_ROW_COUNT = 50;
 /** Bounds the work for one row, and the text that is searched for the header. */
 const MAX_ROW_CHARACTERS = 50_000;
 
+/** Bounds the time to parse empty rows, which `maxRowCount` does not count. */
+const MAX_LINE_COUNT = 50_000;
+
 export type CsvCell = string | number | null;
 type RowBatches = AsyncIterable<CsvCell[][]>;
 
@@ -63,6 +66,22 @@ function decodeUtf8(bytes: Uint8Array): string {
       'This file is not saved as UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”.',
     );
   }
+}
+
+/** Drops the lines after `MAX_LINE_COUNT`, which must be empty. A spreadsheet can save a million. */
+function truncateLines(text: string): string {
+  const lineBreakPattern = /\r\n?|\n/g;
+  for (let lineCount = 0; lineCount < MAX_LINE_COUNT; lineCount += 1) {
+    if (!lineBreakPattern.test(text)) return text;
+  }
+  const endOffset = lineBreakPattern.lastIndex;
+  if (/[^\s,;"]/.test(text.slice(endOffset))) {
+    throw refusal(
+      'too_large',
+      `This file has more than ${formatCount(MAX_LINE_COUNT)} lines. Delete its empty rows, or split it into smaller files.`,
+    );
+  }
+  return text.slice(0, endOffset);
 }
 
 /** Collapses whitespace, including non-breaking spaces, and reverses the formula escape. */
@@ -113,7 +132,7 @@ export function readCsvTable(
   bytes: Uint8Array,
   { isHeaderRow, maxRowCount }: TableOptions,
 ): { headers: string[]; rows: CsvRow[] } | null {
-  const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  const text = truncateLines(decodeUtf8(bytes)).replace(/\r\n?/g, '\n').trimEnd();
   const leadingText = text.slice(0, MAX_ROW_CHARACTERS);
   for (const delimiter of DELIMITERS) {
     const leadingRows = Papa.parse<string[]>(leadingText, {

@@ -27,6 +27,7 @@ test.each([
     'a title with commas above semicolons',
     'Menu, Lekki, March;;\n;;\nName;Price;Stock\nẸ̀wà àgọ̀yìn;2,500;1200\nZobo;800.50;',
   ],
+  ['a million empty rows at the end', CLEAN_FILE + '\r\n,,'.repeat(1_000_000)],
   ['a delimiter declaration', `sep=,\n${CLEAN_FILE}`],
   [
     'empty rows and mixed line endings',
@@ -98,6 +99,11 @@ test.each([
     'Row 2 has a quotation mark',
   ],
   ['an overlong row', Buffer.from(`Name,Price\n${'a'.repeat(50_000)},800`), 'Row 2 is too long'],
+  [
+    'a product after 50,000 lines',
+    Buffer.from(`Name,Price${'\n'.repeat(50_000)}Zobo,800`),
+    'more than 50,000 lines',
+  ],
   ['10,001 rows', Buffer.from(createLargeFile(10_001)), 'more than 10,000 rows'],
 ])('a file with %s is refused as a whole', (_case, bytes, expectedMessage) => {
   expect(() => parseImportFile(bytes)).toThrow(expectedMessage);
