@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MINUTES } from '@rumfa/contract/core/lagos-time';
 import { BYTES_PER_MEGABYTE, getThumbnailUrl } from '@rumfa/contract/media/schemas';
 import { uploadMedia } from '@rumfa/dev/actors/media';
+import { createNoiseImage } from '@rumfa/dev/noise-image';
 import { setMediaUses } from '@rumfa/server/modules/media/media-uses';
 import { signPrivateUrl } from '@rumfa/server/modules/media/signed-urls';
 import { transact } from '@rumfa/server/platform/runtime';
@@ -42,6 +43,13 @@ test('a large photo is downscaled', async () => {
 test('a photo gets a square thumbnail', async () => {
   const url = await uploadAsOwner(JPEG);
   expect(await fetchMetadata(getThumbnailUrl(url))).toMatchObject({ width: 216, height: 216 });
+});
+
+test('the thumbnail of a noisy photo is under 20 KB', async () => {
+  const url = await uploadAsOwner(await createNoiseImage(216).png().toBuffer());
+  const thumbnail = await (await fetch(stack.url + getThumbnailUrl(url))).blob();
+  expect(thumbnail.type).toBe('image/webp');
+  expect(thumbnail.size).toBeLessThan(20_000);
 });
 
 test('a sideways photo is stored upright', async () => {

@@ -9,6 +9,7 @@ import {
   mediaRefusal,
 } from '@rumfa/contract/media/schemas';
 import type { FastifyRequest } from 'fastify';
+import type { Sharp } from 'sharp';
 
 import type { Runtime } from '../../platform/runtime';
 import { receiveUpload } from '../../platform/uploads';
@@ -16,9 +17,19 @@ import { allocateMediaUrl, getMediaPath } from './media-files';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_EDGE_PIXELS = 216;
+const MAX_THUMBNAIL_BYTES = 20_000;
 
 function rejectUnreadablePhoto(): never {
   throw mediaRefusal('unsupported_media', 'That file is not a whole JPEG, PNG or WebP photo.');
+}
+
+/** A grainy photo exceeds `MAX_THUMBNAIL_BYTES` at the usual quality. Pure noise fits at the lower one. */
+async function encodeThumbnail(photo: Sharp): Promise<Buffer> {
+  const image = photo.resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS);
+  const thumbnail = await image.webp({ quality: 60 }).toBuffer();
+  return thumbnail.length < MAX_THUMBNAIL_BYTES
+    ? thumbnail
+    : image.webp({ quality: 15 }).toBuffer();
 }
 
 /** Re-encoding applies the EXIF orientation and drops all metadata, including the GPS position. */
@@ -44,11 +55,7 @@ async function encodePhoto(sourcePath: string): Promise<{ photo: Buffer; thumbna
     .jpeg({ quality: 78, progressive: true })
     .toBuffer()
     .catch(rejectUnreadablePhoto);
-  const thumbnail = await sharp(photo)
-    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS)
-    .webp({ quality: 60 })
-    .toBuffer();
-  return { photo, thumbnail };
+  return { photo, thumbnail: await encodeThumbnail(sharp(photo)) };
 }
 
 /** Stores the photo in a multipart `request`, with its thumbnail, and returns its URL. */
