@@ -12,7 +12,7 @@ create table staged_item_sales (
 );
 create index on staged_item_sales (sold_at);
 
--- One row for each item in each Lagos day, week and month, so a report reads one row an item.
+-- One row for each item in each Lagos day, week and month.
 create table item_sales (
   business_id uuid not null,
   period text not null check (period in ('day', 'week', 'month')),
@@ -27,6 +27,7 @@ create table item_sales (
   last_sold_at timestamptz not null,
   primary key (business_id, period, period_start, branch_id, item_id, kind)
 );
+create index on item_sales (branch_id, period, period_start, amount_kobo desc, name);
 
 create function stage_order_items() returns trigger language plpgsql as $$
 begin

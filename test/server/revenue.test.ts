@@ -10,6 +10,7 @@ import { addService, completeBooking, placePaidBooking } from '@rumfa/dev/actors
 import { payCollection, requestCounterPayment } from '@rumfa/dev/actors/collections';
 import { type Merchant, openForOrders } from '@rumfa/dev/actors/merchant';
 import { DELIVERY_TO_IKATE, serveOrder } from '@rumfa/dev/actors/orders';
+import { addProduct, usualLine } from '@rumfa/dev/actors/products';
 import { addBranch } from '@rumfa/dev/actors/profile';
 import { lockPayment } from '@rumfa/server/modules/payments/payment-rows';
 import { postToSale } from '@rumfa/server/modules/payments/sale';
@@ -230,6 +231,22 @@ describe('best sellers', () => {
     }
     expect((await readReport(shop, period)).bestSellers).toMatchObject([
       { quantity: expectedQuantity },
+    ]);
+  });
+
+  test('include an item that a staged sale lifts into the top ten', async () => {
+    const shop = await openShop(stack, { priceKobo: 300_000 });
+    const lines = [usualLine(shop.product)];
+    for (let index = 0; index < 10; index += 1)
+      lines.push(usualLine(await addProduct(shop, { name: `Dish ${index}`, priceKobo: 400_000 })));
+    await serveOrder(shop, (await shop.paidOrder({ lines })).id);
+    await stack.passTime(1);
+    await serveOrder(shop, (await shop.paidOrder()).id);
+
+    const { bestSellers } = await readReport(shop, 'day');
+    expect(bestSellers.map(({ amountKobo }) => amountKobo)).toEqual([
+      600_000,
+      ...Array(9).fill(400_000),
     ]);
   });
 
