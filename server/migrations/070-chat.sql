@@ -25,11 +25,11 @@ create table chat_messages (
   thread_id uuid not null references chat_threads on delete cascade,
   sequence integer not null,
   sender text not null check (sender in ('customer', 'branch')),
-  author_id uuid references users on delete set null,
+  -- No foreign key, so that deleting a user does not rewrite every message that they sent.
+  author_id uuid,
   text text not null check (char_length(text) <= 2000),
   image_url text,
   created_at timestamptz not null,
   unique (thread_id, sequence),
   check (text <> '' or image_url is not null)
 );
-create index on chat_messages (author_id) where author_id is not null;

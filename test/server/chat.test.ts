@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountDeletionEndpoints } from '@rumfa/contract/account-deletion/endpoints';
 import { chatEndpoints } from '@rumfa/contract/chat/endpoints';
 import { customerChatEndpoints } from '@rumfa/contract/chat/marketplace-endpoints';
 import { MARKETPLACE_NAMESPACE } from '@rumfa/contract/core/events';
@@ -431,4 +432,14 @@ describe('photos', () => {
       code: 'invalid_input',
     });
   });
+});
+
+test("a deleted member's message stays, without their name", async () => {
+  const { owner, key } = await createChat();
+  const member = await newMember(stack, owner, 'staff');
+  await sendBranchMessage(member, key.threadId, { text: 'Until ten.' });
+  await member.call(accountDeletionEndpoints.accountDelete, { body: { forfeitKobo: 0 } });
+
+  const [newestMessage] = await listMessages(owner, key);
+  expect(newestMessage).toMatchObject({ text: 'Until ten.', authorName: null });
 });
