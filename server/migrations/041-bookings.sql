@@ -16,7 +16,6 @@ create table bookings (
   customer_id text,
   customer_name text not null,
   customer_phone text,
-  search_text text not null,
   note text,
   start timestamptz not null,
   "end" timestamptz not null,
@@ -51,11 +50,22 @@ create table bookings (
 );
 create index on bookings (branch_id, tab, start, id);
 create index on bookings using gist (branch_id, tstzrange(start, occupied_until));
-create index on bookings using gin (branch_id, search_text gin_trgm_ops);
-create index on bookings (business_id) where tab <> 'done';
+create index on bookings using gist (branch_id, tstzrange(start, occupied_until)) where tab <> 'done';
+create index on bookings (branch_id, start, id) where status not in ('declined', 'cancelled');
 create index on bookings (respond_by) where status = 'pending';
 create unique index on bookings (branch_id, lower(room_number))
   where tab = 'confirmed' and room_number is not null;
+
+-- A search reads one page of this index, however many bookings match.
+create table booking_search_terms (
+  branch_id uuid not null,
+  term text collate "C" not null,
+  -- Counts down, so that one ascending scan lists a customer's newest booking first.
+  sequence bigint generated always as identity (increment by -1),
+  previous_term text collate "C" not null,
+  booking_id uuid not null,
+  primary key (branch_id, term, sequence)
+);
 
 create table time_blocks (
   id uuid primary key,

@@ -43,7 +43,9 @@ export const bookingEndpoints = defineEndpoints({
       tab: bookingTabSchema,
       search: text(120)
         .optional()
-        .describe("Part of the customer's name or phone number. It searches every tab"),
+        .describe(
+          "The start of the customer's name, surname or phone number. It searches every tab",
+        ),
     }),
     response: pageOf(bookingSummarySchema),
   },

@@ -20,7 +20,7 @@ async function listBranchObligations(reader: Reader, branch: BranchRow): Promise
   const orderCounts = await countActiveOrders(reader, branch.id);
   return [
     { kind: 'orders', branch, quantity: sum(Object.values(orderCounts)) },
-    { kind: 'bookings', branch, quantity: await countUpcomingBookings(reader, scope) },
+    { kind: 'bookings', branch, quantity: await countUpcomingBookings(reader, branch.id) },
     { kind: 'refunds', branch, quantity: await countRefundsInProgress(reader, scope) },
     { kind: 'ads', branch, quantity: await countUnsettledCampaigns(reader, scope) },
   ];

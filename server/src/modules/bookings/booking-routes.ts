@@ -1,5 +1,6 @@
 import { bookingEndpoints as endpoints } from '@rumfa/contract/bookings/endpoints';
 import { getPayPath } from '@rumfa/contract/public-pages/paths';
+import { notFound } from '@rumfa/contract/core/refusal';
 
 import { changeRoute, type Route, route } from '../../platform/routes';
 import { type Reader, transact, type Tx } from '../../platform/runtime';
@@ -24,6 +25,7 @@ import {
 } from './queries';
 import { confirmBooking } from './requests';
 import { lockSchedule } from './schedule';
+import { searchBookings } from './search-bookings';
 import { checkInGuest, extendStay } from './stays';
 import { readBookingSummary } from './summary';
 import type { BookingRow } from './tables';
@@ -52,12 +54,20 @@ async function runScheduleAction(
   return runAction(tx, key, action);
 }
 
+/** A booking that staff entered has no marketplace customer, so the marketplace API must not find it. */
+function requireCustomerBooking<Booking extends BookingRow>(booking: Booking): Booking {
+  if (booking.customerId === null) throw notFound('booking');
+  return booking;
+}
+
 export const bookingRoutes: Route[] = [
   route(endpoints.bookingSummary, ({ params }, runtime) =>
     readBookingSummary(runtime, params.branchId),
   ),
   route(endpoints.bookingList, ({ params, query }, runtime) =>
-    listBookings(runtime, params.branchId, query),
+    query.search
+      ? searchBookings(runtime, params.branchId, query.search, query)
+      : listBookings(runtime, params.branchId, query),
   ),
   route(endpoints.bookingDetail, ({ params }, runtime) => readBookingDetail(runtime, params)),
   changeRoute(endpoints.bookingCreate, async ({ caller, body }, tx) => {
@@ -117,10 +127,10 @@ export const bookingRoutes: Route[] = [
     await createCustomerBooking(tx, body);
     return readBookingDetail(tx, { bookingId: body.id });
   }),
-  route(endpoints.customerBookingDetail, ({ params }, runtime) =>
-    readBookingDetail(runtime, params),
+  route(endpoints.customerBookingDetail, async ({ params }, runtime) =>
+    requireCustomerBooking(await readBookingDetail(runtime, params)),
   ),
   changeRoute(endpoints.customerBookingCancel, ({ params }, tx) =>
-    runAction(tx, params, (booking) => cancelAsCustomer(tx, booking)),
+    runAction(tx, params, (booking) => cancelAsCustomer(tx, requireCustomerBooking(booking))),
   ),
 ];

@@ -4,10 +4,8 @@ import {
   type NewCustomerBooking,
   type NewStaffBooking,
 } from '@rumfa/contract/bookings/schemas';
-import { formatPhone } from '@rumfa/contract/core/contact';
 import { lagosDate, lagosInstant, lagosTime } from '@rumfa/contract/core/lagos-time';
 import { idTaken } from '@rumfa/contract/core/refusal';
-import { foldForSearch } from '@rumfa/contract/core/words';
 import { calculatePrice, isNightly } from '@rumfa/contract/services/pricing';
 import type { Service } from '@rumfa/contract/services/schemas';
 
@@ -21,6 +19,7 @@ import { findBooking } from './queries';
 import { submitRequest } from './requests';
 import { type Reservation, reserveSlot, reserveStay } from './reservations';
 import { lockSchedule, resolveDuration } from './schedule';
+import { insertSearchTerms } from './search-bookings';
 import type { BookingRow } from './tables';
 import { publishBookingUpdate } from './update-booking';
 
@@ -60,15 +59,6 @@ function reserveCapacity(
   });
 }
 
-/** Includes the phone number as E.164 and in national form, with and without spaces. */
-function buildSearchText({ customerName, customerPhone }: NewBookingRow): string {
-  if (!customerPhone) return foldForSearch(customerName);
-  const formattedPhone = formatPhone(customerPhone);
-  return foldForSearch(
-    [customerName, customerPhone, formattedPhone, formattedPhone.replaceAll(' ', '')].join(' '),
-  );
-}
-
 async function insertBooking(
   tx: Tx,
   service: Service,
@@ -86,13 +76,13 @@ async function insertBooking(
       rateKobo: service.priceKobo,
       cancelWindowHr: service.cancelWindowHr,
       priceKobo: calculatePrice(service, row),
-      searchText: buildSearchText(row),
       timeline: json([{ at: tx.now.toISOString(), ...entry }]),
       createdAt: tx.now,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirstOrThrow(idTaken);
+  await insertSearchTerms(tx, booking);
   publishBookingUpdate(tx, booking);
   return booking;
 }

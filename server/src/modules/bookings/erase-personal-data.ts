@@ -11,13 +11,13 @@ export async function eraseBookingPersonalData(tx: Tx, businessId: string): Prom
       customerId: null,
       customerName: '',
       customerPhone: null,
-      searchText: '',
       note: null,
       endReason: null,
       timeline: json([]),
     })
     .where('branchId', 'in', branchIds)
     .execute();
+  await tx.db.deleteFrom('bookingSearchTerms').where('branchId', 'in', branchIds).execute();
   await tx.db.deleteFrom('timeBlocks').where('branchId', 'in', branchIds).execute();
   await eraseResourceNames(tx, businessId);
 }

@@ -4,11 +4,10 @@ import { id, instant } from '@rumfa/contract/core/fields';
 import { lagosInstant, type TimeRange } from '@rumfa/contract/core/lagos-time';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
-import { foldForSearch } from '@rumfa/contract/core/words';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
-import { contains, type Tables } from '../../platform/database';
-import { paginate } from '../../platform/paging';
+import type { Tables } from '../../platform/database';
+import { type PageOrder, paginate } from '../../platform/paging';
 import type { Reader, Runtime, Tx } from '../../platform/runtime';
 import type { BookingRow } from './tables';
 
@@ -22,6 +21,9 @@ export type BookingView = BookingRow & { resourceName: string | null };
 type BookingQuery = SelectQueryBuilder<Tables, 'bookings', BookingView>;
 
 export const BY_START = { start: instant, id };
+
+/** Matches the predicate of the partial index on (branch_id, start, id). */
+export const IS_ON_CALENDAR = sql<boolean>`status not in ('declined', 'cancelled')`;
 
 export function selectBookings({ db }: Reader): BookingQuery {
   return db
@@ -63,49 +65,59 @@ export function lockBooking(tx: Tx, key: BookingKey): Promise<BookingRow> {
 export function listBookings(
   reader: Reader,
   branchId: string,
-  query: PageQuery & { tab: BookingTab; search?: string },
+  query: PageQuery & { tab: BookingTab },
 ): Promise<Paged<BookingView>> {
   const bookings = selectBookings(reader).where('branchId', '=', branchId);
-  if (query.search) {
-    return paginate(bookings.where(contains('searchText', foldForSearch(query.search))), query, {
-      by: BY_START,
-      direction: 'desc',
-    });
-  }
   return paginate(bookings.where('tab', '=', query.tab), query, {
     by: BY_START,
     direction: query.tab === 'done' ? 'desc' : 'asc',
   });
 }
 
-export function listCalendarBookings(
+/** Selects the ids first, because sorting every booking in the period would cost more than a page. */
+export async function listCalendarBookings(
   runtime: Runtime,
   branchId: string,
   query: PageQuery & DateRange,
 ): Promise<Paged<BookingView>> {
   const period = { start: lagosInstant(query.from), end: lagosInstant(query.to) };
-  const now = runtime.now();
-  const conditions = [matchOverlap(period)];
+  const order: PageOrder = { by: BY_START, direction: 'asc' };
+  const branchBookings = runtime.db
+    .selectFrom('bookings')
+    .select(['id', 'start'])
+    .where('branchId', '=', branchId);
+
+  const startingBookings = branchBookings
+    .where(IS_ON_CALENDAR)
+    .where('start', '>=', period.start)
+    .where('start', '<', period.end);
+  const ongoingConditions = [
+    sql<boolean>`tstzrange(start, occupied_until) @> ${period.start}::timestamptz`,
+  ];
   // A guest who stays past the check-out date is still in the room today.
+  const now = runtime.now();
   if (period.start <= now && now < period.end)
-    conditions.push(sql`(tab = 'confirmed' and room_number is not null)`);
+    ongoingConditions.push(sql`(tab = 'confirmed' and room_number is not null)`);
+
+  const [startingPage, ongoingBookings] = await Promise.all([
+    // The extra row tells the final page whether another follows.
+    paginate(startingBookings, { ...query, limit: query.limit + 1 }, order),
+    branchBookings.where((eb) => eb.or(ongoingConditions)).execute(),
+  ]);
+  const bookingIds = [...ongoingBookings, ...startingPage.items].map((booking) => booking.id);
   const bookings = selectBookings(runtime)
-    .where('branchId', '=', branchId)
-    .where('status', 'not in', ['declined', 'cancelled'])
-    .where((eb) => eb.or(conditions));
-  return paginate(bookings, query, { by: BY_START, direction: 'asc' });
+    .where(IS_ON_CALENDAR)
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(bookingIds))));
+  return paginate(bookings, query, order);
 }
 
 /** Counts pending, confirmed and rescheduled bookings, including past ones that nobody completed. */
-export async function countUpcomingBookings(
-  { db }: Reader,
-  { businessId, branchId }: { businessId: string; branchId?: string },
-): Promise<number> {
-  let bookings = db
+export async function countUpcomingBookings({ db }: Reader, branchId: string): Promise<number> {
+  const { count } = await db
     .selectFrom('bookings')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('businessId', '=', businessId)
-    .where('tab', '<>', sql.lit('done'));
-  if (branchId) bookings = bookings.where('branchId', '=', branchId);
-  return (await bookings.executeTakeFirstOrThrow()).count;
+    .where('branchId', '=', branchId)
+    .where('tab', '<>', sql.lit('done'))
+    .executeTakeFirstOrThrow();
+  return count;
 }

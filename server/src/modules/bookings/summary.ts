@@ -1,10 +1,10 @@
 import type { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
-import { bookingTabSchema } from '@rumfa/contract/bookings/status';
 import type { AnswerOf } from '@rumfa/contract/core/endpoint';
 import { lagosDate, lagosInstant, shiftDate } from '@rumfa/contract/core/lagos-time';
 
 import type { Runtime } from '../../platform/runtime';
 import { selectServices } from '../services/queries';
+import { IS_ON_CALENDAR } from './queries';
 
 type Summary = AnswerOf<typeof bookingEndpoints.bookingSummary>;
 
@@ -18,11 +18,9 @@ export function readBookingSummary(runtime: Runtime, branchId: string): Promise<
   return runtime.db
     .selectNoFrom((eb) => [
       bookingCount
-        // Naming every tab lets the (branch_id, tab, start) index serve the range.
-        .where('tab', 'in', bookingTabSchema.options)
         .where('start', '>=', lagosInstant(today))
         .where('start', '<', lagosInstant(shiftDate(today, 1)))
-        .where('status', 'not in', ['declined', 'cancelled'])
+        .where(IS_ON_CALENDAR)
         .as('todayCount'),
       bookingCount
         .where('tab', '=', 'requests')

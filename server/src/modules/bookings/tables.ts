@@ -5,6 +5,7 @@ import type { PricingType } from '@rumfa/contract/services/schemas';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 import type { Json, Tables } from '../../platform/database';
+import type { SearchTerm } from '../../platform/search-terms';
 
 declare module '../../platform/database' {
   interface Tables {
@@ -22,7 +23,6 @@ declare module '../../platform/database' {
       customerId: string | null;
       customerName: string;
       customerPhone: string | null;
-      searchText: string;
       note: string | null;
       start: Date;
       end: Date;
@@ -41,6 +41,11 @@ declare module '../../platform/database' {
       timeline: Json<TimelineEntry[]>;
       createdAt: Date;
       tab: GeneratedAlways<BookingTab>;
+    };
+    bookingSearchTerms: SearchTerm & {
+      branchId: string;
+      sequence: GeneratedAlways<number>;
+      bookingId: string;
     };
     timeBlocks: BlockScope & { id: string; branchId: string; reason: string };
   }

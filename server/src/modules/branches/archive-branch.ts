@@ -14,10 +14,10 @@ import { countActiveOrders } from '../orders/queries';
 
 export async function requireNoOutstandingWork(
   tx: Tx,
-  { id: branchId, businessId, name }: BranchRow,
+  { id: branchId, name }: BranchRow,
 ): Promise<void> {
   const orderCount = sum(Object.values(await countActiveOrders(tx, branchId)));
-  const bookingCount = await countUpcomingBookings(tx, { businessId, branchId });
+  const bookingCount = await countUpcomingBookings(tx, branchId);
   const outstandingWork = compact([
     orderCount > 0 && countOf(orderCount, 'active order'),
     bookingCount > 0 && countOf(bookingCount, 'open booking'),

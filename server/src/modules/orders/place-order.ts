@@ -7,11 +7,11 @@ import { sql } from 'kysely';
 import { tellBranch } from '../../platform/announce';
 import { json } from '../../platform/database';
 import { type Runtime, transact, type Tx } from '../../platform/runtime';
+import { buildSearchTerms } from '../../platform/search-terms';
 import { holdBranch } from '../businesses/change-branch';
 import { requestPayment } from '../payments/payment-rows';
 import { priceLines } from '../products/price-lines';
 import { findOrder } from './queries';
-import { buildSearchTerms } from './search-terms';
 import type { OrderRow } from './tables';
 
 const FIRST_NUMBER = 1001;

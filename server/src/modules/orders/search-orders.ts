@@ -4,11 +4,10 @@ import { z } from 'zod';
 
 import { paginate } from '../../platform/paging';
 import type { Reader } from '../../platform/runtime';
+import { matchSearchTerm, normalizeSearchText } from '../../platform/search-terms';
 import { type OrderSummaryRow, SUMMARY_COLUMNS } from './queries';
-import { normalizeSearchText } from './search-terms';
 
 const ORDER_NUMBER = /^\d{1,9}$/;
-const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Returns the order with that number, or else each matching customer's orders, newest first. */
 export async function searchOrders(
@@ -31,9 +30,7 @@ export async function searchOrders(
     .innerJoin('orderSearchTerms as terms', 'terms.orderId', 'orders.id')
     .select(['term', 'negatedNumber'])
     .where('terms.branchId', '=', branchId)
-    .where('term', '>=', prefix)
-    .where('term', '<', prefix + LAST_CODE_POINT)
-    .where('previousTerm', '<', prefix);
+    .where(matchSearchTerm(prefix));
   return paginate(matches, query, {
     by: { term: text(400), negatedNumber: z.int32() },
     direction: 'asc',

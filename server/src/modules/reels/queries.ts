@@ -2,7 +2,7 @@ import { id, instant } from '@rumfa/contract/core/fields';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
 import type { CatalogueItem, CatalogueRef } from '@rumfa/contract/reels/schemas';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Tables } from '../../platform/database';
 import { mapPage, type PageOrder, paginate } from '../../platform/paging';
@@ -64,7 +64,7 @@ function selectBranchReels(
     .selectFrom('reels')
     .selectAll()
     .where('branchId', '=', branchId)
-    .where('status', '<>', 'removed');
+    .where('status', '<>', sql.lit('removed'));
 }
 
 export function listReels(

@@ -1,10 +1,12 @@
 import { foldForSearch } from '@rumfa/contract/core/words';
+import { type RawBuilder, sql } from 'kysely';
 
 const NUMERIC_SEARCH = /^[#+]?[\d\s()-]+$/;
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 export interface SearchTerm {
   term: string;
-  /** The order's preceding term in sort order. A search that matches both lists the order once. */
+  /** The record's preceding term in sort order. A search that matches both lists the record once. */
   previousTerm: string;
 }
 
@@ -22,4 +24,9 @@ export function buildSearchTerms({ name, phone }: { name: string; phone?: string
     ...new Set(phone ? [...nameSuffixes, normalizeSearchText(phone)] : nameSuffixes),
   ].sort();
   return terms.map((term, index) => ({ term, previousTerm: terms[index - 1] ?? '' }));
+}
+
+/** Matches, for each record, the first of its terms that starts with `prefix`. */
+export function matchSearchTerm(prefix: string): RawBuilder<boolean> {
+  return sql`(term >= ${prefix} and term < ${prefix + LAST_CODE_POINT} and previous_term < ${prefix})`;
 }
