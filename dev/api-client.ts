@@ -17,12 +17,17 @@ export async function readResponse(response: Response): Promise<unknown> {
 }
 
 /** Calls contract endpoints over HTTP. */
-export function apiClient(baseUrl: string, token: string | null = null): Call {
+export function apiClient(
+  baseUrl: string,
+  token: string | null = null,
+  extraHeaders: Record<string, string> = {},
+): Call {
   return async <E extends Endpoint>(endpoint: E, input: InputOf<E>) => {
-    const response = await fetch(
-      baseUrl + pathFor(endpoint, input),
-      requestFor(endpoint, input, token),
-    );
+    const request = requestFor(endpoint, input, token);
+    const response = await fetch(baseUrl + pathFor(endpoint, input), {
+      ...request,
+      headers: { ...request.headers, ...extraHeaders },
+    });
     return (await readResponse(response)) as AnswerOf<E>;
   };
 }

@@ -24,18 +24,18 @@ export interface Merchant extends Person {
 
 /** Signs in as anyone does: asks for a code and reads it from the mail or SMS stand-in. */
 export async function signIn(
-  { url, inbox }: { url: string; inbox: Inbox },
+  { url, inbox, headers }: { url: string; inbox: Inbox; headers?: Record<string, string> },
   typed: Contact,
   name?: string,
 ): Promise<Person> {
   const contact = contactSchema.parse(typed);
-  const stranger = apiClient(url);
+  const stranger = apiClient(url, null, headers);
   const { challengeId } = await stranger(identityEndpoints.codeRequest, { body: typed });
   const code = inbox.latestCode(addressOf(contact));
   const { token, user } = await stranger(identityEndpoints.codeVerify, {
     body: { challengeId, code },
   });
-  const call = apiClient(url, token);
+  const call = apiClient(url, token, headers);
   if (name) await call(identityEndpoints.userRename, { body: { name } });
   return { userId: user.id, contact, token, call };
 }
