@@ -34,7 +34,8 @@ export function advanceTimers(milliseconds: number) {
 
 /** Mounts the real routes at `url` on fake timers. Rendering again with the same ports is a restart. */
 export async function renderApp(url: string, ports, { isSignedIn = true } = {}) {
-  jest.useFakeTimers({ now: NOW });
+  // The store keeps the queueMicrotask that it finds, and renderRouter replaces the fake clock.
+  jest.useFakeTimers({ now: NOW, doNotFake: ['queueMicrotask'] });
   const { store, persistor } = createAppStore(ports);
   await jest.advanceTimersByTimeAsync(0);
   if (isSignedIn && !store.getState().session.token)
