@@ -33,17 +33,17 @@ export function advanceTimers(milliseconds: number) {
 }
 
 /** Mounts the real routes at `url` on fake timers. Rendering again with the same ports is a restart. */
-export async function renderApp(url: string, ports, { isSignedIn = true } = {}) {
+export async function renderApp(url: string, ports, { isSignedIn = true, session = { token: 'session-token', userId: ACCOUNT.user.id }, now = NOW } = {}) {
   // The store keeps the queueMicrotask that it finds, and renderRouter replaces the fake clock.
-  jest.useFakeTimers({ now: NOW, doNotFake: ['queueMicrotask'] });
+  jest.useFakeTimers({ now, doNotFake: ['queueMicrotask'] });
   const { store, persistor } = createAppStore(ports);
   await jest.advanceTimersByTimeAsync(0);
   if (isSignedIn && !store.getState().session.token)
-    store.dispatch(startSession({ token: 'session-token', userId: ACCOUNT.user.id }));
+    store.dispatch(startSession({ token: session.token, userId: session.userId }));
 
   // renderRouter reinstalls the fake timers, which would drop a pending write.
   await jest.advanceTimersByTimeAsync(2000);
-  jest.setSystemTime(NOW);
+  jest.setSystemTime(now);
   const view = renderRouter('mobile/app', {
     initialUrl: url,
     wrapper: ({ children }) => (
