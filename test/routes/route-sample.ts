@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { lagosDate, lagosInstant, shiftDate } from '@rumfa/contract/core/lagos-time';
 import { deliveryEndpoints } from '@rumfa/contract/deliveries/endpoints';
 import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
+import { refundEndpoints } from '@rumfa/contract/refunds/endpoints';
 import { addCampaign } from '@rumfa/dev/actors/ads';
-import { fetchPageUrl, payOnPage, requestCounterPayment } from '@rumfa/dev/actors/collections';
+import { fetchPageUrl, payCollection, payOnPage, requestCounterPayment } from '@rumfa/dev/actors/collections';
 import { type Merchant, signIn } from '@rumfa/dev/actors/merchant';
 import { apiClient } from '@rumfa/dev/api-client';
 import { addSampleData } from '@rumfa/dev/sample/add-sample-data';
@@ -39,6 +42,13 @@ async function createSessions({ stack, restaurant, salon, stall }: World): Promi
   };
 }
 
+/** The sample stories make no refund, which would leave its list empty. */
+async function addRefund(merchant: Merchant) {
+  const collection = await requestCounterPayment(merchant, { amountKobo: 450_000, payerName: 'Chioma Nwosu' });
+  await payCollection(collection);
+  await merchant.call(refundEndpoints.refundCreate, { branchId: merchant.branchId, paymentRef: collection.paymentRef, body: { id: randomUUID(), amountKobo: 100_000, reason: 'Charged for a drink twice' } });
+}
+
 /** Returns a value for each dynamic segment. A route with a new parameter needs an entry here. */
 async function findParameters({ stack, restaurant, salon, stall }: World): Promise<Record<string, string>> {
   const { db } = stack.server.runtime;
@@ -68,6 +78,7 @@ async function createSpecialPaths({ stack, restaurant }: World, productId: strin
   return {
     '/auth/code': `/auth/code?challengeId=${challengeId}&recipient=${encodeURIComponent(recipient)}`,
     '/ads/[campaignId]/edit': `/ads/${draft.id}/edit`,
+    '/orders': '/orders?tab=preparing',
     '/+not-found': '/no-such-page',
   };
 }
@@ -98,6 +109,7 @@ async function findPublicUrls({ marketplace, restaurant, salon }: World, orderId
 export async function createRouteSample(stack: Stack, historyDays = 3): Promise<RouteSample & { world: World }> {
   stack.clock.set(SAMPLE_TIME);
   const world = await addSampleData(stack, historyDays);
+  await addRefund(world.restaurant);
   const parameters = await findParameters(world);
   return {
     world,

@@ -72,15 +72,35 @@ async function renderRoute(url: string, role: Role) {
   return ports;
 }
 
-test('tapping a bar shows its value', async () => {
+/** The seven columns are 40 wide, and the first starts at 44. */
+async function renderChart() {
   await renderRoute('/revenue', 'manager');
-  fireEvent(await screen.findByLabelText('Gross by day'), 'layout', {
-    nativeEvent: { layout: { width: 320 } },
-  });
-  await pressControl('Mon 1 Mar: ₦476,000.00');
+  const chart = await screen.findByRole('adjustable', { name: 'Gross by day' });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 328 } } });
+  return chart;
+}
 
-  // Screen readers get the value from the bar's label, so the tooltip is hidden from them.
+test('a tap on the axis shows the value of the first bar', async () => {
+  fireEvent(await renderChart(), 'responderGrant', { nativeEvent: { locationX: 5 } });
+
+  // Screen readers get the value from the slider, so the tooltip is hidden from them.
   expect(screen.getByText('₦476,000.00', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a drag across the chart selects the nearest bar', async () => {
+  const chart = await renderChart();
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 50 } });
+  fireEvent(chart, 'responderMove', { nativeEvent: { locationX: 86 } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /^Tue 2 Mar/ });
+});
+
+test('a screen reader steps to the next bar', async () => {
+  const chart = await renderChart();
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 50 } });
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /^Tue 2 Mar/ });
 });
 
 test('a manager is offered no choice of branch', async () => {

@@ -58,7 +58,6 @@ export function CodeForm({ initialChallengeId, isSubmitting, onSubmit }: CodeFor
       <CodeEntry value={code} error={errorMessage} onChange={changeCode} />
       <Button
         label="Continue"
-        fill="dark"
         disabled={code.length < CODE_LENGTH}
         isLoading={isSubmitting}
         onPress={() => onSubmit({ challengeId, code }, showError)}

@@ -39,7 +39,7 @@ export function AmountRow({
       <IconDisc icon={icon} tone={tone} size={40} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading" numberOfLines={1}>{title}</Text>
           <Text variant="heading" color={amountColor}>
             {amount}
           </Text>

@@ -1,6 +1,6 @@
 import { formatCompactNumber } from '@rumfa/contract/core/compact-numbers';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES } from '@/constants/theme';
@@ -18,6 +18,7 @@ const CHART_HEIGHT = PLOT_BOTTOM + 26;
 const MAX_BAR_WIDTH = 28;
 const MIN_BAR_HEIGHT = 3;
 const MAX_AXIS_LABELS = 7;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const AXIS_FONT = { fontFamily: FONT_FAMILIES.regular, fontSize: 11, fill: COLORS['ink-quiet'] };
 
 export interface ChartBar {
@@ -98,7 +99,10 @@ function Plot({ bars, width, selectedIndex, formatTick }: PlotProps): ReactNode 
   );
 }
 
-/** Shows the value of the tapped bar. Until a tap, the last bar above zero is selected. */
+/**
+ * A tap or drag anywhere selects the nearest bar and shows its value. Until then, the last bar above
+ * zero is selected. Screen readers step through the bars as they do through a slider.
+ */
 export function BarChart({
   label,
   bars,
@@ -107,10 +111,10 @@ export function BarChart({
 }: BarChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const [tooltipWidth, setTooltipWidth] = useState(0);
-  const [tappedLabel, setTappedLabel] = useState<string>();
+  const [selectedLabel, setSelectedLabel] = useState<string>();
 
   const selectedBar =
-    bars.find((bar) => bar.label === tappedLabel) ?? bars.findLast(({ value }) => value > 0);
+    bars.find((bar) => bar.label === selectedLabel) ?? bars.findLast(({ value }) => value > 0);
   const selectedIndex = bars.findIndex((bar) => bar === selectedBar);
   const selectedCenter = getColumnCenter(getColumnWidth(width, bars.length), selectedIndex);
   const tooltipLeft = Math.max(
@@ -118,12 +122,16 @@ export function BarChart({
     Math.min(selectedCenter - tooltipWidth / 2, width - tooltipWidth),
   );
 
+  function selectBar(index: number): void {
+    setSelectedLabel(bars[Math.max(0, Math.min(index, bars.length - 1))]?.label);
+  }
+
+  function selectNearestBar({ nativeEvent }: GestureResponderEvent): void {
+    selectBar(Math.floor((nativeEvent.locationX - Y_AXIS_WIDTH) / getColumnWidth(width, bars.length)));
+  }
+
   return (
-    <View
-      role="group"
-      aria-label={label}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View>
       <View aria-hidden className="min-h-[32px] items-start">
         {selectedBar && (
           <View
@@ -136,27 +144,29 @@ export function BarChart({
           </View>
         )}
       </View>
-      <View style={{ height: CHART_HEIGHT }}>
-        <View aria-hidden>
-          {width > 0 && (
-            <Plot bars={bars} width={width} selectedIndex={selectedIndex} formatTick={formatTick} />
-          )}
-        </View>
-        <View
-          className="absolute inset-y-0 flex-row"
-          style={{ left: Y_AXIS_WIDTH, right: PLOT_RIGHT_MARGIN }}
-        >
-          {bars.map((bar) => (
-            <Pressable
-              key={bar.label}
-              role="button"
-              aria-label={`${bar.label}: ${formatValue(bar.value)}`}
-              onPress={() => setTappedLabel(bar.label)}
-              className="flex-1 rounded-12 active:bg-rule"
-            />
-          ))}
-        </View>
+      <View aria-hidden style={{ height: CHART_HEIGHT }}>
+        {width > 0 && (
+          <Plot bars={bars} width={width} selectedIndex={selectedIndex} formatTick={formatTick} />
+        )}
       </View>
+      {/* It has no children, because locationX is relative to the innermost touched view. */}
+      <View
+        accessible
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={bars.length - 1}
+        aria-valuenow={Math.max(selectedIndex, 0)}
+        aria-valuetext={selectedBar && `${selectedBar.label}: ${formatValue(selectedBar.value)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        className="absolute inset-0"
+        onAccessibilityAction={({ nativeEvent }) => selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectNearestBar}
+        onResponderMove={selectNearestBar}
+      />
     </View>
   );
 }

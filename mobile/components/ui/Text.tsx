@@ -21,6 +21,7 @@ const TEXT_VARIANTS = {
   caption: { classes: 'font-400 text-[13px] leading-[18px]', color: 'ink-quiet' },
   chip: { classes: 'font-700 text-[13px] leading-[18px]', color: 'ink' },
   badge: { classes: 'font-700 text-[12px] leading-[16px]', color: 'ink' },
+  detail: { classes: 'font-400 text-[12px] leading-[16px]', color: 'ink-body' },
   tabLabel: { classes: 'font-600 text-[11px] leading-[14px]', color: 'ink-quiet' },
 } satisfies Record<string, { classes: string; color: ColorName }>;
 

@@ -62,9 +62,10 @@ export const offlineCacheSlice = createSlice({
     evictResponse(state, { payload: path }: PayloadAction<string>) {
       delete state.entriesByPath[path];
     },
+    clearOfflineCache: () => initialState,
   },
   extraReducers: (builder) =>
     builder.addCase(startSession, () => initialState).addCase(clearSession, () => initialState),
 });
 
-export const { cacheResponse, evictResponse } = offlineCacheSlice.actions;
+export const { cacheResponse, evictResponse, clearOfflineCache } = offlineCacheSlice.actions;

@@ -25,7 +25,7 @@ export function CancelCollectionSheet({
       icon="close-circle-outline"
       title="Cancel this request?"
       message="Its code and link stop working. If the customer is paying right now, the money goes back to them."
-      confirmLabel="Yes, cancel it"
+      confirmLabel="Yes, cancel request"
       cancelLabel="Keep waiting"
       isDestructive
       isLoading={collectionCancel.isPending}

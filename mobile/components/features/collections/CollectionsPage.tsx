@@ -6,11 +6,9 @@ import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/shared/PagedList';
 import { StackPage } from '@/components/shared/StackPage';
-import { Badge } from '@/components/ui/Badge';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Row';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
-import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useCollectionList } from '@/lib/endpoints/collections';
@@ -21,23 +19,23 @@ const NO_COLLECTIONS: StatusMessageProps = {
   icon: 'cash-outline',
   title: 'No payments yet',
   message:
-    'When a customer pays by your QR code or at the counter, it shows here. You never need to trust a screenshot.',
+    'QR code and counter payments show here as soon as they arrive.',
   action: { label: 'Show your QR code', onPress: () => router.navigate('/qr-code') },
 };
 
 function CollectionRow({ collection, now }: { collection: Collection; now: number }): ReactNode {
   const { id, amountKobo, payerName, source, paidAt, createdAt } = collection;
+  const { icon, ...badge } = getStatusStyle(collection);
   return (
-    <Row
-      title={formatNaira(amountKobo)}
-      trailing={<Badge {...getStatusStyle(collection)} />}
+    <AmountRow
+      icon={icon}
+      tone={badge.tone}
+      title={payerName}
+      caption={`${describeMoment(paidAt ?? createdAt, now)} · ${SOURCE_LABELS[source]}`}
+      amount={formatNaira(amountKobo)}
+      badge={badge}
       onPress={() => router.push(`/collections/${id}`)}
-    >
-      <Text numberOfLines={1}>{payerName}</Text>
-      <Text variant="caption">
-        {SOURCE_LABELS[source]} · {describeMoment(paidAt ?? createdAt, now)}
-      </Text>
-    </Row>
+    />
   );
 }
 

@@ -29,7 +29,7 @@ export function RejectOrderSheet({
       body: { reason },
     });
     if (!rejectedOrder) return;
-    showToast('good', `Order #${order.number} was rejected.`);
+    showToast('good', `Order #${order.number} is rejected.`);
     onClose();
   }
 

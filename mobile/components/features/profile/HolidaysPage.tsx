@@ -13,6 +13,7 @@ import { AffectedBookings } from '@/components/shared/bookings/AffectedBookings'
 import { BranchProfileEditor } from '@/components/shared/businesses/BranchProfileEditor';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -54,8 +55,9 @@ function HolidayFields({ control, hours }: HolidayFieldsProps): ReactNode {
       {holidays.map((holiday) => (
         <Row
           key={holiday.date}
-          title={formatDate(holiday.date, 'ddd, D MMMM YYYY')}
+          title={formatDate(holiday.date, 'ddd, D MMM YYYY')}
           caption={[formatDayHours(holiday), holiday.label].filter(Boolean).join(' · ')}
+          leading={<IconDisc icon="calendar-outline" />}
           control={
             <IconButton
               icon="trash-outline"

@@ -2,7 +2,7 @@ import type { Service } from '@rumfa/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { MutationButton } from '@/components/shared/MutationButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useServiceDelete } from '@/lib/endpoints/services';
 import { showToast } from '@/lib/toast';
@@ -24,14 +24,14 @@ export function DeleteServiceButton({
   async function deleteService(): Promise<void> {
     if (!(await serviceDelete.mutate({ branchId: service.branchId, serviceId: service.id })))
       return;
-    showToast('good', `${service.name} was deleted.`);
+    showToast('good', `${service.name} is deleted.`);
     sheet.close();
     onDeleted();
   }
 
   return (
     <>
-      <MutationButton label={label} fill="dangerSoft" shape="block" onPress={sheet.open} />
+      <IconButton icon="trash-outline" label={label} onPress={sheet.open} />
       {sheet.isOpen && (
         <ConfirmSheet
           icon="trash-outline"

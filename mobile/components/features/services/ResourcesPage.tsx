@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { IconButton } from '@/components/ui/IconButton';
+import { InitialsDisc } from '@/components/ui/InitialsDisc';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -49,9 +50,9 @@ export function ResourcesPage(): ReactNode {
         {resources?.length === 0 && (
           <StatusMessage
             icon="people-outline"
-            title="None added yet"
+            title="No people or places yet"
             message="Add your stylists, chairs or tables, so that two services never book the same one."
-            action={{ label: 'Add the first', onPress: addSheet.open }}
+            action={{ label: 'Add the first one', onPress: addSheet.open }}
           />
         )}
         {resources?.map((resource) => (
@@ -59,6 +60,7 @@ export function ResourcesPage(): ReactNode {
             key={resource.id}
             title={resource.name}
             caption={services && describeUsage(resource, services)}
+            leading={<InitialsDisc name={resource.name} />}
             control={
               <IconButton
                 icon="trash-outline"

@@ -72,6 +72,7 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   return (
     <StackPage
       title={`${service ? 'Edit' : 'New'} ${noun}`}
+      action={service && <DeleteServiceButton service={service} label={`Delete ${noun}`} onDeleted={() => setIsFinished(true)} />}
       footer={
         <MutationButton
           label={`Save ${noun}`}
@@ -96,13 +97,6 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
           <AffectedBookings change={{ service: { id: service.id, capacity, resourceIds } }} />
         )}
         <BookingRulesCard control={control} />
-        {service && (
-          <DeleteServiceButton
-            service={service}
-            label={`Delete ${noun}`}
-            onDeleted={() => setIsFinished(true)}
-          />
-        )}
       </PageScroll>
       <UnsavedChangesGuard isDirty={isDirty} isFinished={isFinished} />
     </StackPage>

@@ -25,19 +25,19 @@ export function CheckoutLinkCard({ url, amountKobo }: CheckoutLinkCardProps): Re
         </Text>
         <QrCode label={`QR code to pay ${amount}`} url={url} />
       </View>
-      <View className="flex-row gap-2">
-        <Button
-          label="Share link"
-          shape="compact"
-          className="flex-1"
-          onPress={() => shareLink(url, `Pay ${amount} securely with Paystack:`)}
-        />
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Open checkout"
           shape="compact"
           fill="grey"
-          className="flex-1"
+          className="grow"
           onPress={() => openLink(url)}
+        />
+        <Button
+          label="Share link"
+          shape="compact"
+          className="grow"
+          onPress={() => shareLink(url, `Pay ${amount} securely with Paystack:`)}
         />
       </View>
     </Card>

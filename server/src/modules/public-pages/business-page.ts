@@ -17,8 +17,8 @@ export function renderBusinessPage(business: BusinessRow, branches: BranchRow[])
         <a
           class="button dark"
           href="${getBranchPath(business.qrSlug, id)}"
-          aria-label="Open ${name}"
-          >Open</a
+          aria-label="View ${name}"
+          >View</a
         >
       </li>`,
   );

@@ -100,8 +100,8 @@ export function DayTimeline({
               ))}
               {showsNow && (
                 <View
-                  className="absolute inset-x-0 h-0.5 bg-bad"
-                  style={{ top: getOffset(nowMinute) }}
+                  className="absolute left-0 h-0.5 bg-bad"
+                  style={{ top: getOffset(nowMinute), right: EVENT_GAP }}
                 />
               )}
               {events.map(({ event, startMinute, endMinute, columnIndex, columnCount }) => {

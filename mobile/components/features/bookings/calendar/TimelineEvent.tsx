@@ -63,11 +63,9 @@ function EventCard({ title, details, tone, frame, onPress }: EventCardProps): Re
       {lines.slice(0, lineCount - 1).map((line, index) => (
         <Text
           key={index}
-          variant="tabLabel"
-          color="ink-body"
+          variant="detail"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_EVENT_FONT_SCALE}
-          className="pt-0.5"
         >
           {line}
         </Text>
