@@ -14,6 +14,12 @@ body {
   background: theme('colors.brand');
 }
 
+/* Tailwind's reset would override the placeholderTextColor prop. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor);
+}
+
 * {
   scrollbar-width: none;
 }

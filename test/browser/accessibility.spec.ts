@@ -13,17 +13,23 @@ test.use({ viewport: { width: 360, height: 640 } });
 function collectConsoleErrors(page: Page): string[] {
   const consoleErrors: string[] = [];
   page.on('console', (message) => {
-    if (message.type() === 'error') consoleErrors.push(`${page.url()}: ${message.text()} (${message.location().url})`);
+    if (message.type() === 'error')
+      consoleErrors.push(`${page.url()}: ${message.text()} (${message.location().url})`);
   });
   return consoleErrors;
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode runs the same rules without opening a second page. It only omits cross-origin frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
 }
 
 async function expectAccessiblePage(page: Page, name: string) {
@@ -33,7 +39,11 @@ async function expectAccessiblePage(page: Page, name: string) {
 
 for (const [login, loginRoutes] of Object.entries(groupBy(ROUTES, (route) => route.login))) {
   for (const routes of chunk(loginRoutes, ROUTES_PER_TEST)) {
-    test(`accessibility: ${login} routes from ${routes[0].pattern}`, async ({ page, app, sample }) => {
+    test(`accessibility: ${login} routes from ${routes[0].pattern}`, async ({
+      page,
+      app,
+      sample,
+    }) => {
       const consoleErrors = collectConsoleErrors(page);
       await app.launchApp(sample.sessions[login]);
       for (const { pattern } of routes) {

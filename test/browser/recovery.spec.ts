@@ -12,7 +12,11 @@ test('an unknown link shows a page that leads to Home', async ({ page, stack, si
   await expect(page.getByRole('heading', { name: 'Needs you' })).toBeVisible();
 });
 
-test('the app recovers from a crash that a cached response caused', async ({ page, stack, signInAs }) => {
+test('the app recovers from a crash that a cached response caused', async ({
+  page,
+  stack,
+  signInAs,
+}) => {
   await signInAs(await newOwner(stack));
   await page.route('**/dashboard', (route) => route.fulfill({ json: {} }));
   await page.reload();

@@ -107,7 +107,10 @@ test('the owner compares weeks across all branches', async ({ page, stack, signI
 
   await expect(getVisibleText(page, 'Up 20% vs 1 March')).toBeVisible();
   await getButton(page, 'Previous week').click();
-  await expect(page.getByRole('slider', { name: 'Gross by day' })).toHaveAttribute('aria-valuetext', 'Mon 1 Mar: ₦10,000.00');
+  await expect(page.getByRole('slider', { name: 'Gross by day' })).toHaveAttribute(
+    'aria-valuetext',
+    'Mon 1 Mar: ₦10,000.00',
+  );
 });
 
 test('the branch page, its form errors, the menu and the receipt pass axe', async ({

@@ -18,11 +18,21 @@ export class AppDriver {
   async launchApp(session: Session | null) {
     // Storage is replaced from a page of the same origin on which the app is not running.
     await this.page.goto('/api/health');
-    await this.page.evaluate((credentials) => {
-      localStorage.clear();
-      // redux-persist serialises each field of a slice separately.
-      if (credentials) localStorage.setItem('rumfa.session', JSON.stringify({ token: JSON.stringify(credentials.token), userId: JSON.stringify(credentials.userId) }));
-    }, session && { token: session.token, userId: session.userId });
+    await this.page.evaluate(
+      (credentials) => {
+        localStorage.clear();
+        // redux-persist serialises each field of a slice separately.
+        if (credentials)
+          localStorage.setItem(
+            'rumfa.session',
+            JSON.stringify({
+              token: JSON.stringify(credentials.token),
+              userId: JSON.stringify(credentials.userId),
+            }),
+          );
+      },
+      session && { token: session.token, userId: session.userId },
+    );
     this.pendingRequests.clear();
     await this.page.goto('/');
     await this.waitUntilIdle();
@@ -34,13 +44,21 @@ export class AppDriver {
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
     await this.waitUntilIdle();
-    expect(new URL(this.page.url()).pathname, 'The route must not redirect').toBe(path.split('?')[0]);
+    expect(new URL(this.page.url()).pathname, 'The route must not redirect').toBe(
+      path.split('?')[0],
+    );
   }
 
   /** Waits until the page has a heading, and no request, loader or visible image is pending. */
   async waitUntilIdle() {
     await expect
-      .poll(async () => this.pendingRequests.size === 0 && (await this.page.evaluate(isRendered)) && this.pendingRequests.size === 0, { message: `${this.page.url()} must finish loading`, intervals: [25] })
+      .poll(
+        async () =>
+          this.pendingRequests.size === 0 &&
+          (await this.page.evaluate(isRendered)) &&
+          this.pendingRequests.size === 0,
+        { message: `${this.page.url()} must finish loading`, intervals: [25] },
+      )
       .toBe(true);
   }
 }
@@ -48,9 +66,16 @@ export class AppDriver {
 /** Runs in the browser. */
 async function isRendered(): Promise<boolean> {
   // Lists and charts measure themselves in one frame and draw in a later one.
-  for (let frameCount = 0; frameCount < 4; frameCount += 1) await new Promise(requestAnimationFrame);
-  const [headings, loaders, images] = ['[role=heading]', '[aria-label=Loading]', 'img'].map((selector) =>
-    [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility() && element.getBoundingClientRect().top < innerHeight && element.getBoundingClientRect().left < innerWidth),
+  for (let frameCount = 0; frameCount < 4; frameCount += 1)
+    await new Promise(requestAnimationFrame);
+  const [headings, loaders, images] = ['[role=heading]', '[aria-label=Loading]', 'img'].map(
+    (selector) =>
+      [...document.querySelectorAll(selector)].filter(
+        (element) =>
+          element.checkVisibility() &&
+          element.getBoundingClientRect().top < innerHeight &&
+          element.getBoundingClientRect().left < innerWidth,
+      ),
   );
   return headings.length > 0 && loaders.length === 0 && images.every((image) => image.complete);
 }

@@ -4,7 +4,8 @@ import { sep } from 'node:path';
 /** Relative to the repository root, from which every test command runs. */
 const APP_DIRECTORY = 'mobile/app';
 
-export type Login = 'signedOut' | 'unnamed' | 'invitee' | 'founder' | 'restaurant' | 'salon' | 'stall';
+export type Login =
+  'signedOut' | 'unnamed' | 'invitee' | 'founder' | 'restaurant' | 'salon' | 'stall';
 
 export interface Route {
   /** The path without groups, such as `/orders/[orderId]`. */
@@ -26,7 +27,10 @@ const LOGINS_BY_PREFIX: [prefix: string, login: Login][] = [
 ];
 
 function createRoute(filePath: string): Route {
-  const segments = filePath.replace(/\.tsx$/, '').split(sep).filter((segment) => segment !== 'index' && !segment.startsWith('('));
+  const segments = filePath
+    .replace(/\.tsx$/, '')
+    .split(sep)
+    .filter((segment) => segment !== 'index' && !segment.startsWith('('));
   const pattern = `/${segments.join('/')}`;
   const [, login] = LOGINS_BY_PREFIX.find(([prefix]) => pattern.startsWith(prefix))!;
   return { pattern, login };

@@ -11,7 +11,10 @@ interface WorkerFixtures {
 export const test = browserTest.extend<{ app: AppDriver }, WorkerFixtures>({
   historyDays: [undefined, { scope: 'worker', option: true }],
 
-  sample: [async ({ stack, historyDays }, provide) => provide(await createRouteSample(stack, historyDays)), { scope: 'worker', auto: true }],
+  sample: [
+    async ({ stack, historyDays }, provide) => provide(await createRouteSample(stack, historyDays)),
+    { scope: 'worker', auto: true },
+  ],
 
   async app({ page, stack }, provide) {
     stack.clock.set(SAMPLE_TIME);

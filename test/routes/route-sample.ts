@@ -5,7 +5,12 @@ import { deliveryEndpoints } from '@rumfa/contract/deliveries/endpoints';
 import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
 import { refundEndpoints } from '@rumfa/contract/refunds/endpoints';
 import { addCampaign } from '@rumfa/dev/actors/ads';
-import { fetchPageUrl, payCollection, payOnPage, requestCounterPayment } from '@rumfa/dev/actors/collections';
+import {
+  fetchPageUrl,
+  payCollection,
+  payOnPage,
+  requestCounterPayment,
+} from '@rumfa/dev/actors/collections';
 import { type Merchant, signIn } from '@rumfa/dev/actors/merchant';
 import { apiClient } from '@rumfa/dev/api-client';
 import { addSampleData } from '@rumfa/dev/sample/add-sample-data';
@@ -30,11 +35,20 @@ export interface RouteSample {
   publicUrlsByName: Record<string, string>;
 }
 
-async function createSessions({ stack, restaurant, salon, stall }: World): Promise<RouteSample['sessions']> {
+async function createSessions({
+  stack,
+  restaurant,
+  salon,
+  stall,
+}: World): Promise<RouteSample['sessions']> {
   return {
     signedOut: null,
     unnamed: await signIn(stack, newContact()),
-    invitee: await signIn(stack, { phone: SAMPLE_LOGINS.invitee.phone }, SAMPLE_LOGINS.invitee.name),
+    invitee: await signIn(
+      stack,
+      { phone: SAMPLE_LOGINS.invitee.phone },
+      SAMPLE_LOGINS.invitee.name,
+    ),
     founder: await signIn(stack, newContact(), 'Ada Obi'),
     restaurant,
     salon,
@@ -44,37 +58,73 @@ async function createSessions({ stack, restaurant, salon, stall }: World): Promi
 
 /** The sample stories make no refund, which would leave its list empty. */
 async function addRefund(merchant: Merchant) {
-  const collection = await requestCounterPayment(merchant, { amountKobo: 450_000, payerName: 'Chioma Nwosu' });
+  const collection = await requestCounterPayment(merchant, {
+    amountKobo: 450_000,
+    payerName: 'Chioma Nwosu',
+  });
   await payCollection(collection);
-  await merchant.call(refundEndpoints.refundCreate, { branchId: merchant.branchId, paymentRef: collection.paymentRef, body: { id: randomUUID(), amountKobo: 100_000, reason: 'Charged for a drink twice' } });
+  await merchant.call(refundEndpoints.refundCreate, {
+    branchId: merchant.branchId,
+    paymentRef: collection.paymentRef,
+    body: { id: randomUUID(), amountKobo: 100_000, reason: 'Charged for a drink twice' },
+  });
 }
 
 /** Returns a value for each dynamic segment. A route with a new parameter needs an entry here. */
-async function findParameters({ stack, restaurant, salon, stall }: World): Promise<Record<string, string>> {
+async function findParameters({
+  stack,
+  restaurant,
+  salon,
+  stall,
+}: World): Promise<Record<string, string>> {
   const { db } = stack.server.runtime;
-  const selectInBranch = (table, { branchId }: Merchant) => db.selectFrom(table).where('branchId', '=', branchId);
+  const selectInBranch = (table, { branchId }: Merchant) =>
+    db.selectFrom(table).where('branchId', '=', branchId);
   const findId = async (query) => (await query.select('id').executeTakeFirstOrThrow()).id;
   return {
-    bookingId: await findId(selectInBranch('bookings', salon).where('status', '=', 'confirmed').where('customerId', 'is not', null)),
+    bookingId: await findId(
+      selectInBranch('bookings', salon)
+        .where('status', '=', 'confirmed')
+        .where('customerId', 'is not', null),
+    ),
     branchId: restaurant.branchId,
-    campaignId: await findId(selectInBranch('adCampaigns', restaurant).where('status', '=', 'active').orderBy('startDate')),
+    campaignId: await findId(
+      selectInBranch('adCampaigns', restaurant).where('status', '=', 'active').orderBy('startDate'),
+    ),
     collectionId: (await requestCounterPayment(restaurant, { note: 'Table 7' })).id,
-    orderId: await findId(selectInBranch('orders', restaurant).where('status', '=', 'out_for_delivery')),
+    orderId: await findId(
+      selectInBranch('orders', restaurant).where('status', '=', 'out_for_delivery'),
+    ),
     payoutId: await findId(db.selectFrom('payouts').where('businessId', '=', stall.businessId)),
-    productId: await findId(selectInBranch('products', restaurant).where('name', 'ilike', '%jollof%')),
+    productId: await findId(
+      selectInBranch('products', restaurant).where('name', 'ilike', '%jollof%'),
+    ),
     reelId: await findId(selectInBranch('reels', restaurant).orderBy('createdAt', 'desc')),
     reviewId: await findId(selectInBranch('reviews', restaurant).orderBy('createdAt', 'desc')),
     serviceId: await findId(selectInBranch('services', salon).orderBy('name')),
-    threadId: await findId(selectInBranch('chatThreads', restaurant).orderBy('lastSequence', 'desc')),
+    threadId: await findId(
+      selectInBranch('chatThreads', restaurant).orderBy('lastSequence', 'desc'),
+    ),
   };
 }
 
 /** Returns the paths of routes that need a query string, or a record in a particular status. */
-async function createSpecialPaths({ stack, restaurant }: World, productId: string): Promise<Record<string, string>> {
+async function createSpecialPaths(
+  { stack, restaurant }: World,
+  productId: string,
+): Promise<Record<string, string>> {
   const recipient = '0803 000 0099';
-  const { challengeId } = await apiClient(stack.url)(identityEndpoints.codeRequest, { body: { phone: recipient } });
+  const { challengeId } = await apiClient(stack.url)(identityEndpoints.codeRequest, {
+    body: { phone: recipient },
+  });
   const today = lagosDate(SAMPLE_TIME);
-  const draft = await addCampaign(restaurant, { status: 'draft', targetType: 'product', targetId: productId, startDate: today, endDate: shiftDate(today, 6) });
+  const draft = await addCampaign(restaurant, {
+    status: 'draft',
+    targetType: 'product',
+    targetId: productId,
+    startDate: today,
+    endDate: shiftDate(today, 6),
+  });
   return {
     '/auth/code': `/auth/code?challengeId=${challengeId}&recipient=${encodeURIComponent(recipient)}`,
     '/ads/[campaignId]/edit': `/ads/${draft.id}/edit`,
@@ -85,12 +135,16 @@ async function createSpecialPaths({ stack, restaurant }: World, productId: strin
 
 function resolvePath(pattern: string, parameters: Record<string, string>): string {
   return fillPattern(pattern, (name) => {
-    if (!parameters[name]) throw new Error(`findParameters returns no value for "${name}" in ${pattern}.`);
+    if (!parameters[name])
+      throw new Error(`findParameters returns no value for "${name}" in ${pattern}.`);
     return parameters[name];
   });
 }
 
-async function findPublicUrls({ marketplace, restaurant, salon }: World, orderId: string): Promise<Record<string, string>> {
+async function findPublicUrls(
+  { marketplace, restaurant, salon }: World,
+  orderId: string,
+): Promise<Record<string, string>> {
   const { branchId, call } = restaurant;
   const restaurantUrl = await fetchPageUrl(marketplace, branchId);
   const salonUrl = await fetchPageUrl(marketplace, salon.branchId);
@@ -106,7 +160,10 @@ async function findPublicUrls({ marketplace, restaurant, salon }: World, orderId
 }
 
 /** Adds `historyDays` of sample data, at least 3, and resolves every route and public page against it. */
-export async function createRouteSample(stack: Stack, historyDays = 3): Promise<RouteSample & { world: World }> {
+export async function createRouteSample(
+  stack: Stack,
+  historyDays = 3,
+): Promise<RouteSample & { world: World }> {
   stack.clock.set(SAMPLE_TIME);
   const world = await addSampleData(stack, historyDays);
   await addRefund(world.restaurant);
@@ -115,7 +172,9 @@ export async function createRouteSample(stack: Stack, historyDays = 3): Promise<
     world,
     sessions: await createSessions(world),
     pathsByPattern: {
-      ...Object.fromEntries(ROUTES.map(({ pattern }) => [pattern, resolvePath(pattern, parameters)])),
+      ...Object.fromEntries(
+        ROUTES.map(({ pattern }) => [pattern, resolvePath(pattern, parameters)]),
+      ),
       ...(await createSpecialPaths(world, parameters.productId)),
     },
     publicUrlsByName: await findPublicUrls(world, parameters.orderId),

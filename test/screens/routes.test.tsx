@@ -26,14 +26,20 @@ async function waitForResponses(backend: NodeBackend) {
 
 /** A string outside `Text` crashes on a phone, but not in the browser or the test renderer. */
 function findStringsOutsideText(): string[] {
-  return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && type !== 'Text').flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+  return screen.UNSAFE_root.findAll(
+    ({ type }) => typeof type === 'string' && type !== 'Text',
+  ).flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
 }
 
 test.each(ROUTES)('$pattern mounts with sample data', async ({ pattern, login }) => {
   const path = server.pathsByPattern[pattern];
   const session = server.sessions[login];
   const backend = new NodeBackend(server.apiUrl);
-  const view = await renderApp(path, { ...createFakePorts(), backend }, { isSignedIn: session !== null, session, now: server.nowMs });
+  const view = await renderApp(
+    path,
+    { ...createFakePorts(), backend },
+    { isSignedIn: session !== null, session, now: server.nowMs },
+  );
   await waitForResponses(backend);
 
   expect(view.getPathname()).toBe(path.split('?')[0]);

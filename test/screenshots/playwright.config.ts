@@ -13,7 +13,11 @@ export default defineConfig(browserConfig, {
   // Two weeks, so that Revenue has an earlier week to compare with.
   use: { historyDays: 12 },
   projects: [
-    ...VIEWPORTS.map((viewport) => ({ name: `${viewport.width}x${viewport.height}`, testMatch: 'routes.spec.ts', use: { viewport } })),
+    ...VIEWPORTS.map((viewport) => ({
+      name: `${viewport.width}x${viewport.height}`,
+      testMatch: 'routes.spec.ts',
+      use: { viewport },
+    })),
     { name: 'readme', testMatch: 'readme.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -14,10 +14,13 @@ const ROUTES_BY_LOGIN = Object.entries(groupBy(ROUTES, ({ login }) => login));
 /** Saves to `screenshots/<viewport>/<test title>/<name>.png`. */
 async function saveScreenshot(page: Page, name: string) {
   const { project, title } = test.info();
-  await page.screenshot({ path: `screenshots/${project.name}/${title}/${kebabCase(name) || 'home'}.png`, fullPage: true });
+  await page.screenshot({
+    path: `screenshots/${project.name}/${title}/${kebabCase(name) || 'home'}.png`,
+    fullPage: true,
+  });
 }
 
-/** Imitates the phone's font size setting, which the browser lacks. */
+/** Imitates the phone's font size setting, which the browser lacks. It ignores `maxFontSizeMultiplier`. */
 function scaleText(page: Page, scale: number) {
   return page.evaluate((factor) => {
     const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
@@ -30,7 +33,9 @@ function scaleText(page: Page, scale: number) {
   }, scale);
 }
 
-const test = routeTest.extend<{ captureRoutes(routes: Route[], getPath?: (pattern: string) => string): Promise<void> }>({
+const test = routeTest.extend<{
+  captureRoutes(routes: Route[], getPath?: (pattern: string) => string): Promise<void>;
+}>({
   captureRoutes: ({ page, app, sample }, provide) =>
     provide(async (routes, getPath = (pattern) => sample.pathsByPattern[pattern]) => {
       for (const { pattern } of routes) {
@@ -61,7 +66,10 @@ test('empty', async ({ app, stack, captureRoutes }) => {
 });
 
 test('error', async ({ page, app, sample, captureRoutes }) => {
-  const { status, body } = refusal('server_fault', 'Something went wrong on our side. Try again in a moment.');
+  const { status, body } = refusal(
+    'server_fault',
+    'Something went wrong on our side. Try again in a moment.',
+  );
   // The account request succeeds, because no route mounts without it.
   await page.route(
     ({ pathname }) => pathname.startsWith('/api/') && pathname !== '/api/me',

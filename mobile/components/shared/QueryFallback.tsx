@@ -24,7 +24,7 @@ export function QueryFallback({
   if (isAccessError(error)) {
     return (
       <StatusMessage
-        icon="lock-closed-outline"
+        icon={error.status === 404 ? 'search-outline' : 'lock-closed-outline'}
         title="Not available"
         message={error.message}
         action={{ label: 'Go back', onPress: navigateBack }}

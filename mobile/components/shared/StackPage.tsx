@@ -23,7 +23,7 @@ export function StackPage({ title, action, footer, children }: StackPageProps): 
     <View className="flex-1 bg-canvas">
       <View className="flex-row items-center gap-2 px-4 py-3">
         <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1 text-center">
+        <Text role="heading" variant="title" numberOfLines={2} className="flex-1 text-center">
           {title}
         </Text>
         <View className="min-w-[44px]">{action}</View>

@@ -39,13 +39,15 @@ export function AmountRow({
       <IconDisc icon={icon} tone={tone} size={40} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="heading" numberOfLines={1}>{title}</Text>
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
           <Text variant="heading" color={amountColor}>
             {amount}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant="caption" numberOfLines={1} className="flex-1">
+          <Text variant="caption" numberOfLines={2} className="flex-1">
             {caption}
           </Text>
           {badge && <Badge {...badge} />}

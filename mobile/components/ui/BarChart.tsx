@@ -127,7 +127,9 @@ export function BarChart({
   }
 
   function selectNearestBar({ nativeEvent }: GestureResponderEvent): void {
-    selectBar(Math.floor((nativeEvent.locationX - Y_AXIS_WIDTH) / getColumnWidth(width, bars.length)));
+    selectBar(
+      Math.floor((nativeEvent.locationX - Y_AXIS_WIDTH) / getColumnWidth(width, bars.length)),
+    );
   }
 
   return (
@@ -161,7 +163,9 @@ export function BarChart({
         aria-valuetext={selectedBar && `${selectedBar.label}: ${formatValue(selectedBar.value)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         className="absolute inset-0"
-        onAccessibilityAction={({ nativeEvent }) => selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectBar(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectNearestBar}

@@ -19,8 +19,8 @@ export function FeatureCard({ label, amount, caption, action }: FeatureCardProps
       <Text variant="amount" color="paper" numberOfLines={1} adjustsFontSizeToFit>
         {amount}
       </Text>
-      <View className="flex-row items-center gap-3 pt-1">
-        <Text variant="caption" color="night-quiet" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3 pt-1">
+        <Text variant="caption" color="night-quiet" className="min-w-[120px] flex-1">
           {caption}
         </Text>
         {action}

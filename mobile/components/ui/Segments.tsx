@@ -27,7 +27,7 @@ export function Segments<Value>({
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           className={clsx(
-            'min-h-[44px] flex-1 items-center justify-center rounded-12 px-1 active:opacity-70',
+            'min-h-[44px] flex-1 items-center justify-center rounded-12 p-1 active:opacity-70',
             option.value === value ? 'bg-brand' : 'bg-transparent',
           )}
         >

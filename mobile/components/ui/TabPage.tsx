@@ -20,7 +20,7 @@ export function TabPage({ overline, title, actions, children }: TabPageProps): R
           <Text variant="label" numberOfLines={1}>
             {overline}
           </Text>
-          <Text role="heading" variant="tabTitle" numberOfLines={1}>
+          <Text role="heading" variant="tabTitle" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {title}
           </Text>
         </View>

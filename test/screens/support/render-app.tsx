@@ -33,7 +33,15 @@ export function advanceTimers(milliseconds: number) {
 }
 
 /** Mounts the real routes at `url` on fake timers. Rendering again with the same ports is a restart. */
-export async function renderApp(url: string, ports, { isSignedIn = true, session = { token: 'session-token', userId: ACCOUNT.user.id }, now = NOW } = {}) {
+export async function renderApp(
+  url: string,
+  ports,
+  {
+    isSignedIn = true,
+    session = { token: 'session-token', userId: ACCOUNT.user.id },
+    now = NOW,
+  } = {},
+) {
   // The store keeps the queueMicrotask that it finds, and renderRouter replaces the fake clock.
   jest.useFakeTimers({ now, doNotFake: ['queueMicrotask'] });
   const { store, persistor } = createAppStore(ports);

@@ -47,7 +47,10 @@ export class NodeBackend implements Backend {
 
   private async sendRequest(endpoint, input, token) {
     const { body, ...options } = requestFor(endpoint, input, token);
-    const request = createRequest(this.baseUrl + pathFor(endpoint, input), { ...options, agent: false }).end(body);
+    const request = createRequest(this.baseUrl + pathFor(endpoint, input), {
+      ...options,
+      agent: false,
+    }).end(body);
     const [response] = await once(request, 'response');
     return parseResponse(response.statusCode, await readText(response));
   }

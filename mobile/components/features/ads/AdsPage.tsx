@@ -26,8 +26,7 @@ function openCampaignEditor(): void {
 const NO_CAMPAIGNS: StatusMessageProps = {
   icon: 'megaphone-outline',
   title: 'No ads yet',
-  message:
-    'Put a reel, product or service in front of people nearby. You pay by the day, from your wallet.',
+  message: 'Put a reel, product or service in front of people nearby.',
   action: { label: 'Create your first ad', onPress: openCampaignEditor },
 };
 
@@ -48,7 +47,7 @@ export function AdsPage(): ReactNode {
         renderItem={(campaign) => (
           <TargetRow
             target={campaign.target}
-            caption={`${formatNaira(campaign.dailyBudgetKobo)} a day · ${formatCampaignDates(campaign)}`}
+            caption={`${formatNaira(campaign.dailyBudgetKobo)} a day`}
             onPress={() => router.push(`/ads/${campaign.id}`)}
           >
             {campaign.status !== 'draft' && (
@@ -56,8 +55,9 @@ export function AdsPage(): ReactNode {
                 {formatNaira(campaign.spendKobo)} spent · {formatCount(campaign.reach)} reached
               </Text>
             )}
-            <View className="items-start pt-1">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
               <Badge {...getCampaignBadge(campaign, today)} />
+              <Text variant="caption">{formatCampaignDates(campaign)}</Text>
             </View>
           </TargetRow>
         )}

@@ -6,7 +6,7 @@ import { FallbackPage } from '@/components/shared/FallbackPage';
 import { Thumbnail } from '@/components/shared/media/Thumbnail';
 import { StackPage } from '@/components/shared/StackPage';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -43,11 +43,11 @@ export function BranchesPage(): ReactNode {
   return (
     <StackPage
       title="Branches"
-      footer={
-        <Button
-          label="Add a branch"
+      action={
+        <IconButton
           icon="add"
-          shape="block"
+          label="Add a branch"
+          fill="brand"
           onPress={() => router.push('/branches/new')}
         />
       }

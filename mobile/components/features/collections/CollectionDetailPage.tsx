@@ -34,6 +34,7 @@ export function CollectionDetailPage({ collectionId }: { collectionId: string })
         <IconButton
           icon="add"
           label="Collect another payment"
+          fill="brand"
           onPress={() => router.replace('/collections/new')}
         />
       }
@@ -53,7 +54,13 @@ export function CollectionDetailPage({ collectionId }: { collectionId: string })
         <CollectionDetailsCard collection={collection} />
         {!isAwaiting && <RefundsCard paymentRef={collection.paymentRef} />}
         {isAwaiting && (
-          <MutationButton label="Cancel request" fill="white" onPress={cancelSheet.open} />
+          <MutationButton
+            label="Cancel request"
+            icon="close-circle-outline"
+            shape="compact"
+            fill="white"
+            onPress={cancelSheet.open}
+          />
         )}
       </PageScroll>
       {isAwaiting && cancelSheet.isOpen && (

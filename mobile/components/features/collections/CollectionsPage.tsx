@@ -18,8 +18,7 @@ import { getStatusStyle, SOURCE_LABELS } from './collection-labels';
 const NO_COLLECTIONS: StatusMessageProps = {
   icon: 'cash-outline',
   title: 'No payments yet',
-  message:
-    'QR code and counter payments show here as soon as they arrive.',
+  message: 'QR code and counter payments show here as soon as they arrive.',
   action: { label: 'Show your QR code', onPress: () => router.navigate('/qr-code') },
 };
 

@@ -24,7 +24,6 @@ export function RiderLinkActions({
       />
       <Button
         label="Send link to rider"
-        icon="share-outline"
         shape="block"
         className="flex-1"
         onPress={() => shareLink(riderLink, `${businessName} delivery, order #${orderNumber}:`)}

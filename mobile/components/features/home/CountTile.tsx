@@ -20,13 +20,15 @@ export function CountTile({ icon, label, count, onPress }: CountTileProps): Reac
       role="button"
       aria-label={`${label}: ${count ?? 'not loaded'}`}
       onPress={onPress}
-      className="flex-1 gap-2 rounded-22 bg-paper p-3.5 active:opacity-60"
+      className="flex-1 gap-2 rounded-22 bg-paper px-3 py-3.5 active:opacity-60"
     >
       <View className="flex-row flex-wrap items-center justify-between">
         <IconDisc icon={icon} tone={count ? 'brand' : 'neutral'} size={36} />
         <Text variant="section">{count === undefined ? '–' : formatCount(count)}</Text>
       </View>
-      <Text variant="caption">{label}</Text>
+      <Text variant="detail" color="ink-quiet" maxFontSizeMultiplier={1.25}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

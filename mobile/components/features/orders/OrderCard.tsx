@@ -34,15 +34,20 @@ export function OrderCard({
               <Text variant="heading">#{order.number}</Text>
               <Text variant="heading">{formatNaira(order.totalKobo)}</Text>
             </View>
-            <View className="flex-row items-center gap-2">
-              <Text variant="caption" numberOfLines={1} className="flex-1">
-                {FULFILMENT_LABELS[order.fulfilment]} · {order.customerName}
-              </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="caption">{FULFILMENT_LABELS[order.fulfilment]}</Text>
               <Badge {...getOrderBadge(order)} />
             </View>
           </View>
         </View>
-        <Text numberOfLines={2}>{formatOrderItems(order)}</Text>
+        <View className="gap-0.5">
+          <Text variant="label" numberOfLines={1}>
+            {order.customerName}
+          </Text>
+          <Text color="ink" numberOfLines={2}>
+            {formatOrderItems(order)}
+          </Text>
+        </View>
         <ReadyTime order={order} />
       </Pressable>
       {children}

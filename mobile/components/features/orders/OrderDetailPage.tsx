@@ -1,5 +1,6 @@
 import type { Order } from '@rumfa/contract/orders/schemas';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { RiderCard } from '@/components/shared/deliveries/RiderCard';
 import { FallbackPage } from '@/components/shared/FallbackPage';
@@ -55,9 +56,11 @@ export function OrderDetailPage({ orderId }: { orderId: string }): ReactNode {
           leading={<OrderStatusIcon order={order} />}
           title={FULFILMENT_LABELS[order.fulfilment]}
           caption={describeStatus(order)}
-          trailing={<Badge {...getOrderBadge(order)} />}
         >
-          <ReadyTime order={order} />
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+            <Badge {...getOrderBadge(order)} />
+            <ReadyTime order={order} />
+          </View>
         </Row>
         <RiderCard order={order} />
         <OrderItemsCard order={order} />

@@ -50,6 +50,7 @@ function HolidayFields({ control, hours }: HolidayFieldsProps): ReactNode {
           icon="calendar-outline"
           title="No holidays planned"
           message="Add a date on which you close or keep different hours."
+          action={{ label: 'Add a holiday', onPress: () => openSheet() }}
         />
       )}
       {holidays.map((holiday) => (
@@ -69,7 +70,7 @@ function HolidayFields({ control, hours }: HolidayFieldsProps): ReactNode {
           onPress={() => openSheet(holiday)}
         />
       ))}
-      {holidays.length < MAX_HOURS_EXCEPTIONS && (
+      {holidays.length > 0 && holidays.length < MAX_HOURS_EXCEPTIONS && (
         <Button label="Add a holiday" icon="add" fill="white" onPress={() => openSheet()} />
       )}
       {sheet.isOpen && (

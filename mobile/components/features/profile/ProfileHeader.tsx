@@ -31,7 +31,7 @@ export function ProfileHeader({
           onPress={viewer.open}
           className="h-48 items-end justify-end bg-edge p-3 active:opacity-70"
         >
-          <Image alt="" source={photoUris[0]} style={StyleSheet.absoluteFill} />
+          <Image accessibilityLabel="" source={photoUris[0]} style={StyleSheet.absoluteFill} />
           <Badge tone="neutral" label={countOf(photoUris.length, 'photo')} />
         </Pressable>
       )}

@@ -11,7 +11,7 @@ export function CoverImage({ uri }: { uri: string }): ReactNode {
   return (
     <View aria-hidden className="absolute inset-0">
       <Image
-        alt=""
+        accessibilityLabel=""
         source={resolveMediaUri(backend, uri)}
         recyclingKey={uri}
         style={StyleSheet.absoluteFill}

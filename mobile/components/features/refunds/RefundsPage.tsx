@@ -44,7 +44,7 @@ export function RefundsPage(): ReactNode {
         query={refundsQuery}
         emptyState={{
           icon: 'arrow-undo-outline',
-          title: 'No refunds',
+          title: 'No refunds yet',
           message: 'To refund a finished sale, open its order, booking or payment.',
         }}
         renderItem={(refund) => <RefundListCard refund={refund} />}

@@ -45,24 +45,22 @@ export function NetRevenueCard({
           onPress={() => onStep(1)}
         />
       </View>
+      <Text
+        variant="amount"
+        color="paper"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="text-center"
+      >
+        {report ? formatNaira(report.totals.netKobo) : '–'}
+      </Text>
       {report && (
-        <>
-          <Text
-            variant="amount"
-            color="paper"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="text-center"
-          >
-            {formatNaira(report.totals.netKobo)}
+        <Text variant="caption" color="night-quiet" className="text-center">
+          <Text variant="chip" color="brand">
+            {describeChange(report.totals.netKobo, report.previous.totals.netKobo)}
           </Text>
-          <Text variant="caption" color="night-quiet" className="text-center">
-            <Text variant="chip" color="brand">
-              {describeChange(report.totals.netKobo, report.previous.totals.netKobo)}
-            </Text>
-            {` vs ${describeDateRange(report.previous, today)}`}
-          </Text>
-        </>
+          {` vs ${describeDateRange(report.previous, today)}`}
+        </Text>
       )}
     </View>
   );

@@ -72,7 +72,15 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
   return (
     <StackPage
       title={`${service ? 'Edit' : 'New'} ${noun}`}
-      action={service && <DeleteServiceButton service={service} label={`Delete ${noun}`} onDeleted={() => setIsFinished(true)} />}
+      action={
+        service && (
+          <DeleteServiceButton
+            service={service}
+            label={`Delete ${noun}`}
+            onDeleted={() => setIsFinished(true)}
+          />
+        )
+      }
       footer={
         <MutationButton
           label={`Save ${noun}`}

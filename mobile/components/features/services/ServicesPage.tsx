@@ -10,6 +10,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { StackPage } from '@/components/shared/StackPage';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -73,16 +74,22 @@ export function ServicesPage(): ReactNode {
           <Row
             title={service.name}
             caption={describeService(service)}
-            trailing={
-              service.available ? (
-                <Badge label="Available" tone="good" />
-              ) : (
-                <Badge label="Unavailable" tone="bad" />
-              )
+            leading={
+              <IconDisc
+                icon={isNightly(service) ? 'bed-outline' : 'sparkles-outline'}
+                tone="neutral"
+              />
             }
             onPress={() => router.push(`/services/${service.id}`)}
           >
-            <Text variant="strong">{formatServicePrice(service)}</Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              <Text variant="strong">{formatServicePrice(service)}</Text>
+              {service.available ? (
+                <Badge label="Available" tone="good" />
+              ) : (
+                <Badge label="Unavailable" tone="bad" />
+              )}
+            </View>
           </Row>
         )}
       />

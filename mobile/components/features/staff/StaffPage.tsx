@@ -6,10 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { FallbackPage } from '@/components/shared/FallbackPage';
 import { PagedList } from '@/components/shared/PagedList';
 import { StackPage } from '@/components/shared/StackPage';
-import { InitialsDisc } from '@/components/ui/InitialsDisc';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { InitialsDisc } from '@/components/ui/InitialsDisc';
 import { Row } from '@/components/ui/Row';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
@@ -21,10 +21,15 @@ import { describeInvitationStatus } from './invitation-status';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberSheet } from './MemberSheet';
 
+function openInvitePage(): void {
+  router.push('/staff/invite');
+}
+
 const NO_MEMBERS: StatusMessageProps = {
   icon: 'people-outline',
   title: 'It is only you so far',
-  message: 'Invite a manager or staff. They use their own phone and see only their branch.',
+  message: 'Managers and staff use their own phones and see only their branch.',
+  action: { label: 'Invite your team', onPress: openInvitePage },
 };
 
 interface InvitationRowsProps {
@@ -71,13 +76,8 @@ export function StaffPage(): ReactNode {
   return (
     <StackPage
       title="Staff"
-      footer={
-        <Button
-          label="Invite someone"
-          icon="person-add-outline"
-          shape="block"
-          onPress={() => router.push('/staff/invite')}
-        />
+      action={
+        <IconButton icon="add" label="Invite someone" fill="brand" onPress={openInvitePage} />
       }
     >
       <PagedList

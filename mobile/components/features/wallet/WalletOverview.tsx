@@ -74,19 +74,21 @@ export function WalletOverview({
           <Text variant="caption">Sales clear {CLEARING_HOURS} hours after completion.</Text>
         </Card>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Payout history"
-          shape="compactPill"
+          icon="time-outline"
+          shape="compact"
           fill="white"
-          className="flex-1"
+          className="grow"
           onPress={() => router.push('/payouts')}
         />
         <Button
           label="Statements"
-          shape="compactPill"
+          icon="document-text-outline"
+          shape="compact"
           fill="white"
-          className="flex-1"
+          className="grow"
           onPress={() => router.push('/statements')}
         />
       </View>

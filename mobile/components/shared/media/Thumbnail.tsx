@@ -30,7 +30,7 @@ export function Thumbnail({
       <Icon name={placeholderIcon} size={size / 3} color="ink-quiet" />
       {uri ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={resolveMediaUri(backend, isMediaUrl(uri) ? getThumbnailUrl(uri) : uri)}
           recyclingKey={uri}
           style={StyleSheet.absoluteFill}

@@ -32,7 +32,8 @@ export function ImportGuide(): ReactNode {
                 <Text
                   key={columnIndex}
                   variant={rowIndex === 0 ? 'chip' : 'caption'}
-                  className="flex-1"
+                  className={columnIndex < 2 ? 'flex-[1.4]' : 'flex-1'}
+                  maxFontSizeMultiplier={1.3}
                 >
                   {cell}
                 </Text>
