@@ -68,8 +68,11 @@ async function executeStatement(
     if (Array.isArray(result)) return {};
     return { command: result.command, rowCount: result.rowCount, rows: buildCamelCaseRows(result) };
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === STALE_PLAN_ERROR_CODE)
-      statementNames.clear();
+    if (error instanceof pg.DatabaseError) {
+      if (error.code === STALE_PLAN_ERROR_CODE) statementNames.clear();
+      // The error will be logged, and `detail` quotes the failing row, account numbers included.
+      error.detail = undefined;
+    }
     throw error;
   }
 }
