@@ -1,3 +1,5 @@
+import { isIPv6, SocketAddress } from 'node:net';
+
 import { MINUTE_MS, SECOND_MS } from '@rumfa/contract/core/lagos-time';
 import { refusal } from '@rumfa/contract/core/refusal';
 import { countOf } from '@rumfa/contract/core/words';
@@ -15,6 +17,26 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one use across all processes, and refuses once the limit is passed. */
   spend(limit: RateLimit, key: string): Promise<void>;
+}
+
+const IPV6_GROUP_COUNT = 8;
+
+/** The rate limit key for `ip`. An IPv6 subscriber can use every address of a /64, so those share one. */
+export function getIpKey(ip: string): string {
+  if (!isIPv6(ip)) return ip;
+  const canonicalIp = new SocketAddress({ address: ip, family: 'ipv6' }).address;
+  const isMappedIpv4 = canonicalIp.includes('.');
+  if (isMappedIpv4) return canonicalIp.replace('::ffff:', '');
+
+  const [leadingGroups = [], trailingGroups = []] = canonicalIp
+    .split('::')
+    .map((groups) => groups.split(':'));
+  const zeroGroups = Array(IPV6_GROUP_COUNT - leadingGroups.length - trailingGroups.length).fill(
+    '0',
+  );
+  return [...leadingGroups, ...zeroGroups, ...trailingGroups]
+    .slice(0, IPV6_GROUP_COUNT / 2)
+    .join(':');
 }
 
 function describeWait(ms: number): string {

@@ -6,7 +6,7 @@ import { CODE_LENGTH, CODE_LIFE_MINUTES, identityRefusal } from '@rumfa/contract
 import { sql } from 'kysely';
 
 import { json } from '../../platform/database';
-import type { RateLimit } from '../../platform/rate-limit';
+import { getIpKey, type RateLimit } from '../../platform/rate-limit';
 import type { Runtime } from '../../platform/runtime';
 import { hashCode, MOST_WRONG_TRIES } from './check-code';
 import { requireReachable, sendMessage } from './send-message';
@@ -31,9 +31,10 @@ export async function sendCode(
 ): Promise<string> {
   requireReachable(runtime, contact);
   const address = addressOf(contact);
-  await runtime.limiter.spend(PER_IP, ip);
-  await runtime.limiter.spend(PER_CONTACT_AND_IP, `${address} ${ip}`);
-  await runtime.limiter.spend(PER_CONTACT_AND_IP_DAILY, `${address} ${ip}`);
+  const ipKey = getIpKey(ip);
+  await runtime.limiter.spend(PER_IP, ipKey);
+  await runtime.limiter.spend(PER_CONTACT_AND_IP, `${address} ${ipKey}`);
+  await runtime.limiter.spend(PER_CONTACT_AND_IP_DAILY, `${address} ${ipKey}`);
   await runtime.limiter.spend(PER_CONTACT, address);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

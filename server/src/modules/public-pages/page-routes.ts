@@ -7,7 +7,7 @@ import {
 } from '@rumfa/contract/public-pages/paths';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import type { RateLimit } from '../../platform/rate-limit';
+import { getIpKey, type RateLimit } from '../../platform/rate-limit';
 import type { Runtime } from '../../platform/runtime';
 import { sendPage } from '../../platform/web-pages';
 import { listBranches } from '../businesses/queries';
@@ -39,7 +39,9 @@ async function handleBusinessPage(
 }
 
 export function addPageRoutes(http: FastifyInstance, runtime: Runtime): void {
-  http.addHook('onRequest', async ({ ip }) => runtime.limiter.spend(PAGE_REQUEST_LIMIT, ip));
+  http.addHook('onRequest', async ({ ip }) =>
+    runtime.limiter.spend(PAGE_REQUEST_LIMIT, getIpKey(ip)),
+  );
 
   http.get(getBusinessPath(':qrSlug'), ROUTE_OPTIONS, (request, reply) =>
     handleBusinessPage(runtime, request, reply),

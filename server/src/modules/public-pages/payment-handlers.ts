@@ -3,7 +3,7 @@ import { getReceiptPath } from '@rumfa/contract/public-pages/paths';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import type { RateLimit } from '../../platform/rate-limit';
+import { getIpKey, type RateLimit } from '../../platform/rate-limit';
 import { type Runtime, transact } from '../../platform/runtime';
 import { sendPage } from '../../platform/web-pages';
 import { ProviderFault } from '../../ports/provider-fault';
@@ -26,7 +26,7 @@ function limitPaystackCalls(
   { ip }: FastifyRequest,
   branchId: string,
 ): Promise<void> {
-  return limiter.spend(PAYSTACK_CALL_LIMIT, `${ip} ${branchId}`);
+  return limiter.spend(PAYSTACK_CALL_LIMIT, `${getIpKey(ip)} ${branchId}`);
 }
 
 async function sendReceipt(
