@@ -4,12 +4,18 @@ import { sql } from 'kysely';
 
 import type { Tx } from '../../platform/runtime';
 
+import { PRIVATE_URL_PREFIX } from './media-files';
+
 /** `userId` is null for the marketplace API. */
 interface MediaUser {
   businessId: string;
   userId: string | null;
 }
 
+/**
+ * A business shares its public files. Only the uploader can use a private one, because a use yields
+ * a new signed URL, which would let a member read a photo of another branch.
+ */
 async function claimMedia(
   tx: Tx,
   { businessId, userId }: MediaUser,
@@ -19,10 +25,11 @@ async function claimMedia(
     .updateTable('media')
     .set({ businessId })
     .where('url', '=', sql<string>`any(${urls})`)
+    .where((eb) => eb('businessId', '=', businessId).or('businessId', 'is', null))
     .where((eb) =>
       eb.or([
-        eb('businessId', '=', businessId),
-        eb('businessId', 'is', null).and('userId', 'is not distinct from', userId),
+        eb('userId', 'is not distinct from', userId),
+        eb('businessId', '=', businessId).and(eb.not(eb('url', '^@', PRIVATE_URL_PREFIX))),
       ]),
     )
     .executeTakeFirst();
