@@ -87,6 +87,8 @@ export function serveSockets(
       for (const room of lost) await socket.leave(room);
       await socket.join(rooms);
       socket.emit(accessChanged.name, {});
+      // Access may have changed during the read, so the check repeats until it changes nothing.
+      if (socket.connected) await seat(socket);
     } catch (error) {
       // When the check itself fails, dropping the link makes the phone come back and be checked anew.
       if (toRefusal(error, log).status === 401) socket.disconnect(true);
