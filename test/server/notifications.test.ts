@@ -9,6 +9,8 @@ import { notify } from '@rumfa/server/modules/notifications/notify';
 import { transact } from '@rumfa/server/platform/runtime';
 import { expect, test } from 'vitest';
 
+import { archiveBranch } from '../support/ads';
+import { alertsOf } from '../support/records';
 import { newMember, newOwner } from '../support/shop';
 import { listenAs, serverForTests } from './harness';
 
@@ -139,6 +141,29 @@ test("a removed member loses the business's notifications", async () => {
   await owner.call(staffEndpoints.memberRemove, await getMemberKey(owner));
 
   expect(await listNotifications(staff)).toEqual([]);
+});
+
+test("an archived branch's notifications remain only for the owner", async () => {
+  const owner = await newOwner(stack);
+  const manager = await newMember(stack, owner, 'manager');
+  await sendNotifications(owner, ['New order']);
+
+  await archiveBranch(owner);
+
+  expect(await listNotifications(manager)).toEqual([]);
+  expect(await getUnreadCount(manager)).toBe(0);
+  expect(await listNotifications(owner)).toHaveLength(1);
+});
+
+test('a new notification for an archived branch is sent only to the owner', async () => {
+  const owner = await newOwner(stack);
+  const manager = await newMember(stack, owner, 'manager');
+  await archiveBranch(owner);
+
+  await sendNotifications(owner, ['Refund failed'], { type: 'refund' });
+
+  expect(await alertsOf(stack, manager, 'refund')).toEqual([]);
+  expect(await alertsOf(stack, owner, 'refund')).toEqual(['Refund failed']);
 });
 
 test('a session keeps one device token', async () => {

@@ -24,7 +24,7 @@ export async function notify(tx: Tx, alert: Alert): Promise<void> {
     select user_id, business_id, ${branchId}, ${type}, ${targetId}, ${title}, ${tx.now}
     from memberships
     where business_id = ${businessId}
-      and (role = 'owner' or branch_id = ${branchId})
+      and (role = 'owner' or branch_id = (select id from branches where id = ${branchId} and not archived))
       and role = any(${PERMISSIONS[NOTIFICATION_ACCESS[type]]})
     returning id, user_id`.execute(tx.db);
   for (const { id, userId } of rows) tellUser(tx, userId, notificationNew, { id, ...alert });
