@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const pageQuery = z.object({
-  cursor: z.string().max(600).optional().describe("The previous page's `nextCursor`"),
+  cursor: z.string().max(2000).optional().describe("The previous page's `nextCursor`"),
   limit: z.coerce.number<number>().int().min(1).max(100).default(20),
 });
 export type PageQuery = z.output<typeof pageQuery>;

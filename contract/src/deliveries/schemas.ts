@@ -41,7 +41,7 @@ export const deliveryQuoteSchema = z.object({
   partnerName: text(60),
   quoteId: text(200),
   feeKobo: koboAmount(),
-  pickupEtaMin: z.int().nullable(),
+  pickupEtaMin: z.int32().nonnegative().nullable(),
   expiresAt: instant,
   signature: text(100).describe('Binds the quote to the order and its address'),
 });

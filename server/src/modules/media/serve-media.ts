@@ -37,6 +37,8 @@ function parseFileName({ fileName }: FileRequest['Params']): string {
 export const serveMedia: Route = (http, runtime) =>
   void http.register(async (scope) => {
     await scope.register(fastifyStatic, { serve: false, cacheControl: false });
+    // A shared cache would otherwise store an error, such as 412 or 416, in place of the file.
+    scope.addHook('onError', async (_request, reply) => void reply.removeHeader('cache-control'));
 
     scope.get<FileRequest>(`${PUBLIC_URL_PREFIX}:fileName`, ROUTE_OPTIONS, ({ params }, reply) =>
       sendMediaFile(

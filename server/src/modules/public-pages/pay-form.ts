@@ -6,6 +6,7 @@ import {
   type PayForm,
 } from '@rumfa/contract/collections/schemas';
 import { html, type Markup } from '@rumfa/contract/core/html';
+import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Storefront } from './storefront';
@@ -30,7 +31,7 @@ export const EMPTY_PAY_FORM: PayFormState = { values: {}, errors: {} };
 
 /** A field of `body` that is missing, repeated or oversized reads as empty. */
 export function readTypedValues(body: unknown): TypedValues {
-  return typedValuesSchema.parse(body ?? {});
+  return typedValuesSchema.parse(isPlainObject(body) ? body : {});
 }
 
 /**

@@ -1,3 +1,4 @@
+import { text } from '@rumfa/contract/core/fields';
 import { z } from 'zod';
 
 import { readCharge } from '../../adapters/paystack/charges';
@@ -11,12 +12,23 @@ import { settlePayout } from '../payouts/settle-payout';
 import { settleCharge, verifyPayment } from './settle-payment';
 
 const eventSchema = z.object({ event: z.string(), data: z.unknown() });
-const refundEventSchema = z.object({ transaction_reference: z.string() });
-const transferEventSchema = z.object({ reference: z.string() });
+
+// These check the fields that reach the database.
+const identifierSchema = text(200);
+const chargeSchema = z.object({
+  id: identifierSchema,
+  reference: identifierSchema,
+  amountKobo: z.int().positive(),
+});
+const disputeSchema = z.object({ id: identifierSchema, chargeRef: identifierSchema });
+const refundEventSchema = z.object({ transaction_reference: identifierSchema });
+const transferEventSchema = z.object({ reference: identifierSchema });
 
 async function handleChargeEvent(runtime: Runtime, data: unknown): Promise<void> {
   const charge = readCharge(data);
-  if (charge) await settleCharge(runtime, charge);
+  if (!charge) return;
+  chargeSchema.parse(charge);
+  await settleCharge(runtime, charge);
 }
 
 async function handleRefundEvent(runtime: Runtime, data: unknown): Promise<void> {
@@ -34,6 +46,7 @@ async function handleTransferEvent(runtime: Runtime, data: unknown): Promise<voi
 async function handleDisputeEvent(runtime: Runtime, data: unknown): Promise<void> {
   const dispute = parseLostDispute(data);
   if (!dispute) return;
+  disputeSchema.parse(dispute);
   const payment = await findPaymentByCharge(runtime, dispute.chargeRef);
   if (!payment) return;
   // Events arrive in any order, so the charge itself may not be recorded yet.
