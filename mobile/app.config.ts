@@ -56,6 +56,7 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_WIFI_STATE',
     ],
   },
+  updates: { enabled: false },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
