@@ -4,10 +4,14 @@ import { Share } from 'react-native';
 
 import { showToast } from '@/lib/toast';
 
-export async function copyLink(url: string): Promise<void> {
-  const isCopied = await setStringAsync(url).catch(() => false);
-  if (isCopied) showToast('good', 'Link copied.');
-  else showToast('bad', 'The link could not be copied. Try again.');
+export async function copyText(text: string, successMessage: string): Promise<void> {
+  const isCopied = await setStringAsync(text).catch(() => false);
+  if (isCopied) showToast('good', successMessage);
+  else showToast('bad', 'That could not be copied. Try again.');
+}
+
+export function copyLink(url: string): Promise<void> {
+  return copyText(url, 'Link copied.');
 }
 
 /** Opens the system share sheet, or copies `url` when the sheet fails to open. */

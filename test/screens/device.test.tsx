@@ -1,4 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
+import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
+import { accessChanged } from '@rumfa/contract/core/events';
 import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { homeEndpoints } from '@rumfa/contract/home/endpoints';
 import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
@@ -16,7 +18,7 @@ import {
   renderApp,
   typeText,
 } from './support/render-app';
-import { DASHBOARD, NOW, WORKPLACE } from './support/workplace-fixtures';
+import { ACCOUNT, DASHBOARD, NOW, WORKPLACE } from './support/workplace-fixtures';
 
 const PHOTO_URI = 'file:///old-container/photo.jpg';
 const WAITING_ORDER = {
@@ -74,6 +76,20 @@ test('a new order rings while another request is still running', async () => {
   await emitSocketEvent(ports, orderNew, { branchId: WORKPLACE.branchId });
 
   expect(ports.alarm.isRinging).toBe(true);
+});
+
+test('a branch switch on another device does not move this one', async () => {
+  const ports = createWorkplacePorts();
+  await renderApp('/orders', ports);
+  const otherWorkplace = { ...WORKPLACE, branchId: 'other-branch', branchName: 'Other branch' };
+  ports.backend.setResponse(businessEndpoints.accountDetail, {
+    ...ACCOUNT,
+    workplaces: [WORKPLACE, otherWorkplace],
+    lastBranchId: otherWorkplace.branchId,
+  });
+  await emitSocketEvent(ports, accessChanged, {});
+
+  expect(screen.getByText(WORKPLACE.branchName)).toBeOnTheScreen();
 });
 
 test('an open sheet does not cover the order that a notification opens', async () => {

@@ -5,8 +5,8 @@ import { missingReadiness } from '@rumfa/contract/opening/rules';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { FallbackPage } from '@/components/shared/FallbackPage';
 import { MutationButton } from '@/components/shared/MutationButton';
-import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/CheckRow';
@@ -30,11 +30,7 @@ export function ReadinessPage(): ReactNode {
   const [tickedIds, setTickedIds] = useState<string[]>([]);
 
   if (!branchQuery.data) {
-    return (
-      <StackPage title={TITLE}>
-        <QueryFallback query={branchQuery} />
-      </StackPage>
-    );
+    return <FallbackPage title={TITLE} query={branchQuery} />;
   }
   const { readinessItems } = branchQuery.data;
   const missingCount = missingReadiness(readinessItems, tickedIds).length;
