@@ -196,7 +196,7 @@ export const bookingActions = {
 
   cancelBookingAsCustomer: defineAction({
     weight: 3,
-    listTargets: listActiveBookings,
+    listTargets: (world) => listActiveBookings(world).filter(({ advanceSale }) => advanceSale),
     async run({ marketplace }, booking) {
       const { status, paidKobo } = await marketplace(bookingEndpoints.customerBookingCancel, {
         bookingId: booking.id,
