@@ -44,7 +44,12 @@ export function createPaystackClient(baseUrl: string, secretKey: string): Paysta
       body: JSON.stringify(body),
       signal: AbortSignal.timeout(TIME_OUT_MS),
     });
-    return [response, envelopeSchema.parse(parsePaystackJson(await response.text()))];
+    const responseBody = await response.text();
+    try {
+      return [response, envelopeSchema.parse(parsePaystackJson(responseBody))];
+    } catch (error) {
+      throw new Error(`status ${response.status} with an unreadable body`, { cause: error });
+    }
   }
 
   return async (path, body) => {
