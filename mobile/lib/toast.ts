@@ -18,7 +18,12 @@ export function showToast(tone: ToastTone, message: string): void {
   Toast.show(visibleToast);
 }
 
-/** Shows the visible toast again in the topmost host, after the host that displayed it unmounts. */
+/** Shows the visible toast again after another host becomes the topmost one. */
 export function restoreToast(): void {
   if (visibleToast) Toast.show(visibleToast);
+}
+
+/** Call when the last host unmounts, so that a later host does not restore an old toast. */
+export function clearToast(): void {
+  visibleToast = null;
 }

@@ -1,12 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { MotiView } from 'moti';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPRING } from '@/constants/theme';
-import { restoreToast } from '@/lib/toast';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -24,7 +23,6 @@ interface SheetProps {
 export function Sheet({ title, footer, children, onClose }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isPageFocused = useIsFocused();
-  useEffect(() => restoreToast, []);
 
   return (
     <Modal

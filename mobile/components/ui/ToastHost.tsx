@@ -1,14 +1,15 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastTone } from '@/lib/toast';
+import { restoreToast, type ToastTone } from '@/lib/toast';
 
 import type { GlyphName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import { useIsTopmostHost } from './use-is-topmost-host';
 
 const TONE_STYLES: Record<ToastTone, { icon: GlyphName; edgeClass: string }> = {
   good: { icon: 'checkmark', edgeClass: 'bg-good' },
@@ -16,14 +17,14 @@ const TONE_STYLES: Record<ToastTone, { icon: GlyphName; edgeClass: string }> = {
   bad: { icon: 'alert', edgeClass: 'bg-bad' },
 };
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
+function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown>): ReactNode {
   if (!isVisible) return null;
   const tone = type as ToastTone;
   return (
-    <View
-      accessible
+    <Pressable
       role="alert"
       aria-live="polite"
+      onPress={() => hide()}
       className="w-[92%] flex-row items-center gap-3 overflow-hidden rounded-18 border border-edge bg-paper pr-4"
     >
       <View className={clsx('w-1 self-stretch', TONE_STYLES[tone].edgeClass)} />
@@ -31,14 +32,24 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
       <Text variant="strong" className="flex-1 py-5">
         {text1}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
 const RENDERERS = { good: renderToast, caution: renderToast, bad: renderToast };
 
 /** A modal covers the root host, so each modal mounts its own. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ appliesTopInset = true }: { appliesTopInset?: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast type="good" config={RENDERERS} topOffset={insets.top + 8} />;
+  // With several mounted, the library picks the Toast that rendered last, even one under a modal.
+  const isTopmost = useIsTopmostHost();
+
+  useEffect(() => {
+    if (isTopmost) restoreToast();
+  }, [isTopmost]);
+
+  if (!isTopmost) return null;
+  return (
+    <Toast type="good" config={RENDERERS} topOffset={(appliesTopInset ? insets.top : 0) + 8} />
+  );
 }

@@ -10,8 +10,6 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ToastHost } from '@/components/ui/ToastHost';
-
 import { SessionNavigator } from './SessionNavigator';
 
 void SplashScreen.preventAutoHideAsync();
@@ -36,7 +34,6 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StatusBar style="dark" />
         <SessionNavigator />
-        <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

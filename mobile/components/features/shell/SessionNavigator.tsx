@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ToastHost } from '@/components/ui/ToastHost';
 import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 import { useServerSync } from '@/hooks/use-server-sync';
 import { useAccountDetail } from '@/lib/endpoints/businesses';
@@ -28,15 +29,18 @@ export function SessionNavigator(): ReactNode {
       <View className="flex-1 bg-canvas">
         {workplace && <WorkplaceBanners />}
         {workplace && <WorkplaceEffects />}
-        <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-          <Stack.Protected guard={workplace !== undefined}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={workplace === undefined}>
-            <Stack.Screen name="auth" />
-          </Stack.Protected>
-        </Stack>
+        <View className="flex-1">
+          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+            <Stack.Protected guard={workplace !== undefined}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={workplace === undefined}>
+              <Stack.Screen name="auth" />
+            </Stack.Protected>
+          </Stack>
+          <ToastHost appliesTopInset={workplace === undefined} />
+        </View>
       </View>
     </WorkplaceContext>
   );
