@@ -4,6 +4,7 @@ import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
 import type { Booking } from '@rumfa/contract/bookings/schemas';
 import type { Workplace } from '@rumfa/contract/businesses/schemas';
 import { lagosInstant } from '@rumfa/contract/core/lagos-time';
+import { Refusal } from '@rumfa/contract/core/refusal';
 import { serviceEndpoints } from '@rumfa/contract/services/endpoints';
 import { DEFAULT_SERVICE_FIELDS, type Service } from '@rumfa/contract/services/schemas';
 import { screen } from '@testing-library/react-native';
@@ -263,4 +264,28 @@ test('"Bookings today" on Home opens today after the calendar was left on anothe
   await pressControl('Bookings today: 1');
 
   expect(screen.getByText('March 2027')).toBeOnTheScreen();
+});
+
+test("Home's next bookings include an unanswered request for today", async () => {
+  const ports = createBookingPorts({
+    booking: { ...BOOKING, status: 'pending', respondBy: BOOKING.start },
+  });
+  ports.backend.setResponse(bookingEndpoints.bookingSummary, SUMMARY);
+  await renderApp('/', ports);
+
+  expect(await screen.findByText('Ngozi Eze')).toBeOnTheScreen();
+});
+
+test('an occupied room stays reported beside the room number', async () => {
+  const ports = createBookingPorts({ booking: { ...BOOKING, pricingType: 'per_night' } });
+  ports.backend.setResponse(bookingEndpoints.bookingCheckIn, () => {
+    throw new Refusal(409, { code: 'room_occupied', message: 'Room 4 is occupied.' });
+  });
+  await renderApp(`/bookings/${BOOKING.id}`, ports);
+  await pressControl('Check in');
+  await typeText('Room number', '4');
+  await pressControl('Check in guest');
+  await advanceTimers(10_000);
+
+  expect(screen.getByText('Room 4 is occupied.')).toBeOnTheScreen();
 });

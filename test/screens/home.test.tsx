@@ -5,6 +5,7 @@ import type { Workplace } from '@rumfa/contract/businesses/schemas';
 import { accessChanged } from '@rumfa/contract/core/events';
 import { type Dashboard, homeEndpoints } from '@rumfa/contract/home/endpoints';
 import { catalogueEndpoints } from '@rumfa/contract/products/catalogue-endpoints';
+import { reportEndpoints } from '@rumfa/contract/reports/endpoints';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -67,6 +68,15 @@ test('Home links to the orders in preparation', async () => {
   await pressControl(/2 orders in preparation/);
 
   expect(getPathnameWithParams()).toBe('/orders?tab=preparing');
+});
+
+test("the details of today's revenue open on today", async () => {
+  const { ports } = await renderHome();
+  await pressControl('Revenue details');
+
+  expect(ports.backend.getRequests(reportEndpoints.branchRevenue)).toMatchObject([
+    { query: { period: 'day', date: '2027-03-01' } },
+  ]);
 });
 
 test('a closed branch with services says that bookings continue', async () => {

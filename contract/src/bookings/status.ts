@@ -45,6 +45,10 @@ export function isAwaitingPayment({ status, respondBy }: BookingState): boolean 
   return status === 'pending' && respondBy === null;
 }
 
+export function isActiveBooking({ status }: BookingState): boolean {
+  return ACTIVE_STATUSES.includes(status);
+}
+
 export function isConfirmed({ status }: BookingState): boolean {
   return CONFIRMED_STATUSES.includes(status);
 }

@@ -22,7 +22,7 @@ export function RevenueCard({
           label="Details"
           accessibleLabel="Revenue details"
           shape="compactPill"
-          onPress={() => router.push('/revenue')}
+          onPress={() => router.push('/revenue?period=day')}
         />
       }
     />

@@ -69,7 +69,11 @@ export function ReadinessPage(): ReactNode {
             />
           }
           title={isReady ? 'Ready to open' : `${countOf(missingCount, 'check')} to go`}
-          caption={`Tick each required item before ${branchName} takes orders.`}
+          caption={
+            isReady
+              ? `Tap Open and ${branchName} starts taking orders.`
+              : `Tick each required item before ${branchName} takes orders.`
+          }
         />
         {readinessItems.length > 0 && (
           <Card>

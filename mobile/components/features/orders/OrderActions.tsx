@@ -48,11 +48,18 @@ export function OrderActionSheet({
 interface OrderActionsProps {
   order: OrderSummary;
   shape: 'compact' | 'block';
+  /** Set in a list, from which a move removes the order. */
+  announcesMove?: boolean;
   onOpenSheet(name: ActionSheetName): void;
 }
 
 /** The buttons for the next move that the status table allows, and for the order's rider. */
-export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): ReactNode {
+export function OrderActions({
+  order,
+  shape,
+  announcesMove,
+  onOpenSheet,
+}: OrderActionsProps): ReactNode {
   const mutations = {
     ready: useOrderReady(),
     dispatch: useOrderDispatch(),
@@ -92,8 +99,8 @@ export function OrderActions({ order, shape, onOpenSheet }: OrderActionsProps): 
   const isAwaitingRider = isRiderPrimary && order.deliveryStatus === 'requested';
 
   async function advanceOrder(outcome: string): Promise<void> {
-    if (await mutate({ branchId: order.branchId, orderId: order.id }))
-      showToast('good', `Order #${order.number} ${outcome}.`);
+    const movedOrder = await mutate({ branchId: order.branchId, orderId: order.id });
+    if (movedOrder && announcesMove) showToast('good', `Order #${order.number} ${outcome}.`);
   }
 
   return (

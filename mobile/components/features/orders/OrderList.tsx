@@ -28,6 +28,7 @@ export function OrderList(listProps: OrderListProps): ReactNode {
               key={order.id}
               order={order}
               shape="compact"
+              announcesMove
               onOpenSheet={(name) => setOpenSheet({ name, order })}
             />
           </OrderCard>

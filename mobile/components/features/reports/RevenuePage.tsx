@@ -28,14 +28,14 @@ const PERIOD_OPTIONS: Option<Period>[] = [
 
 const ALL_BRANCHES = { value: null, label: 'All branches' };
 
-export function RevenuePage(): ReactNode {
+export function RevenuePage({ initialPeriod }: { initialPeriod: Period }): ReactNode {
   const { businessId, branchId: currentBranchId, businessName } = useWorkplace();
   const canSeeAllBranches = usePermission('wallet');
   const today = lagosDate(useServerTime());
   const documents = useDocuments();
   const branchSheet = useDisclosure();
   const [branchId, setBranchId] = useState<string | null>(currentBranchId);
-  const [period, setPeriod] = useState<Period>('week');
+  const [period, setPeriod] = useState(initialPeriod);
   const [periodOffset, setPeriodOffset] = useState(0);
 
   const range = getPeriodRange(period, shiftDate(today, periodOffset, period));

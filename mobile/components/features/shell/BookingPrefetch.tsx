@@ -1,6 +1,6 @@
 import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
 import type { Booking, BookingSummary } from '@rumfa/contract/bookings/schemas';
-import { isConfirmed } from '@rumfa/contract/bookings/status';
+import { isActiveBooking } from '@rumfa/contract/bookings/status';
 import { pathFor } from '@rumfa/contract/core/endpoint';
 import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
 import isDeepEqual from 'fast-deep-equal';
@@ -31,9 +31,7 @@ function TodayPrefetch(): ReactNode {
   const bookings = useCalendarData({ from: today, to: shiftDate(today, 1) }).data?.bookings;
 
   useEffect(() => {
-    const activeBookings = (bookings ?? []).filter(
-      (booking) => booking.status === 'pending' || isConfirmed(booking),
-    );
+    const activeBookings = (bookings ?? []).filter(isActiveBooking);
     for (const booking of activeBookings.slice(0, MAX_PREFETCHED_BOOKINGS))
       dispatch(prefetchBookingIfOutdated(booking));
   }, [dispatch, bookings]);

@@ -1,5 +1,5 @@
 import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
-import { isConfirmed } from '@rumfa/contract/bookings/status';
+import { isActiveBooking } from '@rumfa/contract/bookings/status';
 import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { isNightly } from '@rumfa/contract/services/pricing';
@@ -62,7 +62,7 @@ function NextAppointments({
   now: number;
 }): ReactNode {
   const upcoming = bookings.filter(
-    (booking) => !isNightly(booking) && isConfirmed(booking) && Date.parse(booking.end) > now,
+    (booking) => !isNightly(booking) && isActiveBooking(booking) && Date.parse(booking.end) > now,
   );
   if (upcoming.length === 0) {
     return (

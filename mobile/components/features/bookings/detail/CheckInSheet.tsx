@@ -14,13 +14,15 @@ export function CheckInSheet({ booking, onClose }: BookingSheetProps): ReactNode
   const { mutate, isPending } = useBookingCheckIn();
   // Fixed at mount, because the refetch after a check-in arrives before the sheet closes.
   const [title] = useState(booking.roomNumber ? 'Move to another room' : 'Check in guest');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(bookingEndpoints.bookingCheckIn.body),
     defaultValues: { roomNumber: '' },
   });
   const checkInGuest = handleSubmit((body) =>
     closeOnSuccess(
-      mutate({ ...getBookingKey(booking), body }),
+      mutate({ ...getBookingKey(booking), body }, ({ message }) =>
+        setError('roomNumber', { message }),
+      ),
       `${booking.customerName} is in room ${body.roomNumber}.`,
       onClose,
     ),
