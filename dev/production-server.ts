@@ -4,9 +4,12 @@ import { open } from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
+import manifest from '../package.json' with { type: 'json' };
 import { localUrl } from './local-settings';
 
-const ENTRY_PATH = fileURLToPath(new URL('../server/dist/main.js', import.meta.url));
+const REPOSITORY_ROOT = fileURLToPath(new URL('..', import.meta.url));
+/** The arguments that `npm start` passes to Node. */
+const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1);
 const HEALTH_POLL_INTERVAL_MS = 50;
 
 export interface ServerProcess {
@@ -36,7 +39,8 @@ export async function startServerProcess({
   logPath,
 }: ServerProcessOptions): Promise<ServerProcess> {
   const logFile = await open(logPath, 'a');
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: REPOSITORY_ROOT,
     env: { ...environment, NODE_ENV: 'production', PORT: String(port) },
     stdio: ['ignore', logFile.fd, 'inherit'],
   });
