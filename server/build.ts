@@ -2,7 +2,10 @@ import { build } from 'esbuild';
 
 import manifest from './package.json';
 
-// The contract is TypeScript source, so it is bundled in; every other package stays installed.
+// The contract is TypeScript source. The other two are hundreds of small modules, which take less
+// memory bundled. Every other package stays installed.
+const BUNDLED_PACKAGES = ['@rumfa/contract', 'kysely', 'es-toolkit'];
+
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: ['src/main.ts', 'src/reconcile.ts'],
@@ -12,5 +15,5 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@rumfa/')),
+  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });

@@ -7,6 +7,7 @@ import { PERMISSIONS, type Role } from '@rumfa/contract/core/roles';
 
 import type { Broadcast } from './broadcaster';
 import type { Tx } from './runtime';
+import { filterOutput } from './serialization';
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const branchRoom = (branchId: string, role: Role): string => `branch:${branchId}:${role}`;
@@ -18,7 +19,11 @@ function broadcastAfterCommit<Payload>(
   payload: Payload,
 ): void {
   tx.afterCommit(({ sendBroadcast }) =>
-    sendBroadcast({ ...audience, eventName: event.name, payload: event.payload.encode(payload) }),
+    sendBroadcast({
+      ...audience,
+      eventName: event.name,
+      payload: filterOutput(event.payload, payload),
+    }),
   );
 }
 

@@ -30,6 +30,7 @@ const { builtins, setTypeParser } = pg.types;
 setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
 setTypeParser(builtins.DATE, String);
+setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text));
 
 export function openPool(
   connectionString: string,

@@ -43,11 +43,17 @@ function getStatementName(text: string, parameterCount: number): string | undefi
   return statementNames.get(text);
 }
 
+/** V8 keeps a copy of this object in its fast layout, which a row built key by key would lose. */
+const getEmptyRow = memoize((joinedKeys: string) =>
+  Object.fromEntries(joinedKeys.split(',').map((key) => [key, null])),
+);
+
 function buildCamelCaseRows({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
   const keys = fields.map(({ name }) => convertToCamelCase(name));
+  const emptyRow = keys.length > 0 ? getEmptyRow(keys.join()) : {};
   return rows.map((values) => {
-    const row: Record<string, unknown> = {};
-    for (const [index, key] of keys.entries()) row[key] = values[index];
+    const row: Record<string, unknown> = { ...emptyRow };
+    keys.forEach((key, index) => (row[key] = values[index]));
     return row;
   });
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { notFound } from '@rumfa/contract/core/refusal';
-import { once } from 'es-toolkit';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -13,12 +12,13 @@ import Fastify, {
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Gatekeeper, Scope } from './callers';
 import { toRefusal } from './refusals';
 import type { Route } from './routes';
 import type { Runtime } from './runtime';
+import { filterOutput } from './serialization';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 
@@ -26,15 +26,14 @@ function bearerToken(request: FastifyRequest): string {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-/** Validates a response and strips undeclared fields. JSON.stringify writes dates as ISO strings. */
-function createSerializer(schema: z.ZodType): (response: unknown) => string {
-  const compileSchema = once(() => z.compile(z.output(schema)));
-  return (response) => JSON.stringify(compileSchema().parse(response));
-}
-
 function addSecurityHeaders(http: FastifyInstance): void {
   // HTML pages replace this policy with their own.
   const setHeaders = helmet({
+    // These four serve retired browsers and plugins, and would add bytes to every response.
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
   });
   http.addHook('onRequest', (request, reply, done) => {
@@ -85,7 +84,11 @@ export async function createHttpServer(
     bodyLimit: BODY_LIMIT_BYTES,
   });
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
+  http.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (response) =>
+        JSON.stringify(filterOutput(schema, response)),
+  );
   http.setErrorHandler((error, request, reply) => {
     const { status, body } = toRefusal(error, request.log);
     if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);

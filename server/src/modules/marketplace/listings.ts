@@ -2,12 +2,15 @@ import { id, instant } from '@rumfa/contract/core/fields';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
 import { tradingState } from '@rumfa/contract/opening/rules';
+import type { ProductQuery } from '@rumfa/contract/products/endpoints';
+import type { Product } from '@rumfa/contract/products/schemas';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Tables } from '../../platform/database';
 import { mapPage, paginate } from '../../platform/paging';
 import type { Runtime } from '../../platform/runtime';
 import type { BranchRow, BusinessRow } from '../businesses/tables';
+import { listProducts } from '../products/queries';
 
 type ListedBranch = BranchRow &
   Pick<BusinessRow, 'category' | 'description' | 'logoUrl'> & { businessName: string };
@@ -43,11 +46,14 @@ export async function readListing(runtime: Runtime, branchId: string): Promise<L
   return toListing(branch, runtime.now());
 }
 
-export async function assertBranchIsListed({ db }: Runtime, branchId: string): Promise<void> {
-  await db
-    .selectFrom('branches')
-    .select('id')
-    .where('id', '=', branchId)
-    .where('archived', '=', false)
-    .executeTakeFirstOrThrow(() => notFound('branch'));
+/** An archived branch matches no products, so only an empty page needs the branch looked up. */
+export async function listListingProducts(
+  runtime: Runtime,
+  branchId: string,
+  query: ProductQuery,
+): Promise<Paged<Product>> {
+  const listedBranchId = sql<string>`(select id from branches where id = ${branchId} and not archived)`;
+  const page = await listProducts(runtime, listedBranchId, query);
+  if (page.items.length === 0) await readListing(runtime, branchId);
+  return page;
 }

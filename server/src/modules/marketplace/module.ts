@@ -6,17 +6,15 @@ import { endWithRefund } from '../orders/end-order';
 import { placeOrder } from '../orders/place-order';
 import { lockOrder, readOrder } from '../orders/queries';
 import { openCheckout } from '../payments/open-checkout';
-import { listProducts } from '../products/queries';
-import { assertBranchIsListed, listListings, readListing } from './listings';
+import { listListingProducts, listListings, readListing } from './listings';
 
 export const marketplace: Module = {
   routes: [
     route(endpoints.listingList, ({ query }, runtime) => listListings(runtime, query)),
     route(endpoints.listingDetail, ({ params }, runtime) => readListing(runtime, params.branchId)),
-    route(endpoints.listingProducts, async ({ params, query }, runtime) => {
-      await assertBranchIsListed(runtime, params.branchId);
-      return listProducts(runtime, params.branchId, query);
-    }),
+    route(endpoints.listingProducts, ({ params, query }, runtime) =>
+      listListingProducts(runtime, params.branchId, query),
+    ),
     route(endpoints.customerOrderPlace, ({ body }, runtime) => placeOrder(runtime, body)),
     route(endpoints.customerOrderDetail, ({ params }, runtime) => readOrder(runtime, params)),
     changeRoute(endpoints.customerOrderCancel, async ({ params }, tx) => {

@@ -15,6 +15,9 @@ import { json, type Tables } from '../../platform/database';
 import type { Tx } from '../../platform/runtime';
 import type { OrderRow } from './tables';
 
+/** Columns that PostgreSQL computes, which any update may therefore change. */
+const DERIVED_COLUMNS = ['totalKobo', 'deliveryStatus', 'tab', 'sortAt'] as const;
+
 /** The status that a move leads to. It refuses calmly when someone else got there first. */
 export function statusAfter(order: OrderRow, move: OrderMove): OrderStatus {
   if (canMove(order, move)) return ORDER_MOVES[move].to;
@@ -42,12 +45,14 @@ export async function changeOrder(
   entry: Omit<TimelineEntry, 'at'>,
 ): Promise<OrderRow> {
   const timeline = [...order.timeline, { at: tx.now.toISOString(), ...entry }];
-  const changed = await tx.db
+  const values = { ...changes, version: order.version + 1, timeline: json(timeline) };
+  const updatedColumns = await tx.db
     .updateTable('orders')
-    .set({ ...changes, version: order.version + 1, timeline: json(timeline) })
+    .set(values)
     .where('id', '=', order.id)
-    .returningAll()
+    .returning([...(Object.keys(values) as (keyof typeof values)[]), ...DERIVED_COLUMNS])
     .executeTakeFirstOrThrow();
+  const changed = { ...order, ...updatedColumns };
   const news = { ...changed, orderId: changed.id };
   tellBranch(tx, orderUpdated, news);
   tellMarketplace(tx, orderUpdated, news);

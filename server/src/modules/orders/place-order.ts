@@ -9,7 +9,7 @@ import { json } from '../../platform/database';
 import { type Runtime, transact, type Tx } from '../../platform/runtime';
 import { buildSearchTerms } from '../../platform/search-terms';
 import { holdBranch } from '../businesses/change-branch';
-import { requestPayment } from '../payments/payment-rows';
+import { buildPaymentRequest } from '../payments/payment-rows';
 import { priceLines } from '../products/price-lines';
 import { findOrder } from './queries';
 import type { OrderRow } from './tables';
@@ -26,7 +26,7 @@ async function insertOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
   const items = await priceLines(tx, branchId, request.lines);
   const subtotalKobo = items.reduce((sum, item) => sum + item.qty * item.unitKobo, 0);
   const deliveryFeeKobo = delivery?.feeKobo ?? 0;
-  const paymentRef = await requestPayment(
+  const payment = buildPaymentRequest(
     tx,
     {
       purpose: 'order',
@@ -42,6 +42,7 @@ async function insertOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
 
   // The counter is the branch's busiest row, so it is taken in the last statement.
   const order = await tx.db
+    .with('payment', () => payment.insert)
     .with('counter', (db) =>
       db
         .insertInto('orderCounters')
@@ -79,7 +80,7 @@ async function insertOrder(tx: Tx, request: NewOrder): Promise<OrderRow> {
       addressLat: delivery?.lat,
       addressLng: delivery?.lng,
       instructions: delivery?.instructions || null,
-      paymentRef,
+      paymentRef: payment.reference,
       timeline: json([{ at: tx.now.toISOString(), what: 'Placed', by: customer.name }]),
       createdAt: tx.now,
     }))

@@ -4,7 +4,9 @@ import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { formatNaira, MAX_KOBO } from '@rumfa/contract/core/money';
 import { notFound } from '@rumfa/contract/core/refusal';
 import { MIN_CHARGE_KOBO, paymentRefusal } from '@rumfa/contract/payments/schemas';
+import type { InsertQueryBuilder, InsertResult } from 'kysely';
 
+import type { Tables } from '../../platform/database';
 import type { Reader, Tx } from '../../platform/runtime';
 import type { PaymentRow } from './tables';
 
@@ -17,25 +19,33 @@ type Bill = Pick<
   'purpose' | 'subjectId' | 'businessId' | 'branchId' | 'payerName' | 'payerEmail' | 'amountKobo'
 >;
 
-/** Records that we await an amount, and returns the payment's reference. */
-export async function requestPayment(tx: Tx, bill: Bill, holdMinutes: number): Promise<string> {
+/** The caller executes `insert`, alone or as a CTE of the statement that writes the purchase. */
+export function buildPaymentRequest(
+  tx: Tx,
+  bill: Bill,
+  holdMinutes: number,
+): { reference: string; insert: InsertQueryBuilder<Tables, 'payments', InsertResult> } {
   if (bill.amountKobo < MIN_CHARGE_KOBO || bill.amountKobo > MAX_KOBO) {
     const range = `${formatNaira(MIN_CHARGE_KOBO)} to ${formatNaira(MAX_KOBO)}`;
     throw paymentRefusal('amount_out_of_range', `A payment must be from ${range}.`);
   }
   const reference = newReference(bill.purpose);
   const expiresAt = addMinutes(tx.now, holdMinutes);
-  await tx.db
-    .insertInto('payments')
-    .values({
-      ...bill,
-      reference,
-      chargeRef: reference,
-      createdAt: tx.now,
-      expiresAt,
-      checkAt: expiresAt,
-    })
-    .execute();
+  const insert = tx.db.insertInto('payments').values({
+    ...bill,
+    reference,
+    chargeRef: reference,
+    createdAt: tx.now,
+    expiresAt,
+    checkAt: expiresAt,
+  });
+  return { reference, insert };
+}
+
+/** Records that we await an amount, and returns the payment's reference. */
+export async function requestPayment(tx: Tx, bill: Bill, holdMinutes: number): Promise<string> {
+  const { reference, insert } = buildPaymentRequest(tx, bill, holdMinutes);
+  await insert.execute();
   return reference;
 }
 

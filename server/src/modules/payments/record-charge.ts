@@ -30,14 +30,15 @@ export async function recordCharge(tx: Tx, payment: PaymentRow, charge: Charge):
     await returnWrongCharge(tx, payment, charge);
     return false;
   }
-  const paid = await tx.db
+  const clearing = await tx.db
     .updateTable('payments')
     .set({ status: 'paid', paidAt: tx.now, chargeId: charge.id, checkAt: null })
     .where('chargeRef', '=', charge.reference)
     .where('status', '!=', 'paid')
-    .returningAll()
+    .returning(['cleared', 'clearsAt'])
     .executeTakeFirst();
-  if (!paid) return false;
+  if (!clearing) return false;
+  const paid = { ...payment, ...clearing };
   await postToSale(tx, paid, [
     { reason: paid.purpose, amountKobo: paid.amountKobo, ref: paid.reference },
     {

@@ -9,6 +9,8 @@ import { productsOf } from './queries';
 import type { ProductRow } from './tables';
 import { emitProductEvent } from './write-products';
 
+const STOCK_COLUMNS = ['id', 'name', 'stock', 'variations', 'lowStockAt', 'switchedOn'] as const;
+
 type StockLine = Pick<PricedLine, 'productId' | 'variationId' | 'qty'>;
 
 interface StockMove {
@@ -18,7 +20,10 @@ interface StockMove {
 }
 
 /** Takes the product's share of `lines` from the row in hand. A negative quantity puts back. */
-export function countOut(product: ProductRow, lines: StockLine[]): StockMove[] {
+export function countOut(
+  product: Pick<ProductRow, (typeof STOCK_COLUMNS)[number]>,
+  lines: StockLine[],
+): StockMove[] {
   const wanted = new Map<{ name: string; stock: number | null }, number>();
   for (const line of lines.filter(({ productId }) => productId === product.id)) {
     const holder = stockHolder(product, line.variationId);
@@ -49,6 +54,8 @@ export async function moveStock(
   lines: StockLine[],
 ): Promise<void> {
   const products = await productsOf(tx, branchId)
+    .clearSelect()
+    .select(STOCK_COLUMNS)
     .where(
       'id',
       'in',

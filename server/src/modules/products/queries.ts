@@ -5,7 +5,7 @@ import { foldForSearch } from '@rumfa/contract/core/words';
 import type { ProductQuery } from '@rumfa/contract/products/endpoints';
 import type { Product } from '@rumfa/contract/products/schemas';
 import { isAvailable } from '@rumfa/contract/products/stock';
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Tables } from '../../platform/database';
@@ -27,7 +27,7 @@ export function toProduct(row: Omit<Product, 'available'>): Product {
 
 export function productsOf(
   { db }: Reader,
-  branchId: string,
+  branchId: string | Expression<string>,
 ): SelectQueryBuilder<Tables, 'products', ProductRow> {
   return db
     .selectFrom('products')
@@ -50,7 +50,7 @@ export async function readProduct(
 
 export async function listProducts(
   reader: Reader,
-  branchId: string,
+  branchId: string | Expression<string>,
   query: ProductQuery,
 ): Promise<Paged<Product>> {
   let products = productsOf(reader, branchId);
