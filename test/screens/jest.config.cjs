@@ -17,7 +17,10 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // Jest's main process would transpile snapshotResolver, which fails with NativeWind's Babel preset.
+  const { watchPlugins, snapshotResolver, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
   const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
