@@ -1,15 +1,12 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import getPort from 'get-port';
-
 import { DatabaseUnreachable, dropDatabase, ensureDatabase } from './databases';
-import { PREVIEW_DIRECTORY, runExpo } from './expo';
 import { getLanApiUrl } from './lan-address';
-import { DEV_PORTS, localUrl } from './local-settings';
+import { DEV_PORTS } from './local-settings';
+import { startPreviewServer } from './preview-server';
 import { addSampleData } from './sample/add-sample-data';
 import { SAMPLE_LOGINS } from './sample/logins';
 import { readSavedState, restoreState, saveState } from './saved-state';
@@ -55,7 +52,7 @@ function welcome(previewUrl: string, apiUrl: string): string {
     ({ phone, name, about }) => `  ${phone}  ${name} ${about}`,
   );
   return `
-Rumfa is running. Open ${previewUrl} (the first load builds the app, and takes a minute).
+Rumfa is running. Open ${previewUrl}
 
 Sign up with any number or e-mail address, or sign in as one of these. Codes appear here.
 ${people.join('\n')}
@@ -68,6 +65,8 @@ Ctrl-C stops everything.
 `;
 }
 
+console.log('Starting Rumfa. The first start takes about two minutes.');
+const preview = await startPreviewServer();
 const stack = await startWithSampleData().catch((error: unknown) => {
   console.error(error instanceof DatabaseUnreachable ? error.message : error);
   process.exit(1);
@@ -77,20 +76,16 @@ await stack.server.jobs.start();
 const stopRiding = startRiding(Object.values(stack.couriers));
 const saving = setInterval(() => void saveState(stack).catch(console.error), SAVE_EVERY_MS);
 
-const metroPort = await getPort();
-const metro = runExpo(PREVIEW_DIRECTORY, ['start', '--web', '--port', String(metroPort)]);
-const metroEnded = metro.catch(() => null);
-const app = { url: localUrl(metroPort) };
+const app = { url: preview.url };
 const network = await startPhoneNetwork({ apiUrl: stack.url, app, port: DEV_PORTS.preview });
 const controls = await serveControls(stack, network, DEV_PORTS.controls);
-while (metro.exitCode === null && !(await fetch(`${app.url}/status`).catch(() => null)))
-  await pause(250);
-if (metro.exitCode === null) console.log(welcome(network.url, stack.url));
+await preview.bundled;
+console.log(welcome(network.url, stack.url));
 if (flags.lan) console.log(`Phones on this network reach the API at ${getLanApiUrl()}.`);
 
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), metroEnded]);
+await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), preview.exited]);
 clearInterval(saving);
 stopRiding();
-metro.kill();
+preview.stopServer();
 await saveState(stack);
 await Promise.all([network.stop(), controls.close(), stack.stop()]);

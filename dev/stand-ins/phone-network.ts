@@ -20,15 +20,15 @@ export interface PhoneNetwork {
 
 interface Options {
   apiUrl: string;
-  /** Where the preview comes from: Metro's address, or the folder of an export. */
-  app: { url: string } | { folder: string };
+  /** Where the preview comes from: Metro's address, or the directory of an export. */
+  app: { url: string } | { directory: string };
   port?: number;
 }
 
 /** Plays the mobile network: it serves the preview, and carries its calls to the API or cuts them. */
 export async function startPhoneNetwork({ apiUrl, app, port }: Options): Promise<PhoneNetwork> {
   const proxy = createProxyServer().on('error', (_, request) => request.socket.destroy());
-  const exported = 'folder' in app ? sirv(app.folder, { single: true, etag: true }) : null;
+  const exported = 'directory' in app ? sirv(app.directory, { single: true, etag: true }) : null;
   const appUrl = 'url' in app ? app.url : undefined;
   const tunnels = new Map<Duplex, 'api' | 'app'>();
   let signal: Signal = 'online';

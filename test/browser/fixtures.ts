@@ -57,7 +57,7 @@ export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
     stack.paystack.outage = 'none';
     const network = await startPhoneNetwork({
       apiUrl: stack.url,
-      app: { folder: PREVIEW_EXPORT_DIRECTORY },
+      app: { directory: PREVIEW_EXPORT_DIRECTORY },
     });
     await provide(network);
     await network.stop();

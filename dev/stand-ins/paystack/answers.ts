@@ -28,7 +28,7 @@ export function paginateRecords<Item extends { createdAt: string }>(
 }
 
 /** Only some of Paystack's errors carry `details`. */
-export function refuse(
+export function sendRefusal(
   reply: FastifyReply,
   status: number,
   message: string,

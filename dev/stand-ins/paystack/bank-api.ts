@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { SAMPLE_LOGINS } from '../../sample/logins';
-import { refuse, succeed } from './answers';
+import { sendRefusal, succeed } from './answers';
 
 /** Below the 100 that a client may request, so that this short list still has several pages. */
 const PAGE_SIZE = 10;
@@ -71,7 +71,7 @@ export function serveBanks(api: FastifyInstance): void {
       const account_name = findAccountName(bank_code, account_number);
       return account_name
         ? succeed({ account_number, account_name })
-        : refuse(reply, 422, 'Could not resolve account name. Check parameters or try again.');
+        : sendRefusal(reply, 422, 'Could not resolve account name. Check parameters or try again.');
     },
   );
 }

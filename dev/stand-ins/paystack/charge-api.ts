@@ -2,7 +2,7 @@ import { MIN_CHARGE_KOBO } from '@rumfa/contract/payments/schemas';
 import type { FastifyInstance } from 'fastify';
 
 import { describeCharge, type HeldRefund, type PaystackAccount } from './account';
-import { type ListQuery, paginateRecords, refuse, succeed } from './answers';
+import { type ListQuery, paginateRecords, sendRefusal, succeed } from './answers';
 
 interface Initialize {
   Body: { reference: string; amount: number; email?: string; callback_url?: string };
@@ -19,10 +19,10 @@ interface ListRefunds {
 export function serveCharges(api: FastifyInstance, account: PaystackAccount): void {
   api.post<Initialize>('/transaction/initialize', ({ body }, reply) => {
     const { reference, amount, email, callback_url } = body;
-    if (!email?.includes('@')) return refuse(reply, 400, 'Invalid Email Address Passed');
-    if (amount < MIN_CHARGE_KOBO) return refuse(reply, 400, 'Invalid Amount Sent');
+    if (!email?.includes('@')) return sendRefusal(reply, 400, 'Invalid Email Address Passed');
+    if (amount < MIN_CHARGE_KOBO) return sendRefusal(reply, 400, 'Invalid Amount Sent');
     if (account.records.charges[reference])
-      return refuse(reply, 400, 'Duplicate Transaction Reference');
+      return sendRefusal(reply, 400, 'Duplicate Transaction Reference');
     account.records.charges[reference] = {
       id: account.nextId(),
       reference,
@@ -45,7 +45,7 @@ export function serveCharges(api: FastifyInstance, account: PaystackAccount): vo
       const charge = account.records.charges[params.reference];
       return charge
         ? succeed(describeCharge(charge))
-        : refuse(reply, 400, 'Transaction reference not found');
+        : sendRefusal(reply, 400, 'Transaction reference not found');
     },
   );
 
@@ -54,14 +54,14 @@ export function serveCharges(api: FastifyInstance, account: PaystackAccount): vo
     const charge =
       charges[body.transaction] ??
       Object.values(charges).find(({ id }) => String(id) === body.transaction);
-    if (charge?.status !== 'success') return refuse(reply, 404, 'Transaction not found');
+    if (charge?.status !== 'success') return sendRefusal(reply, 404, 'Transaction not found');
     const left = refunds
       .filter((refund) => refund.transaction === charge.id && refund.status !== 'failed')
       .reduce((rest, refund) => rest - refund.amount, charge.amount);
     const { amount = left } = body;
-    if (left === 0) return refuse(reply, 400, 'Transaction has been fully reversed');
+    if (left === 0) return sendRefusal(reply, 400, 'Transaction has been fully reversed');
     if (amount > left)
-      return refuse(
+      return sendRefusal(
         reply,
         400,
         'Total refund amount cannot be greater than the transaction amount',
@@ -90,6 +90,6 @@ export function serveCharges(api: FastifyInstance, account: PaystackAccount): vo
 
   api.get<{ Params: { id: string } }>('/refund/:id', ({ params }, reply) => {
     const refund = account.records.refunds.find(({ id }) => String(id) === params.id);
-    return refund ? succeed(refund) : refuse(reply, 404, 'Refund not found');
+    return refund ? succeed(refund) : sendRefusal(reply, 404, 'Refund not found');
   });
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { describeCharge, type PaystackAccount, serializeTransfer } from './account';
-import { type ListQuery, paginateRecords, refuse, succeed } from './answers';
+import { type ListQuery, paginateRecords, sendRefusal, succeed } from './answers';
 
 interface ListRoute {
   Querystring: ListQuery;
@@ -20,7 +20,9 @@ export function serveHistory(api: FastifyInstance, account: PaystackAccount): vo
     const charge = Object.values(account.records.charges).find(
       ({ id }) => String(id) === params.id,
     );
-    return charge ? succeed(describeCharge(charge)) : refuse(reply, 404, 'Transaction not found');
+    return charge
+      ? succeed(describeCharge(charge))
+      : sendRefusal(reply, 404, 'Transaction not found');
   });
 
   api.get<ListRoute>('/dispute', ({ query }) =>
@@ -32,7 +34,7 @@ export function serveHistory(api: FastifyInstance, account: PaystackAccount): vo
     const dispute = account.records.disputes.find(({ id }) => String(id) === params.id);
     return dispute
       ? succeed(account.serializeDispute(dispute))
-      : refuse(reply, 404, 'Dispute not found');
+      : sendRefusal(reply, 404, 'Dispute not found');
   });
 
   api.get<ListRoute>('/transfer', ({ query }) =>

@@ -5,7 +5,7 @@ import { LOCAL_SECRETS } from '../../local-settings';
 import type { MovableClock } from '../clock';
 import { type Outage, sufferOutages } from '../outage';
 import { PaystackAccount } from './account';
-import { refuse } from './answers';
+import { sendRefusal } from './answers';
 import { serveBanks } from './bank-api';
 import { serveCharges } from './charge-api';
 import { serveCheckout } from './checkout-page';
@@ -30,9 +30,9 @@ export async function startPaystack(clock: MovableClock, port = 0): Promise<Pays
     sufferOutages(api, () => standIn.outage);
     api.addHook('onRequest', async ({ headers }, reply) => {
       if (headers.authorization !== `Bearer ${LOCAL_SECRETS.PAYSTACK_SECRET_KEY}`)
-        return refuse(reply, 401, 'Invalid key');
+        return sendRefusal(reply, 401, 'Invalid key');
       if (account.isRateLimited)
-        return refuse(reply.header('x-ratelimit-reset', 60), 429, 'Rate limit exceeded');
+        return sendRefusal(reply.header('x-ratelimit-reset', 60), 429, 'Rate limit exceeded');
     });
     serveCharges(api, account);
     serveBanks(api);

@@ -2,7 +2,7 @@ import { MIN_TRANSFER_KOBO } from '@rumfa/contract/payouts/schemas';
 import type { FastifyInstance } from 'fastify';
 
 import { type PaystackAccount, serializeTransfer, type TransferRecord } from './account';
-import { refuse, succeed } from './answers';
+import { sendRefusal, succeed } from './answers';
 import { findAccountName } from './bank-api';
 
 interface CreateRecipient {
@@ -17,7 +17,7 @@ export function serveTransfers(api: FastifyInstance, account: PaystackAccount): 
   api.post<CreateRecipient>('/transferrecipient', ({ body }, reply) => {
     const { type, name, account_number, bank_code } = body;
     if (type !== 'nuban' || !findAccountName(bank_code, account_number))
-      return refuse(reply, 400, 'Cannot resolve account');
+      return sendRefusal(reply, 400, 'Cannot resolve account');
     const { recipients } = account.records;
     const existingRecipient = recipients.find(
       (recipient) =>
@@ -36,16 +36,17 @@ export function serveTransfers(api: FastifyInstance, account: PaystackAccount): 
     const recipient = account.records.recipients.find(
       ({ recipient_code }) => recipient_code === body.recipient,
     );
-    if (source !== 'balance') return refuse(reply, 400, 'Invalid transfer source');
-    if (!recipient) return refuse(reply, 400, 'Recipient specified is invalid');
+    if (source !== 'balance') return sendRefusal(reply, 400, 'Invalid transfer source');
+    if (!recipient) return sendRefusal(reply, 400, 'Recipient specified is invalid');
     if (amount < MIN_TRANSFER_KOBO)
-      return refuse(reply, 400, 'The minimum amount you may send is NGN 100.00');
+      return sendRefusal(reply, 400, 'The minimum amount you may send is NGN 100.00');
     if (account.hasLowBalance)
-      return refuse(reply, 400, 'Your balance is not enough to fulfil this request', {
+      return sendRefusal(reply, 400, 'Your balance is not enough to fulfil this request', {
         type: 'api_error',
         code: 'insufficient_balance',
       });
-    if (account.findTransfer(reference)) return refuse(reply, 400, 'Duplicate Transfer Reference');
+    if (account.findTransfer(reference))
+      return sendRefusal(reply, 400, 'Duplicate Transfer Reference');
 
     const transfer: TransferRecord = {
       id: account.nextId(),
@@ -65,6 +66,6 @@ export function serveTransfers(api: FastifyInstance, account: PaystackAccount): 
     const transfer = account.findTransfer(params.reference);
     return transfer
       ? succeed(serializeTransfer(transfer))
-      : refuse(reply, 404, 'Transfer not found');
+      : sendRefusal(reply, 404, 'Transfer not found');
   });
 }
