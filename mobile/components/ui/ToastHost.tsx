@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -17,6 +17,8 @@ const TONE_STYLES: Record<ToastTone, { icon: GlyphName; edgeClass: string }> = {
   bad: { icon: 'alert', edgeClass: 'bg-bad' },
 };
 
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+
 function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown>): ReactNode {
   if (!isVisible) return null;
   const tone = type as ToastTone;
@@ -25,6 +27,8 @@ function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown
       role="alert"
       aria-live="polite"
       onPress={() => hide()}
+      // A success toast covers the header just as the user reaches for Back, so taps pass through it.
+      style={tone === 'good' ? styles.untouchable : undefined}
       className="w-[92%] flex-row items-center gap-3 overflow-hidden rounded-18 border border-edge bg-paper pr-4"
     >
       <View className={clsx('w-1 self-stretch', TONE_STYLES[tone].edgeClass)} />
