@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { TabBarItem } from './TabBarItem';
 import { TabMarker } from './TabMarker';
 import { useTabCounts } from './use-tab-counts';
+import { useTabPreloading } from './use-tab-preloading';
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: 'home' },
@@ -17,6 +18,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const countsByRouteName = useTabCounts();
+  useTabPreloading({ state, navigation });
   const [barWidth, setBarWidth] = useState(0);
   const activeIndex = TABS.findIndex(
     ({ routeName }) => routeName === state.routes[state.index]?.name,
