@@ -7,7 +7,7 @@ import sharp from 'sharp';
 
 import { createImage } from '../support/images';
 import { newContact, newOwner, openShop } from '../support/shop';
-import { getButton, getField, getVisibleText, submitSignInCode, test } from './fixtures';
+import { getButton, getField, getVisibleText, selectTab, submitSignInCode, test } from './fixtures';
 
 async function createPhotoFile(width: number) {
   return {
@@ -106,7 +106,9 @@ test('an invited person joins after sign-in and loses access when removed', asyn
   await getButton(page, 'Join Ata Kitchen').click();
   await expect(getVisibleText(page, 'Needs you')).toBeVisible();
 
-  await page.goto('/profile/contacts');
+  await selectTab(page, 'More');
+  await getButton(page, /^Profile/).click();
+  await getButton(page, /^Contact details/).click();
   await getField(page, 'Phone').fill('0803');
   const { items: members } = await call(staffEndpoints.memberList, { businessId, query: {} });
   await call(staffEndpoints.memberRemove, { businessId, memberId: members[0].id });
