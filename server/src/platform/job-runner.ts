@@ -22,6 +22,9 @@ const SWEEP_INTERVAL_MS = 1000;
 const DEADLINE_WORKER_COUNT = 4;
 const GENERAL_WORKER_COUNT = 10;
 
+/** A job's id can be a payment reference, which in full opens that payment's receipt. */
+const LOGGED_ID_LENGTH = 16;
+
 const payloadSchema = z.object({ id: z.string() });
 
 export interface JobRunner {
@@ -43,7 +46,7 @@ async function runJob(runtime: Runtime, job: Job, id: string): Promise<void> {
     await job.run(runtime, id);
   } catch (error) {
     if (!(error instanceof ProviderFault)) throw error;
-    runtime.log.warn({ job: job.name, id }, error.message);
+    runtime.log.warn({ job: job.name, idPrefix: id.slice(0, LOGGED_ID_LENGTH) }, error.message);
   }
 }
 

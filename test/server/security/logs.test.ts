@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 
+import { openShop } from '../../support/shop';
 import { serverForTests, START } from '../harness';
 import { startChangeLog } from './support/change-log';
 import {
@@ -220,4 +221,13 @@ test('a code or an invitation that the SMS gateway refuses is not logged', async
 
   expect(logLines.join()).toContain('the SMS gateway: ');
   expect(findSecrets(logLines)).toEqual([]);
+});
+
+test('a failed verification does not log the reference that opens the receipt', async () => {
+  const { paymentRef } = await (await openShop(stack)).unpaidOrder();
+  stack.paystack.outage = 'down';
+  await stack.passTime(30);
+
+  expect(logLines.join()).toContain('verify-payment');
+  expect(logLines.join()).not.toContain(paymentRef);
 });
