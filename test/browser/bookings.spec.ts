@@ -60,6 +60,7 @@ test('a new salon adds a service and serves a walk-in', async ({ page, stack, si
   await getButton(page, 'Add booking').click();
   await getButton(page, /^Cornrows, Kemi, .*, Bisi$/).click();
   await getButton(page, 'Complete').click();
+  await page.getByRole('radio', { name: 'Paid ₦9,000.00 at the venue' }).click();
   await getButton(page, 'Complete booking').click();
 
   await expect(getVisibleText(page, '₦9,000.00 paid at the venue')).toBeVisible();
@@ -117,6 +118,7 @@ test('a hotel checks a guest in, extends the stay and checks them out', async ({
   await expect(getButton(page, 'Collect ₦45,000.00')).toBeVisible();
 
   await getButton(page, 'Check out').click();
+  await page.getByRole('radio', { name: 'Paid ₦45,000.00 at the venue' }).click();
   await getButton(page, 'Check out guest').click();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, '1 of 1 left')).toBeVisible();

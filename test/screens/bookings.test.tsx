@@ -1,9 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { calendarEndpoints } from '@rumfa/contract/bookings/calendar-endpoints';
 import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
 import type { Booking } from '@rumfa/contract/bookings/schemas';
+import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import type { Workplace } from '@rumfa/contract/businesses/schemas';
-import { lagosInstant } from '@rumfa/contract/core/lagos-time';
+import { datesBetween, lagosInstant } from '@rumfa/contract/core/lagos-time';
 import { Refusal } from '@rumfa/contract/core/refusal';
 import { serviceEndpoints } from '@rumfa/contract/services/endpoints';
 import { DEFAULT_SERVICE_FIELDS, type Service } from '@rumfa/contract/services/schemas';
@@ -16,7 +17,7 @@ import {
   renderApp,
   typeText,
 } from './support/render-app';
-import { NOW, WORKPLACE } from './support/workplace-fixtures';
+import { BRANCH, NOW, WORKPLACE } from './support/workplace-fixtures';
 
 const toIsoTime = (time: string, date = '2027-03-01') => lagosInstant(date, time).toISOString();
 const toPage = (items) => ({ items, nextCursor: null });
@@ -136,6 +137,12 @@ test('staff can reschedule a confirmed booking but not cancel it', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
 });
 
+test('staff are told that a manager can cancel', async () => {
+  await renderApp(`/bookings/${BOOKING.id}`, createBookingPorts({ role: 'staff' }));
+
+  expect(await screen.findByText('A manager can cancel this booking.')).toBeOnTheScreen();
+});
+
 test('an unpaid request cannot be confirmed', async () => {
   await renderApp(
     '/bookings/list?tab=requests',
@@ -154,6 +161,35 @@ test('a walk-in needs only a name', async () => {
   expect(ports.backend.getRequests(bookingEndpoints.bookingCreate)).toMatchObject([
     { body: { serviceId: SERVICE.id, isWalkIn: true, customerName: 'Kemi' } },
   ]);
+});
+
+test('a walk-in who finds no free place is offered the next free times', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(bookingEndpoints.bookingCreate, () => {
+    throw new Refusal(409, { code: 'slot_full', message: 'That time is full. Choose another.' });
+  });
+  ports.backend.setResponse(calendarEndpoints.serviceSlots, {
+    slots: [{ start: toIsoTime('10:00'), end: toIsoTime('11:00'), placesLeft: 1 }],
+  });
+  await renderApp('/bookings/new', ports);
+  await typeText("Customer's name", 'Kemi');
+  await pressControl('Add booking');
+
+  expect(screen.getByText(/Choose one of the next free times/)).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: '10:00, 1 left' })).toBeOnTheScreen();
+});
+
+test('a refused deletion stays explained in the delete sheet', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(serviceEndpoints.serviceDelete, () => {
+    throw new Refusal(409, { code: 'service_has_bookings', message: 'It has 1 open booking.' });
+  });
+  await renderApp(`/services/${SERVICE.id}`, ports);
+  await pressControl('Delete service');
+  await pressControl('Delete');
+  await advanceTimers(10_000);
+
+  expect(screen.getByText('It has 1 open booking.')).toBeOnTheScreen();
 });
 
 test('the slot preview follows the timing fields', async () => {
@@ -288,4 +324,149 @@ test('an occupied room stays reported beside the room number', async () => {
   await advanceTimers(10_000);
 
   expect(screen.getByText('Room 4 is occupied.')).toBeOnTheScreen();
+});
+
+test('a stay that ended without a check-in offers check-out instead', async () => {
+  const ports = createBookingPorts({ booking: { ...BOOKING, pricingType: 'per_night' } });
+  await renderApp(`/bookings/${BOOKING.id}`, ports, { now: lagosInstant('2027-03-01', '13:00') });
+
+  expect(await screen.findByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
+});
+
+test('the front desk does not list a block on all services', async () => {
+  const ports = createBookingPorts({
+    service: { ...SERVICE, pricingType: 'per_night' },
+    booking: { ...BOOKING, pricingType: 'per_night' },
+  });
+  const block = {
+    id: '00000000-0000-4000-8000-000000000044',
+    start: toIsoTime('00:00'),
+    end: toIsoTime('00:00', '2027-03-02'),
+    serviceId: null,
+    resourceId: null,
+    roomCount: null,
+    reason: 'Spa closed',
+  };
+  ports.backend.setResponse(calendarEndpoints.timeBlockList, toPage([block]));
+  await renderApp('/bookings', ports);
+  await screen.findByText('Arrivals · 1');
+
+  expect(screen.queryByText(/Spa closed/)).not.toBeOnTheScreen();
+});
+
+describe('an unpaid balance', () => {
+  async function renderStartedBooking(changes: Partial<Booking> = {}) {
+    const booking = { ...BOOKING, start: toIsoTime('08:30'), ...changes };
+    const ports = createBookingPorts({ booking });
+    await renderApp(`/bookings/${BOOKING.id}`, ports);
+    return ports.backend;
+  }
+
+  test('stops completion until the user says whether it was paid', async () => {
+    const backend = await renderStartedBooking();
+    await pressControl('Complete');
+    await pressControl('Complete booking');
+
+    expect(screen.getByText('Choose whether it has been paid.')).toBeOnTheScreen();
+    expect(backend.getRequests(bookingEndpoints.bookingComplete)).toEqual([]);
+  });
+
+  test.each([
+    ['Paid ₦8,000.00 at the venue', true],
+    ['Not paid yet', false],
+  ])('is completed as "%s" when that is chosen', async (choice, isBalancePaidAtVenue) => {
+    const backend = await renderStartedBooking();
+    await pressControl('Complete');
+    await pressControl(choice, 'radio');
+    await pressControl('Complete booking');
+
+    expect(backend.getRequests(bookingEndpoints.bookingComplete)).toMatchObject([
+      { body: { isBalancePaidAtVenue } },
+    ]);
+  });
+
+  test('is not asked about when the booking is paid in full', async () => {
+    const backend = await renderStartedBooking({ paidKobo: 800_000, balanceKobo: 0 });
+    await pressControl('Complete');
+    await pressControl('Complete booking');
+
+    expect(backend.getRequests(bookingEndpoints.bookingComplete)).toHaveLength(1);
+  });
+
+  test('is recorded as paid at the venue only after its amount is confirmed', async () => {
+    const backend = await renderStartedBooking();
+    await pressControl('Collect ₦8,000.00');
+    await pressControl('Paid at the venue');
+    expect(backend.getRequests(bookingEndpoints.bookingVenuePayment)).toEqual([]);
+
+    await pressControl('Record ₦8,000.00 as paid');
+    expect(backend.getRequests(bookingEndpoints.bookingVenuePayment)).toHaveLength(1);
+  });
+});
+
+describe('a branch that is open 18:00–03:00 and closed on Monday', () => {
+  function createNightBranchPorts() {
+    const ports = createBookingPorts();
+    const hours = BRANCH.hours.map((_, weekday) => ({
+      open: '18:00',
+      close: '03:00',
+      closed: weekday === 1,
+    }));
+    ports.backend.setResponse(businessEndpoints.branchDetail, { ...BRANCH, hours });
+    ports.backend.setResponse(calendarEndpoints.calendarBookingList, toPage([]));
+    return ports;
+  }
+
+  test("shows the end of Sunday's shift on Monday", async () => {
+    await renderApp('/bookings', createNightBranchPorts());
+
+    expect(await screen.findByText(/^You are open until 03:00/)).toBeOnTheScreen();
+  });
+
+  test("blocks Friday's whole shift and none of Thursday's with All day", async () => {
+    const ports = createNightBranchPorts();
+    await renderApp('/bookings?date=2027-03-05', ports);
+    await pressControl('Block time');
+    await pressControl('All day', 'switch');
+    await typeText('Reason', 'Private party');
+    await pressControl('Save block');
+
+    expect(ports.backend.getRequests(calendarEndpoints.timeBlockCreate)).toMatchObject([
+      { body: { start: toIsoTime('03:00', '2027-03-05'), end: toIsoTime('03:00', '2027-03-06') } },
+    ]);
+  });
+});
+
+describe('at 02:00 on Tuesday, the rooms left are those of Monday night', () => {
+  function renderHotelAtNight(url: string) {
+    const ports = createBookingPorts({ service: { ...SERVICE, pricingType: 'per_night' } });
+    ports.backend.setResponse(bookingEndpoints.bookingSummary, SUMMARY);
+    ports.backend.setResponse(calendarEndpoints.roomNights, ({ query }) => {
+      const nights = datesBetween(query.from, query.to).map((date) => ({
+        date,
+        roomsLeft: date === '2027-03-01' ? 1 : 3,
+      }));
+      return { roomTypes: [{ serviceId: SERVICE.id, name: 'Suite', capacity: 3, nights }] };
+    });
+    return renderApp(url, ports, { now: lagosInstant('2027-03-02', '02:00') });
+  }
+
+  test.each([
+    ['/', '1 room left tonight'],
+    ['/bookings', '1 of 3 left'],
+  ])('%s shows "%s"', async (url, expectedText) => {
+    await renderHotelAtNight(url);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('the week view does not mark that night as past', async () => {
+    await renderHotelAtNight('/bookings');
+    await pressControl('Week', 'tab');
+
+    expect(
+      await screen.findByRole('button', { name: 'Suite, Monday 1 March, 1 left' }),
+    ).toBeOnTheScreen();
+  });
 });

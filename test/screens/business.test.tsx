@@ -86,6 +86,16 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('the branch list marks a paused branch as paused', async () => {
+  const ports = createBusinessPorts();
+  ports.backend.setResponse(branchEndpoints.branchList, {
+    branches: [{ ...BRANCH, status: 'open', pauseReason: 'missed_orders' }],
+  });
+  await renderApp('/branches', ports);
+
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+});
+
 test("a manager's profile page has no link to the business details", async () => {
   await renderApp('/profile', createBusinessPorts({ role: 'manager' }));
 

@@ -3,6 +3,7 @@ import { bookingEndpoints } from '@rumfa/contract/bookings/endpoints';
 import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import type { Workplace } from '@rumfa/contract/businesses/schemas';
 import { accessChanged } from '@rumfa/contract/core/events';
+import { lagosInstant } from '@rumfa/contract/core/lagos-time';
 import { type Dashboard, homeEndpoints } from '@rumfa/contract/home/endpoints';
 import { catalogueEndpoints } from '@rumfa/contract/products/catalogue-endpoints';
 import { reportEndpoints } from '@rumfa/contract/reports/endpoints';
@@ -15,7 +16,13 @@ import {
   pressControl,
   renderApp,
 } from './support/render-app';
-import { ACCOUNT, DASHBOARD, SECOND_WORKPLACE, WORKPLACE } from './support/workplace-fixtures';
+import {
+  ACCOUNT,
+  BRANCH,
+  DASHBOARD,
+  SECOND_WORKPLACE,
+  WORKPLACE,
+} from './support/workplace-fixtures';
 
 const MANAGER_WORKPLACE: Workplace = { ...WORKPLACE, role: 'manager' };
 const STAFF_WORKPLACE: Workplace = { ...WORKPLACE, role: 'staff' };
@@ -83,6 +90,22 @@ test('a closed branch with services says that bookings continue', async () => {
   await renderHome({ hasServices: true });
 
   expect(screen.getByText(/Bookings still come in/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-03-01', '22:00', 'Taking orders until 22:00'],
+  ['2027-03-02', '00:00', 'Taking orders until midnight'],
+  ['2027-03-02', '03:00', 'Taking orders until 03:00 tomorrow'],
+])('a branch that closes on %s at %s says "%s"', async (date, time, expectedText) => {
+  const ports = createWorkplacePorts();
+  ports.backend.setResponse(businessEndpoints.branchDetail, {
+    ...BRANCH,
+    status: 'open',
+    closesAt: lagosInstant(date, time).toISOString(),
+  });
+  await renderApp('/', ports, { now: lagosInstant('2027-03-01', '03:05') });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('staff of a closed branch are told who opens it', async () => {

@@ -20,6 +20,9 @@ const stack = await serverForTests();
 const updateService = ({ call, branchId, service }, body) =>
   call(serviceEndpoints.serviceUpdate, { branchId, serviceId: service.id, body });
 
+const deleteService = ({ call, branchId, service }) =>
+  call(serviceEndpoints.serviceDelete, { branchId, serviceId: service.id });
+
 async function listAffectedIds({ call, branchId }, body) {
   const { items } = await call(calendarEndpoints.affectedBookingList, { branchId, body });
   return items.map(({ id }) => id);
@@ -365,16 +368,26 @@ describe('services', () => {
     });
   });
 
-  test('a booking can still be moved after its service is deleted', async () => {
+  test('a service with an open booking cannot be deleted', async () => {
     const salon = await createSalon(stack);
-    const booking = await salon.bookSlot('10:00');
-    await salon.call(serviceEndpoints.serviceDelete, {
-      branchId: salon.branchId,
-      serviceId: salon.service.id,
-    });
-    expect(
-      (await salon.callBooking('bookingReschedule', booking, { start: toIsoTime('12:00') })).status,
-    ).toBe('rescheduled');
+    await salon.bookSlot('10:00');
+    await expect(deleteService(salon)).rejects.toThrow(
+      'Wash and set has 1 open booking to finish or cancel first. To stop new ones, switch off Available and save.',
+    );
+  });
+
+  test("a cancelled booking and another service's booking do not prevent a deletion", async () => {
+    const salon = await createSalon(stack);
+    await salon.cancelAsCustomer(await salon.bookSlot('10:00'));
+    await addStaffBooking(salon, await addService(salon, { name: 'Braids' }), { isWalkIn: true });
+    await deleteService(salon);
+    await expect(salon.holdSlot('10:00')).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('only one of a simultaneous deletion and booking succeeds', async () => {
+    const salon = await createSalon(stack);
+    const outcomes = await outcomesOf([salon.holdSlot('10:00'), deleteService(salon)]);
+    expect(outcomes.filter((outcome) => outcome === 'ok')).toHaveLength(1);
   });
 
   test('a timed service cannot become a room type', async () => {

@@ -6,6 +6,8 @@ import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import { branchUpdated } from '@rumfa/contract/businesses/events';
 import { accessChanged } from '@rumfa/contract/core/events';
 import { marketplaceEndpoints } from '@rumfa/contract/marketplace/endpoints';
+import { openingEndpoints } from '@rumfa/contract/opening/endpoints';
+import { tradingState } from '@rumfa/contract/opening/rules';
 import { addService, addStaffBooking } from '@rumfa/dev/actors/bookings';
 import { payAtCheckout } from '@rumfa/dev/actors/customer';
 import { openForOrders } from '@rumfa/dev/actors/merchant';
@@ -31,6 +33,14 @@ async function openShopWithSecondBranch() {
   await addBranch(shop);
   return shop;
 }
+
+test('the branch list carries what is needed to show a pause', async () => {
+  const { call, branchId, businessId } = await openShop(stack);
+  await call(openingEndpoints.branchPause, { branchId, body: { minutes: 30 } });
+  const { branches } = await call(branchEndpoints.branchList, { businessId });
+
+  expect(branches.map((branch) => tradingState(branch, stack.clock.now()))).toEqual(['paused']);
+});
 
 test('a repeated request adds one branch', async () => {
   const owner = await newOwner(stack);

@@ -28,6 +28,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { ledgerOf } from '../support/records';
 import { newOwner, openShop } from '../support/shop';
+import { toIsoTime } from '../support/venue';
 import { serverForTests } from './harness';
 
 const stack = await serverForTests();
@@ -88,6 +89,29 @@ describe('the branch page', () => {
       exceptions: [holiday],
     });
     expect(await fetchHtml(pageUrl)).toMatch(/Tuesday \(Sallah\)<\/dt>\s*<dd>12:00–16:00/);
+  });
+
+  test.each([
+    ['01:00', 'Open until 03:00, then closed'],
+    ['03:00', 'Closed'],
+  ])("at %s on a closed Monday after Sunday's night shift it says “%s”", async (time, expected) => {
+    const { owner, pageUrl } = await createPage();
+    const hours = createWeeklyHours('18:00', '03:00').map((day, weekday) => ({
+      ...day,
+      closed: weekday === 1,
+    }));
+    await updateBranch(owner, { hours });
+    stack.clock.set(toIsoTime(time, '2027-03-08'));
+    const html = await fetchHtml(pageUrl);
+    expect(html).toContain(`Today: ${expected}`);
+    expect(html).toMatch(new RegExp(`Today</dt>\\s*<dd>${expected}`));
+  });
+
+  test('back-to-back 24-hour days show no closing time after midnight', async () => {
+    const { owner, pageUrl } = await createPage();
+    await updateBranch(owner, { hours: createWeeklyHours('06:00', '06:00') });
+    stack.clock.set(toIsoTime('01:00', '2027-03-02'));
+    expect(await fetchHtml(pageUrl)).toContain('Today: Open 24 hours');
   });
 
   test('escapes text from the merchant and from the payer', async () => {

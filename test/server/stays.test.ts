@@ -1,7 +1,7 @@
 import { calendarEndpoints } from '@rumfa/contract/bookings/calendar-endpoints';
 import { addStaffBooking, addTimeBlock, fetchDayBookings } from '@rumfa/dev/actors/bookings';
 import { createWeeklyHours, updateBranch } from '@rumfa/dev/actors/profile';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createHotel, TODAY, toIsoTime } from '../support/venue';
 import { outcomesOf, serverForTests } from './harness';
@@ -103,6 +103,22 @@ test('one room out of service takes one room from each of its nights', async () 
   expect(await listRoomsLeft(hotel, '2027-03-11', '2027-03-15')).toEqual([3, 2, 2, 3]);
 });
 
+test('a block on all services leaves the rooms on sale', async () => {
+  const hotel = await createHotel(stack);
+  await addTimeBlock(hotel, { ...createRoomBlock(hotel), serviceId: null, roomCount: null });
+  expect(await listRoomsLeft(hotel, '2027-03-12', '2027-03-14')).toEqual([1, 1]);
+});
+
+test('a block on all services affects no stay', async () => {
+  const hotel = await createHotel(stack);
+  await hotel.bookStay('2027-03-12', '2027-03-14');
+  const { count } = await hotel.call(calendarEndpoints.affectedBookingList, {
+    branchId: hotel.branchId,
+    body: { block: { ...createRoomBlock(hotel), serviceId: null, roomCount: null } },
+  });
+  expect(count).toBe(0);
+});
+
 test.each([
   [1, 1],
   [2, 0],
@@ -124,6 +140,57 @@ test('a guest cannot check in before the arrival date', async () => {
   await expect(
     checkIn(hotel, await hotel.bookStay('2027-03-02', '2027-03-03')),
   ).rejects.toMatchObject({ code: 'booking_not_started' });
+});
+
+test('a guest cannot check in once the stay has ended', async () => {
+  const hotel = await createHotel(stack);
+  const stay = await hotel.bookStay(TODAY, '2027-03-02');
+  stack.clock.set(toIsoTime('12:00', '2027-03-02'));
+  await expect(checkIn(hotel, stay)).rejects.toMatchObject({ code: 'stay_ended' });
+});
+
+test('a guest who stays past check-out time can still change room', async () => {
+  const hotel = await createHotel(stack);
+  const stay = await checkIn(hotel, await hotel.bookStay(TODAY, '2027-03-02'));
+  stack.clock.set(toIsoTime('15:00', '2027-03-02'));
+  expect((await checkIn(hotel, stay, '14')).roomNumber).toBe('14');
+});
+
+describe('a guest who arrives at 02:00 on the arrival date', () => {
+  async function createEarlyArrival(capacity = 1) {
+    const hotel = await createHotel(stack, { capacity });
+    const stay = await hotel.bookStay('2027-03-02', '2027-03-03');
+    stack.clock.set(toIsoTime('02:00', '2027-03-02'));
+    const addWalkIn = () =>
+      addStaffBooking(hotel, hotel.service, {
+        isWalkIn: true,
+        stay: { checkIn: TODAY, checkOut: '2027-03-02' },
+      });
+    return { hotel, stay, addWalkIn };
+  }
+
+  test('holds one room on the night in progress and one on the booked night', async () => {
+    const { hotel, stay } = await createEarlyArrival(3);
+    await checkIn(hotel, stay);
+    expect(await listRoomsLeft(hotel, TODAY, '2027-03-04')).toEqual([2, 2, 3]);
+  });
+
+  test('does not share the last room with a simultaneous walk-in', async () => {
+    const { hotel, stay, addWalkIn } = await createEarlyArrival();
+    expect(await outcomesOf([checkIn(hotel, stay), addWalkIn()])).toEqual(['ok', 'slot_full']);
+  });
+
+  test('is told to wait when the night in progress is full', async () => {
+    const { hotel, stay, addWalkIn } = await createEarlyArrival();
+    await addWalkIn();
+    await expect(checkIn(hotel, stay)).rejects.toThrow('Check this guest in after 06:00');
+  });
+
+  test('can change room on that night', async () => {
+    const { hotel, stay } = await createEarlyArrival();
+    await checkIn(hotel, stay);
+    expect((await checkIn(hotel, stay, '14')).roomNumber).toBe('14');
+  });
 });
 
 test('two guests cannot check in to one room', async () => {

@@ -106,7 +106,7 @@ export const roomNumberSchema = requiredText(20, 'Enter the room number.');
 const blockScopeFields = z.object({
   start: boundedInstant,
   end: boundedInstant,
-  serviceId: id.nullable().describe('Empty blocks every service'),
+  serviceId: id.nullable().describe('Empty blocks every service except room types'),
   resourceId: id.nullable().describe('Empty blocks every resource'),
   roomCount: serviceFields.shape.capacity
     .nullable()
@@ -157,5 +157,6 @@ export const bookingRefusal = defineRefusals({
   booking_expired: 409,
   booking_not_started: 409,
   booking_state_conflict: 409,
+  stay_ended: 409,
   room_occupied: 409,
 });

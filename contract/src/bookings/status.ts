@@ -37,6 +37,7 @@ export interface BookingState {
   status: BookingStatus;
   pricingType: PricingType;
   start: Moment;
+  end: Moment;
   respondBy: Moment | null;
   roomNumber: string | null;
 }
@@ -61,7 +62,17 @@ export function hasStarted({ start }: BookingState, now: Moment): boolean {
   return new Date(start) <= new Date(now);
 }
 
-export function isEarlyCheckOut(booking: BookingState & { end: Moment }, now: Moment): boolean {
+/** True for a confirmed stay whose check-out time has passed without a check-in. */
+export function hasMissedCheckIn(booking: BookingState, now: Moment): boolean {
+  return (
+    isNightly(booking) &&
+    isConfirmed(booking) &&
+    !isInHouse(booking) &&
+    new Date(booking.end) <= new Date(now)
+  );
+}
+
+export function isEarlyCheckOut(booking: BookingState, now: Moment): boolean {
   return isNightly(booking) && lagosDate(now) < lagosDate(booking.end);
 }
 
@@ -102,7 +113,10 @@ const ACTION_RULES: Record<BookingAction, ActionRule> = {
   complete: { from: CONFIRMED_STATUSES, when: hasStarted },
   checkIn: {
     from: CONFIRMED_STATUSES,
-    when: (booking, now) => isNightly(booking) && lagosDate(booking.start) <= lagosDate(now),
+    when: (booking, now) =>
+      isNightly(booking) &&
+      lagosDate(booking.start) <= lagosDate(now) &&
+      !hasMissedCheckIn(booking, now),
   },
   extend: { from: CONFIRMED_STATUSES, when: isNightly },
   collect: { from: [...CONFIRMED_STATUSES, 'completed'] },

@@ -24,9 +24,12 @@ export const branchSummarySchema = branchSchema.pick({
   area: true,
   photos: true,
   status: true,
+  closesAt: true,
+  pauseReason: true,
+  pausedUntil: true,
   archived: true,
 });
-export type BranchSummary = z.infer<typeof branchSummarySchema>;
+export type BranchSummary = z.input<typeof branchSummarySchema>;
 
 export const branchRefusal = defineRefusals({
   branch_limit: 409,

@@ -30,6 +30,16 @@ export function shiftOn(timetable: Timetable, date: string): TimeRange | null {
   return { start: lagosInstant(date, day.open), end: lagosInstant(closingDate, day.close) };
 }
 
+/** When the previous day's shift ends, or null if it does not run into `date`. */
+export function findOvernightClose(timetable: Timetable, date: string): Date | null {
+  return findUnfinishedShift(timetable, shiftDate(date, -1), lagosInstant(date))?.end ?? null;
+}
+
+/** A shift belongs to the day it starts, so `date` begins once the previous day's shift has ended. */
+export function getBusinessDayStart(timetable: Timetable, date: string): Date {
+  return findOvernightClose(timetable, date) ?? lagosInstant(date);
+}
+
 /** The shift that starts on `date`, unless it has ended by `now`. */
 function findUnfinishedShift(timetable: Timetable, date: string, now: Date): TimeRange | null {
   const shift = shiftOn(timetable, date);

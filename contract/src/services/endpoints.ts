@@ -43,7 +43,7 @@ export const serviceEndpoints = defineEndpoints({
     method: 'DELETE',
     path: '/branches/:branchId/services/:serviceId',
     access: 'catalogue',
-    summary: 'Delete a service. Its bookings stay',
+    summary: 'Delete a service that has no open bookings. Its past bookings stay',
     response: acknowledged,
   },
   resourceList: {

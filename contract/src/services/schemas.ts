@@ -57,4 +57,8 @@ export type Service = z.infer<typeof serviceSchema>;
 export const resourceSchema = z.object({ id, name: requiredText(60, 'Enter a name.') });
 export type Resource = z.infer<typeof resourceSchema>;
 
-export const serviceRefusal = defineRefusals({ service_kind_locked: 409, too_many_resources: 409 });
+export const serviceRefusal = defineRefusals({
+  service_kind_locked: 409,
+  service_has_bookings: 409,
+  too_many_resources: 409,
+});

@@ -210,7 +210,8 @@ export const bookingActions = {
     weight: 1,
     listTargets: (world) =>
       listConfirmedStays(world).filter(
-        ({ period }) => getDayIndex(period.start) <= getDayIndex(world.model.now),
+        ({ period }) =>
+          getDayIndex(period.start) <= getDayIndex(world.model.now) && period.end > world.model.now,
       ),
     run: (world, booking, random) =>
       callBookingEndpoint(world, booking, 'bookingCheckIn', {

@@ -1,22 +1,25 @@
 import type { BranchSummary } from '@rumfa/contract/branches/schemas';
+import { tradingState } from '@rumfa/contract/opening/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FallbackPage } from '@/components/shared/FallbackPage';
 import { Thumbnail } from '@/components/shared/media/Thumbnail';
+import { TRADING_STATE_STYLES } from '@/components/shared/opening/trading-state-styles';
 import { StackPage } from '@/components/shared/StackPage';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchList } from '@/lib/endpoints/branches';
 
-const STATUS_BADGES: Record<BranchSummary['status'], BadgeProps> = {
-  open: { label: 'Open', tone: 'good' },
-  closed: { label: 'Closed', tone: 'neutral' },
-};
+function TradingBadge({ branch }: { branch: BranchSummary }): ReactNode {
+  const { title, tone } = TRADING_STATE_STYLES[tradingState(branch, useServerTime())];
+  return <Badge label={title} tone={tone} />;
+}
 
 function renderBranchRow(branch: BranchSummary): ReactNode {
   return (
@@ -25,7 +28,7 @@ function renderBranchRow(branch: BranchSummary): ReactNode {
       title={branch.name}
       caption={`${branch.address}, ${branch.area}`}
       leading={<Thumbnail uri={branch.photos[0]} size={64} placeholderIcon="storefront-outline" />}
-      trailing={branch.archived ? null : <Badge {...STATUS_BADGES[branch.status]} />}
+      trailing={branch.archived ? null : <TradingBadge branch={branch} />}
       onPress={() => router.push(`/branches/${branch.id}`)}
     />
   );

@@ -1,40 +1,34 @@
 import type { Branch } from '@rumfa/contract/businesses/schemas';
-import {
-  addMinutes,
-  DAY_MINUTES,
-  describeMoment,
-  lagosTime,
-} from '@rumfa/contract/core/lagos-time';
+import { daysBetween, describeMoment, lagosDate, lagosTime } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { tradingState, type TradingState } from '@rumfa/contract/opening/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import type { GlyphName } from '@/components/ui/Icon';
+import { TRADING_STATE_STYLES } from '@/components/shared/opening/trading-state-styles';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Tone } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServerTime } from '@/hooks/use-server-time';
 import { usePermission } from '@/hooks/use-workplace';
 import { useBranchClose } from '@/lib/endpoints/opening';
 
-const STATE_STYLES: Record<TradingState, { title: string; icon: GlyphName; tone: Tone }> = {
-  open: { title: 'Open', icon: 'storefront', tone: 'good' },
-  paused: { title: 'Paused', icon: 'pause', tone: 'caution' },
-  closing: { title: 'Closing', icon: 'moon', tone: 'caution' },
-  closed: { title: 'Closed', icon: 'storefront-outline', tone: 'neutral' },
-};
+/** `22:00`, `midnight`, `03:00 tomorrow` or `3 Mar, 22:00`. */
+function describeClosingTime(closesAt: string, now: number): string {
+  const isTomorrow = daysBetween(lagosDate(now), lagosDate(closesAt)) === 1;
+  if (!isTomorrow) return describeMoment(closesAt, now);
+  const time = lagosTime(closesAt);
+  return time === '00:00' ? 'midnight' : `${time} tomorrow`;
+}
 
 function describeState(state: TradingState, closesAt: string | null, now: number): string {
   if (state === 'closing') return 'Closes when the last order is done';
   if (state !== 'open') return 'Not taking orders';
   if (!closesAt) return 'Taking orders day and night';
-  const closesWithinDay = new Date(closesAt) < addMinutes(now, DAY_MINUTES);
-  return `Taking orders until ${closesWithinDay ? lagosTime(closesAt) : describeMoment(closesAt, now)}`;
+  return `Taking orders until ${describeClosingTime(closesAt, now)}`;
 }
 
 function describeClosedState(canOpen: boolean, hasServices: boolean): string {
@@ -57,7 +51,7 @@ export function OpeningCard({
   const branchClose = useBranchClose();
   const closeSheet = useDisclosure();
   const state = tradingState(branch, now);
-  const { title, icon, tone } = STATE_STYLES[state];
+  const { title, icon, tone } = TRADING_STATE_STYLES[state];
 
   async function closeBranch(): Promise<void> {
     if (await branchClose.mutate({ branchId: branch.id })) closeSheet.close();

@@ -1,10 +1,13 @@
 import type { Service } from '@rumfa/contract/services/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import type { RequestError } from '@/lib/backend/request-errors';
 import { useServiceDelete } from '@/lib/endpoints/services';
+import { showRequestError } from '@/lib/store/define-mutation';
 import { showToast } from '@/lib/toast';
 
 interface DeleteServiceButtonProps {
@@ -20,10 +23,21 @@ export function DeleteServiceButton({
 }: DeleteServiceButtonProps): ReactNode {
   const serviceDelete = useServiceDelete();
   const sheet = useDisclosure();
+  const [refusalMessage, setRefusalMessage] = useState<string>();
+
+  function openSheet(): void {
+    setRefusalMessage(undefined);
+    sheet.open();
+  }
+
+  function showError(error: RequestError): void {
+    if (error.code === 'service_has_bookings') setRefusalMessage(error.message);
+    else showRequestError(error);
+  }
 
   async function deleteService(): Promise<void> {
-    if (!(await serviceDelete.mutate({ branchId: service.branchId, serviceId: service.id })))
-      return;
+    const serviceKey = { branchId: service.branchId, serviceId: service.id };
+    if (!(await serviceDelete.mutate(serviceKey, showError))) return;
     showToast('good', `${service.name} is deleted.`);
     sheet.close();
     onDeleted();
@@ -31,18 +45,22 @@ export function DeleteServiceButton({
 
   return (
     <>
-      <IconButton icon="trash-outline" label={label} onPress={sheet.open} />
+      <IconButton icon="trash-outline" label={label} onPress={openSheet} />
       {sheet.isOpen && (
         <ConfirmSheet
           icon="trash-outline"
           title={`${label}?`}
-          message={`Nobody can book ${service.name} any more. Its existing bookings stay.`}
+          message={`Nobody can book ${service.name} any more. Its past bookings stay.`}
           confirmLabel="Delete"
           isDestructive
           isLoading={serviceDelete.isPending}
           onConfirm={deleteService}
           onClose={sheet.close}
-        />
+        >
+          {refusalMessage ? (
+            <Notice tone="bad" icon="alert-circle-outline" message={refusalMessage} />
+          ) : null}
+        </ConfirmSheet>
       )}
     </>
   );

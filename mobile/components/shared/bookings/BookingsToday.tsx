@@ -1,3 +1,4 @@
+import { getCurrentNight } from '@rumfa/contract/bookings/nights';
 import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
 import { isActiveBooking } from '@rumfa/contract/bookings/status';
 import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
@@ -27,8 +28,10 @@ function openCalendar(): void {
   router.navigate('/bookings');
 }
 
-function StayCounts({ stays, today }: { stays: BookingSummary[]; today: string }): ReactNode {
-  const roomTypes = useRoomTypeNights({ from: today, to: shiftDate(today, 1) }).data;
+function StayCounts({ stays, now }: { stays: BookingSummary[]; now: number }): ReactNode {
+  const today = lagosDate(now);
+  const night = getCurrentNight(now);
+  const roomTypes = useRoomTypeNights({ from: night, to: shiftDate(night, 1) }).data;
   const roomsLeft = roomTypes?.reduce((sum, roomType) => sum + getFewestRoomsLeft(roomType), 0);
   return (
     <Pressable
@@ -108,7 +111,7 @@ export function BookingsToday(): ReactNode {
   const hasRooms = services.some(isNightly);
   return (
     <Section title={hasRooms ? 'Front desk' : 'Next bookings'}>
-      {hasRooms && <StayCounts stays={bookings.filter(isNightly)} today={today} />}
+      {hasRooms && <StayCounts stays={bookings.filter(isNightly)} now={now} />}
       {!services.every(isNightly) && <NextAppointments bookings={bookings} now={now} />}
       <OverdueBookingsRow />
     </Section>

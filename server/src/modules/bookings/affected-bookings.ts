@@ -6,7 +6,7 @@ import {
   type Occupancy,
   type Schedule,
 } from '@rumfa/contract/bookings/availability';
-import { countRoomsLeft, filterByNight } from '@rumfa/contract/bookings/nights';
+import { countRoomsLeft, filterByNight, isRoomBlock } from '@rumfa/contract/bookings/nights';
 import type { scheduleChangeSchema } from '@rumfa/contract/bookings/schemas';
 import { datesBetween, lagosDate } from '@rumfa/contract/core/lagos-time';
 import { isNightly } from '@rumfa/contract/services/pricing';
@@ -48,7 +48,7 @@ function isStayAffected(
   roomType: Service,
   { occupancies, blocks }: Pick<Schedule, 'occupancies' | 'blocks'>,
 ): boolean {
-  const newBlocks = block && isInBlockScope(block, booking) ? [block] : [];
+  const newBlocks = block && isRoomBlock(block, roomType.id) ? [block] : [];
   const changedRoomType = service?.id === roomType.id ? service : undefined;
   const occupancy = { occupancies, blocks: [...blocks, ...newBlocks] };
   return datesBetween(lagosDate(booking.start), lagosDate(booking.end))

@@ -1,10 +1,10 @@
 import type { Module } from '../../platform/module';
 import { bookingRoutes } from './booking-routes';
 import { calendarRoutes } from './calendar-routes';
+import { catalogueRoutes } from './catalogue-routes';
 import { expireRequestJob } from './requests';
-import { resourceRoutes } from './resource-routes';
 
 export const bookings: Module = {
-  routes: [...bookingRoutes, ...calendarRoutes, ...resourceRoutes],
+  routes: [...bookingRoutes, ...calendarRoutes, ...catalogueRoutes],
   jobs: [expireRequestJob],
 };

@@ -112,12 +112,16 @@ export async function listCalendarBookings(
 }
 
 /** Counts pending, confirmed and rescheduled bookings, including past ones that nobody completed. */
-export async function countUpcomingBookings({ db }: Reader, branchId: string): Promise<number> {
-  const { count } = await db
+export async function countUpcomingBookings(
+  { db }: Reader,
+  branchId: string,
+  serviceId?: string,
+): Promise<number> {
+  let bookings = db
     .selectFrom('bookings')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('branchId', '=', branchId)
-    .where('tab', '<>', sql.lit('done'))
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('tab', '<>', sql.lit('done'));
+  if (serviceId) bookings = bookings.where('serviceId', '=', serviceId);
+  return (await bookings.executeTakeFirstOrThrow()).count;
 }

@@ -55,24 +55,32 @@ export async function reserveSlot(
   };
 }
 
-export async function assertRoomFree(
+/** The date of the stay's first night on which `roomType` has no room left. */
+export async function findFullNight(
   tx: Tx,
   roomType: Service,
   { checkIn, checkOut }: Stay,
   excludedBookingId?: string,
-): Promise<void> {
+): Promise<string | undefined> {
   const roomTypes = await listRoomNights(tx, roomType.branchId, [roomType], {
     from: checkIn,
     to: checkOut,
     excludedBookingId,
   });
-  const fullNight = roomTypes
-    .flatMap(({ nights }) => nights)
-    .find(({ roomsLeft }) => roomsLeft === 0);
+  return roomTypes.flatMap(({ nights }) => nights).find(({ roomsLeft }) => roomsLeft === 0)?.date;
+}
+
+export async function assertRoomFree(
+  tx: Tx,
+  roomType: Service,
+  stay: Stay,
+  excludedBookingId?: string,
+): Promise<void> {
+  const fullNight = await findFullNight(tx, roomType, stay, excludedBookingId);
   if (fullNight)
     throw bookingRefusal(
       'slot_full',
-      `${roomType.name} is full on the night of ${formatDate(fullNight.date, 'ddd D MMM')}.`,
+      `${roomType.name} is full on the night of ${formatDate(fullNight, 'ddd D MMM')}.`,
     );
 }
 

@@ -9,7 +9,7 @@ import type {
   RoomTypeNights,
   SlotQuery,
 } from '@rumfa/contract/bookings/calendar-endpoints';
-import { countRoomsLeft } from '@rumfa/contract/bookings/nights';
+import { countRoomsLeft, getCurrentNight } from '@rumfa/contract/bookings/nights';
 import {
   addMinutes,
   datesBetween,
@@ -76,24 +76,36 @@ async function readOccupancy(
   return { occupancies, blocks };
 }
 
-/** A guest who is still checked in after the stay's end holds a room from then through tonight. */
-async function listOverstays(
+/**
+ * The nights that checked-in guests hold outside their stays. A guest who is still in after the
+ * stay's end holds a room from then through tonight. One who arrived after midnight holds the
+ * night in progress.
+ */
+async function listUnbookedOccupancies(
   { db, now }: Reader & { now: Date },
   branchId: string,
   excludedBookingId?: string,
 ): Promise<Occupancy[]> {
+  const currentNight = getCurrentNight(now);
+  const nightPeriod = {
+    start: lagosInstant(currentNight),
+    end: lagosInstant(shiftDate(currentNight, 1)),
+  };
   const stays = await db
     .selectFrom('bookings')
-    .select(['id', 'serviceId', 'resourceId', 'end as start'])
+    .select(['id', 'serviceId', 'resourceId', 'end'])
     .where('branchId', '=', branchId)
     .where('tab', '=', sql.lit('confirmed'))
     .where('roomNumber', 'is not', null)
-    .where('end', '<', now)
+    .where((eb) => eb('end', '<', now).or('start', '>=', nightPeriod.end))
     .execute();
   const nextMidnight = lagosInstant(shiftDate(lagosDate(now), 1));
   return stays
     .filter(({ id }) => id !== excludedBookingId)
-    .map((stay) => ({ ...stay, end: nextMidnight }));
+    .map((stay) => ({
+      ...stay,
+      ...(stay.end < now ? { start: stay.end, end: nextMidnight } : nightPeriod),
+    }));
 }
 
 /** Everything that decides whether a booking of `service` within `period` fits. */
@@ -165,7 +177,9 @@ export async function listRoomNights(
     { start: lagosInstant(from), end: lagosInstant(to) },
     excludedBookingId,
   );
-  occupancy.occupancies.push(...(await listOverstays(reader, branchId, excludedBookingId)));
+  occupancy.occupancies.push(
+    ...(await listUnbookedOccupancies(reader, branchId, excludedBookingId)),
+  );
   const dates = datesBetween(from, to);
   return roomTypes.map((roomType) => ({
     serviceId: roomType.id,

@@ -1,4 +1,6 @@
+import { getCurrentNight, NIGHT_END_TIME } from '@rumfa/contract/bookings/nights';
 import { bookingRefusal, staySchema } from '@rumfa/contract/bookings/schemas';
+import { isInHouse } from '@rumfa/contract/bookings/status';
 import { addMinutes, DAY_MINUTES, daysBetween, lagosDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { sql } from 'kysely';
@@ -6,9 +8,22 @@ import { sql } from 'kysely';
 import { invalidInput } from '../../platform/refusals';
 import type { Tx } from '../../platform/runtime';
 import { readServiceIncludingDeleted } from '../services/queries';
-import { assertRoomFree } from './reservations';
+import { assertRoomFree, findFullNight } from './reservations';
 import type { BookingRow } from './tables';
 import { assertActionAllowed, updateBooking } from './update-booking';
+
+/** A guest who arrives before the previous night has ended needs a room on that night too. */
+async function assertRoomFreeUntilMorning(tx: Tx, booking: BookingRow): Promise<void> {
+  const currentNight = getCurrentNight(tx.now);
+  const arrivalDate = lagosDate(booking.start);
+  if (arrivalDate <= currentNight) return;
+  const roomType = await readServiceIncludingDeleted(tx, booking.serviceId);
+  if (await findFullNight(tx, roomType, { checkIn: currentNight, checkOut: arrivalDate }))
+    throw bookingRefusal(
+      'slot_full',
+      `${roomType.name} is full until morning. Check this guest in after ${NIGHT_END_TIME}, once a room is free.`,
+    );
+}
 
 /** The caller holds `lockSchedule`. */
 export async function checkInGuest(
@@ -19,6 +34,7 @@ export async function checkInGuest(
 ): Promise<void> {
   assertActionAllowed(booking, 'checkIn', tx.now);
   if (roomNumber === booking.roomNumber) return;
+  if (!isInHouse(booking)) await assertRoomFreeUntilMorning(tx, booking);
   const occupant = await tx.db
     .selectFrom('bookings')
     .select('customerName')

@@ -4,6 +4,7 @@ import { bookingRefusal } from '@rumfa/contract/bookings/schemas';
 import {
   BOOKING_STATUS_NAMES,
   type BookingAction,
+  hasMissedCheckIn,
   hasStarted,
   isActionAllowed,
   isAwaitingPayment,
@@ -26,6 +27,11 @@ export function assertActionAllowed(booking: BookingRow, action: BookingAction, 
     throw bookingRefusal(
       'booking_expired',
       'Time ran out for this request, so it is being declined.',
+    );
+  if (action === 'checkIn' && hasMissedCheckIn(booking, now))
+    throw bookingRefusal(
+      'stay_ended',
+      'This stay has ended. Reschedule or extend it before you check the guest in.',
     );
   if (!hasStarted(booking, now) && isActionAllowed(booking, action, booking.start))
     throw bookingRefusal('booking_not_started', 'This booking has not started yet.');
@@ -60,8 +66,8 @@ export async function updateBooking(
   return updated;
 }
 
-export function sendBookingAlert(tx: Tx, booking: BookingRow, headline: string): Promise<void> {
-  return notify(tx, {
+export function sendBookingAlert(tx: Tx, booking: BookingRow, headline: string): void {
+  notify(tx, {
     type: 'booking',
     businessId: booking.businessId,
     branchId: booking.branchId,

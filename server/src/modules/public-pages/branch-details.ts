@@ -1,27 +1,51 @@
-import { shiftOn, type Timetable } from '@rumfa/contract/businesses/hours';
+import {
+  closingTime,
+  findOvernightClose,
+  shiftOn,
+  type Timetable,
+} from '@rumfa/contract/businesses/hours';
 import { formatPhone } from '@rumfa/contract/core/contact';
 import { html, type Markup } from '@rumfa/contract/core/html';
-import { datesBetween, formatDate, lagosTime, shiftDate } from '@rumfa/contract/core/lagos-time';
+import {
+  datesBetween,
+  formatDate,
+  lagosDate,
+  lagosTime,
+  shiftDate,
+} from '@rumfa/contract/core/lagos-time';
 import { getThumbnailUrl } from '@rumfa/contract/media/schemas';
 
 import { renderLabelledValues } from './layout';
 import type { Storefront } from './storefront';
 
-export function describeHours(timetable: Timetable, date: string): string {
+function describeHours(timetable: Timetable, date: string): string {
   const shift = shiftOn(timetable, date);
   if (!shift) return 'Closed';
   const [opensAt, closesAt] = [shift.start, shift.end].map(lagosTime);
   return opensAt === closesAt ? 'Open 24 hours' : `${opensAt}–${closesAt}`;
 }
 
-/** Lists the seven days from `today`, so that dated exceptions appear in place of their weekday. */
-export function renderHours(timetable: Timetable, today: string): Markup {
+/** Starts with the closing time of last night's shift while that shift is still in progress. */
+export function describeHoursToday(timetable: Timetable, now: Date): string {
+  const today = lagosDate(now);
+  const hours = describeHours(timetable, today);
+  const overnightClose = findOvernightClose(timetable, today);
+  if (!overnightClose || overnightClose <= now) return hours;
+  const joinsNextShift = closingTime(timetable, now)?.getTime() !== overnightClose.getTime();
+  return joinsNextShift
+    ? hours
+    : `Open until ${lagosTime(overnightClose)}, then ${hours.toLowerCase()}`;
+}
+
+/** Lists the seven days from today, so that dated exceptions appear in place of their weekday. */
+export function renderHours(timetable: Timetable, now: Date): Markup {
+  const today = lagosDate(now);
   const entries = datesBetween(today, shiftDate(today, 1, 'week')).map((date) => {
     const dayName = date === today ? 'Today' : formatDate(date, 'dddd');
     const exceptionLabel = timetable.exceptions.find((exception) => exception.date === date)?.label;
     return {
       label: exceptionLabel ? `${dayName} (${exceptionLabel})` : dayName,
-      value: describeHours(timetable, date),
+      value: date === today ? describeHoursToday(timetable, now) : describeHours(timetable, date),
     };
   });
   return html`<section class="card">

@@ -1,12 +1,11 @@
 import { CATEGORY_NAMES } from '@rumfa/contract/businesses/schemas';
 import { html, type HtmlDocument } from '@rumfa/contract/core/html';
-import { lagosDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { compact } from 'es-toolkit';
 
 import type { Runtime } from '../../platform/runtime';
 import { readRatingSummary } from '../reviews/queries';
-import { describeHours, renderContact, renderHours, renderPhotos } from './branch-details';
+import { describeHoursToday, renderContact, renderHours, renderPhotos } from './branch-details';
 import { CATALOGUES } from './catalogue';
 import { renderCataloguePreview } from './catalogue-page';
 import { renderLayout } from './layout';
@@ -19,7 +18,7 @@ export async function renderBranchPage(
   payForm = EMPTY_PAY_FORM,
 ): Promise<HtmlDocument> {
   const { business, branch } = storefront;
-  const today = lagosDate(runtime.now());
+  const now = runtime.now();
   const [{ average, reviewCount }, cataloguePreviews] = await Promise.all([
     readRatingSummary(runtime, branch.id),
     Promise.all(
@@ -33,14 +32,14 @@ export async function renderBranchPage(
     branch.photos.length > 0 && renderPhotos(branch.photos),
     renderPayForm(storefront, payForm),
     ...cataloguePreviews,
-    renderHours(branch, today),
+    renderHours(branch, now),
     renderContact(storefront),
   ]);
   return renderLayout({
     business,
     subtitle: `${CATEGORY_NAMES[business.category]} · ${branch.name}`,
     pills: compact([
-      `Today: ${describeHours(branch, today)}`,
+      `Today: ${describeHoursToday(branch, now)}`,
       average && `★ ${average.toFixed(1)} · ${countOf(reviewCount, 'review')}`,
     ]),
     content: html`${sections}`,

@@ -1,10 +1,10 @@
 import { serviceEndpoints as endpoints } from '@rumfa/contract/services/endpoints';
 
 import type { Module } from '../../platform/module';
-import { changeRoute, OK, route } from '../../platform/routes';
+import { changeRoute, route } from '../../platform/routes';
 import { listServices, readService } from './queries';
 import { createResource, listResources, updateResource } from './resources';
-import { createService, deleteService } from './save-service';
+import { createService } from './save-service';
 
 export const services: Module = {
   routes: [
@@ -18,10 +18,6 @@ export const services: Module = {
     changeRoute(endpoints.serviceCreate, ({ params, body }, tx) =>
       createService(tx, params.branchId, body),
     ),
-    changeRoute(endpoints.serviceDelete, async ({ params }, tx) => {
-      await deleteService(tx, params);
-      return OK;
-    }),
     route(endpoints.resourceList, async ({ params }, runtime) => ({
       items: await listResources(runtime, params.branchId),
     })),

@@ -52,7 +52,7 @@ export function readService(
     .executeTakeFirstOrThrow(() => notFound('service'));
 }
 
-/** For an existing booking, which can still be moved after its service is deleted. */
+/** For an existing booking, which outlives its service. */
 export function readServiceIncludingDeleted(
   { db }: Reader,
   serviceId: string,

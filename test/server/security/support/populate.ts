@@ -121,6 +121,7 @@ async function addBookings(stack: Stack, manager: Merchant) {
     resource,
     spareResource,
     service,
+    spareService: await addService(manager, { name: 'Manicure' }),
     roomType,
     bookings: {
       pending: await placePaidBooking(marketplaceOf(stack), service, { start: toIsoTime('10:00') }),

@@ -1,3 +1,4 @@
+import { getBusinessDayStart } from '@rumfa/contract/businesses/hours';
 import {
   addMinutes,
   formatLagos,
@@ -14,9 +15,12 @@ import { SelectField } from '@/components/ui/SelectField';
 import { TimeField } from '@/components/ui/TimeField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useServerTime } from '@/hooks/use-server-time';
+import { useWorkplace } from '@/hooks/use-workplace';
+import { useBranchDetail } from '@/lib/endpoints/businesses';
 
 import { selectFilter } from '../calendar/calendar-filter';
 import { useCalendarFilters } from '../calendar/use-calendar-filters';
+import { describeBlockPeriod } from './describe-block';
 import { FieldPair } from './FieldPair';
 import { type BlockSheetProps, NewBlockSheet } from './NewBlockSheet';
 
@@ -29,6 +33,8 @@ function getInitialPeriod(date: string, now: number): TimeRange {
 }
 
 export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps): ReactNode {
+  const { branchId } = useWorkplace();
+  const timetable = useBranchDetail({ branchId }).data;
   const now = useServerTime();
   const today = lagosDate(now);
   const initialPeriod = getInitialPeriod(initialDate, now);
@@ -41,8 +47,20 @@ export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps
   const [endTime, setEndTime] = useState(lagosTime(initialPeriod.end));
 
   const { serviceId = null, resourceId = null } = selectFilter(targets, targetKey);
-  const start = isAllDay ? lagosInstant(startDate) : lagosInstant(startDate, startTime);
-  const end = isAllDay ? lagosInstant(shiftDate(endDate, 1)) : lagosInstant(endDate, endTime);
+  const { start, end } =
+    isAllDay && timetable
+      ? {
+          start: getBusinessDayStart(timetable, startDate),
+          end: getBusinessDayStart(timetable, shiftDate(endDate, 1)),
+        }
+      : { start: lagosInstant(startDate, startTime), end: lagosInstant(endDate, endTime) };
+  const scope = {
+    start: start.toISOString(),
+    end: end.toISOString(),
+    serviceId,
+    resourceId,
+    roomCount: null,
+  };
 
   function changeStartDate(date: string): void {
     if (endDate === startDate || endDate < date) setEndDate(date);
@@ -53,13 +71,7 @@ export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps
     <NewBlockSheet
       title="Block time"
       reasonHint="Such as lunch, a day off or generator service."
-      scope={{
-        start: start.toISOString(),
-        end: end.toISOString(),
-        serviceId,
-        resourceId,
-        roomCount: null,
-      }}
+      scope={scope}
       onClose={onClose}
     >
       <SelectField
@@ -68,7 +80,13 @@ export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps
         value={targetKey}
         onChange={setTargetKey}
       />
-      <ToggleRow label="All day" value={isAllDay} onChange={setIsAllDay} />
+      <ToggleRow
+        label="All day"
+        caption={isAllDay ? describeBlockPeriod(scope) : undefined}
+        disabled={!timetable}
+        value={isAllDay}
+        onChange={setIsAllDay}
+      />
       <FieldPair>
         <DateField label="From" value={startDate} minDate={today} onChange={changeStartDate} />
         {!isAllDay && <TimeField label="Start time" value={startTime} onChange={setStartTime} />}

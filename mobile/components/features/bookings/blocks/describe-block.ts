@@ -4,7 +4,7 @@ import { addMinutes, formatLagos, lagosTime } from '@rumfa/contract/core/lagos-t
 
 const DATE_PATTERN = 'ddd D MMM';
 
-export function describeBlockPeriod(block: TimeBlock): string {
+export function describeBlockPeriod(block: Pick<TimeBlock, 'start' | 'end' | 'roomCount'>): string {
   const { start, end } = block;
   const firstDate = formatLagos(start, DATE_PATTERN);
   const lastDate = formatLagos(addMinutes(end, -1), DATE_PATTERN);

@@ -1,3 +1,4 @@
+import { getCurrentNight, NIGHT_END_TIME } from '@rumfa/contract/bookings/nights';
 import { formatDate, shiftDate } from '@rumfa/contract/core/lagos-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import type { StatusMessageProps } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
+import { useServerTime } from '@/hooks/use-server-time';
 
 import { AgendaList } from './AgendaList';
 import type { CalendarViewProps } from './calendar-events';
@@ -30,7 +32,10 @@ export function FrontDesk({
   data,
   ...listProps
 }: CalendarViewProps & { today: string; serviceId?: string }): ReactNode {
-  const roomTypesQuery = useRoomTypeNights({ from: date, to: shiftDate(date, 1) }, serviceId);
+  const currentNight = getCurrentNight(useServerTime());
+  // Today shows the night that a walk-in would take.
+  const night = date === today ? currentNight : date;
+  const roomTypesQuery = useRoomTypeNights({ from: night, to: shiftDate(night, 1) }, serviceId);
   const sections = [
     ...groupStays(data.bookings, date, today).map(({ title, stays }) => ({
       title: `${title} · ${stays.length}`,
@@ -41,9 +46,16 @@ export function FrontDesk({
   const roomsLeftCard = (
     <Card
       title={
-        date === today ? 'Rooms left tonight' : `Rooms left on ${formatDate(date, 'dddd')} night`
+        night === currentNight
+          ? 'Rooms left tonight'
+          : `Rooms left on ${formatDate(date, 'dddd')} night`
       }
     >
+      {night < today && (
+        <Text variant="caption">
+          {formatDate(night, 'dddd')} night, until {NIGHT_END_TIME}
+        </Text>
+      )}
       {roomTypesQuery.data?.map((roomType) => {
         const roomsLeft = getFewestRoomsLeft(roomType);
         return (
@@ -63,7 +75,7 @@ export function FrontDesk({
   return (
     <AgendaList
       {...listProps}
-      header={date >= today && roomsLeftCard}
+      header={night >= currentNight && roomsLeftCard}
       sections={sections}
       emptyState={EMPTY_STATE}
     />

@@ -1,3 +1,4 @@
+import { getCurrentNight } from '@rumfa/contract/bookings/nights';
 import { formatDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { clsx } from 'clsx';
@@ -9,6 +10,7 @@ import { QueryFallback } from '@/components/shared/QueryFallback';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TONE_COLORS } from '@/constants/theme';
+import { useServerTime } from '@/hooks/use-server-time';
 
 import { DayLabel } from './DayLabel';
 import { getWeekRange, listWeekDates } from './week-dates';
@@ -61,6 +63,7 @@ export function RoomWeekGrid({
   serviceId,
   onOpenDay,
 }: RoomWeekGridProps): ReactNode {
+  const currentNight = getCurrentNight(useServerTime());
   const roomTypesQuery = useRoomTypeNights(getWeekRange(selectedDate), serviceId);
   return (
     <Card title="Rooms left each night">
@@ -82,7 +85,7 @@ export function RoomWeekGrid({
                 key={night.date}
                 {...night}
                 roomTypeName={roomType.name}
-                isPast={night.date < today}
+                isPast={night.date < currentNight}
                 onPress={() => onOpenDay(night.date)}
               />
             ))}

@@ -1,5 +1,5 @@
 import type { BookingSummary, TimeBlock } from '@rumfa/contract/bookings/schemas';
-import { countNights, isNightly } from '@rumfa/contract/services/pricing';
+import { isNightly } from '@rumfa/contract/services/pricing';
 import type { Resource, Service } from '@rumfa/contract/services/schemas';
 
 import type { CalendarData } from '@/components/shared/bookings/use-calendar-data';
@@ -66,9 +66,10 @@ function matchesBlock(
 ): boolean {
   if (serviceId && block.serviceId && block.serviceId !== serviceId) return false;
   if (resourceId && block.resourceId && block.resourceId !== resourceId) return false;
-  const blockedService = services.find(({ id }) => id === block.serviceId);
-  if (blockedService) return isNightly(blockedService) === showsStays;
-  return !showsStays || (block.resourceId === null && countNights(block) > 0);
+  if (block.serviceId === null) return !showsStays;
+  return services.some(
+    (service) => service.id === block.serviceId && isNightly(service) === showsStays,
+  );
 }
 
 export function applyFilter(

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatBookingPeriod } from '@rumfa/contract/bookings/format';
 import { newStaffBookingSchema } from '@rumfa/contract/bookings/schemas';
+import { lagosDate } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
 import { formatServicePrice, isNightly } from '@rumfa/contract/services/pricing';
 import type { Service } from '@rumfa/contract/services/schemas';
@@ -20,8 +21,10 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Totals } from '@/components/ui/Totals';
 import { useRequestId } from '@/hooks/use-request-id';
 import { useServerTime } from '@/hooks/use-server-time';
+import type { RequestError } from '@/lib/backend/request-errors';
 import { useBookingCreate } from '@/lib/endpoints/bookings';
 import { showValidationToast } from '@/lib/forms';
+import { showRequestError } from '@/lib/store/define-mutation';
 import { showToast } from '@/lib/toast';
 
 import { AppointmentFields } from './AppointmentFields';
@@ -36,6 +39,13 @@ const TIMING_OPTIONS = [
   { value: true, label: 'Walk-in now' },
   { value: false, label: 'Book ahead' },
 ];
+
+/** Why a walk-in cannot start now, by refusal code. */
+const WALK_IN_REFUSAL_REASONS: Partial<Record<string, string>> = {
+  slot_full: 'No place is free right now.',
+  slot_blocked: 'Starting now would run into blocked time.',
+  outside_hours: 'Starting now would fall outside your opening hours.',
+};
 
 const customerFormSchema = newStaffBookingSchema.pick({ customerName: true, note: true }).extend({
   customerPhone: z
@@ -70,7 +80,7 @@ export function NewBookingForm({
   const SelectionFields = isNightly(service) ? StayFields : AppointmentFields;
 
   function updateSelection(changes: Partial<BookingSelection>): void {
-    setSelection({ ...selection, ...changes });
+    setSelection((current) => ({ ...current, ...changes }));
   }
 
   function selectService(newServiceId: string): void {
@@ -78,15 +88,26 @@ export function NewBookingForm({
     updateSelection({ start: undefined, durationMin: undefined, resourceId: undefined });
   }
 
+  /** The walk-in form has no times to choose from, so a refusal switches to today's slots. */
+  function handleWalkInError(error: RequestError): void {
+    const reason = WALK_IN_REFUSAL_REASONS[error.code];
+    if (!reason) return showRequestError(error);
+    updateSelection({ isWalkIn: false, date: lagosDate(now), start: undefined });
+    showToast('caution', `${reason} Choose one of the next free times.`);
+  }
+
   async function saveBooking(customer: z.output<typeof customerFormSchema>): Promise<void> {
     const { isWalkIn, start, durationMin, resourceId } = selection;
     const timing = isNightly(service)
       ? { stay: getSelectedStay(selection, now) }
       : { start, durationMin, resourceId };
-    const booking = await bookingCreate.mutate({
-      branchId: service.branchId,
-      body: { ...customer, ...timing, id, serviceId: service.id, isWalkIn },
-    });
+    const booking = await bookingCreate.mutate(
+      {
+        branchId: service.branchId,
+        body: { ...customer, ...timing, id, serviceId: service.id, isWalkIn },
+      },
+      isWalkIn && !isNightly(service) ? handleWalkInError : showRequestError,
+    );
     if (!booking) return;
     showToast('good', `${booking.customerName} is booked for ${formatBookingPeriod(booking)}.`);
     setIsSaved(true);

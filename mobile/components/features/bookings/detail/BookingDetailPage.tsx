@@ -1,5 +1,5 @@
 import type { Booking } from '@rumfa/contract/bookings/schemas';
-import { isConfirmed } from '@rumfa/contract/bookings/status';
+import { hasMissedCheckIn, isConfirmed } from '@rumfa/contract/bookings/status';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,14 +8,16 @@ import { MutationButton } from '@/components/shared/MutationButton';
 import { RefundsCard } from '@/components/shared/refunds/RefundsCard';
 import { StackPage } from '@/components/shared/StackPage';
 import { TimelineCard } from '@/components/shared/TimelineCard';
+import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
+import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/use-server-time';
 import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useBookingDetail } from '@/lib/endpoints/bookings';
 
 import { RequestActions } from '../RequestActions';
 import { useServiceResources } from '../use-service-resources';
-import { listSheetActions, type SheetName } from './booking-actions';
+import { isCancellable, listSheetActions, type SheetName } from './booking-actions';
 import type { BookingSheetProps } from './booking-sheet';
 import { BookingCustomerCard } from './BookingCustomerCard';
 import { BookingOverviewCard } from './BookingOverviewCard';
@@ -70,6 +72,9 @@ function BookingDetails({
   return (
     <StackPage title="Booking" footer={footer}>
       <PageScroll onRefresh={onRefresh}>
+        {hasMissedCheckIn(booking, now) && (
+          <Notice message="This stay ended without a check-in. If the guest stayed, check them out. If they are arriving now, reschedule it first. Otherwise mark a no-show." />
+        )}
         <BookingOverviewCard booking={booking} />
         <BookingCustomerCard booking={booking} />
         <BookingPaymentCard booking={booking} />
@@ -87,6 +92,11 @@ function BookingDetails({
               />
             ))}
           </View>
+        )}
+        {!canCancel && isCancellable(booking, now) && (
+          <Text variant="caption" className="text-center">
+            A manager can cancel this booking.
+          </Text>
         )}
         {booking.paidPaymentRefs.map((paymentRef) => (
           <RefundsCard key={paymentRef} paymentRef={paymentRef} />

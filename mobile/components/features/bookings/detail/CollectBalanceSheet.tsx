@@ -2,12 +2,14 @@ import { formatNaira } from '@rumfa/contract/core/money';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { CheckoutLinkCard } from '@/components/shared/payments/CheckoutLinkCard';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { useBookingBalanceCheckout, useBookingVenuePayment } from '@/lib/endpoints/bookings';
 
 import { type BookingSheetProps, getBookingKey } from './booking-sheet';
@@ -17,6 +19,8 @@ const TITLE = 'Collect payment';
 export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const balanceCheckout = useBookingBalanceCheckout();
   const venuePayment = useBookingVenuePayment();
+  const venueSheet = useDisclosure();
+  const balance = formatNaira(booking.balanceKobo);
   const [checkout, setCheckout] = useState<{ checkoutUrl: string; amountKobo: number } | null>(
     null,
   );
@@ -49,6 +53,19 @@ export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): Re
       </Sheet>
     );
   }
+  if (venueSheet.isOpen) {
+    return (
+      <ConfirmSheet
+        icon="cash-outline"
+        title="Paid at the venue?"
+        message={`Continue only if you have received ${balance} from ${booking.customerName}. This cannot be undone.`}
+        confirmLabel={`Record ${balance} as paid`}
+        isLoading={venuePayment.isPending}
+        onConfirm={() => venuePayment.mutate(getBookingKey(booking))}
+        onClose={venueSheet.close}
+      />
+    );
+  }
   const footer = (
     <>
       <MutationButton
@@ -56,18 +73,13 @@ export function CollectBalanceSheet({ booking, onClose }: BookingSheetProps): Re
         isLoading={balanceCheckout.isPending}
         onPress={requestCheckout}
       />
-      <MutationButton
-        label="Paid at the venue"
-        fill="grey"
-        isLoading={venuePayment.isPending}
-        onPress={() => venuePayment.mutate(getBookingKey(booking))}
-      />
+      <MutationButton label="Paid at the venue" fill="grey" onPress={venueSheet.open} />
     </>
   );
   return (
     <Sheet title={TITLE} onClose={onClose} footer={footer}>
       <Text variant="amount" className="text-center">
-        {formatNaira(booking.balanceKobo)}
+        {balance}
       </Text>
       <Text className="text-center">
         Paystack money goes to your wallet. Cash, a transfer or your own POS at the venue stays

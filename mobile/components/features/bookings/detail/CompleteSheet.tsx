@@ -21,20 +21,25 @@ import { showToast } from '@/lib/toast';
 import { type BookingSheetProps, getBookingKey } from './booking-sheet';
 import { CollectBalanceSheet } from './CollectBalanceSheet';
 
-const PAYMENT_OPTIONS = [
-  { value: true, label: 'Paid at the venue' },
-  { value: false, label: 'Not paid yet' },
-];
-
 export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const now = useServerTime();
   const { mutate, isPending } = useBookingComplete();
   const totalPaidKobo = booking.paidKobo + booking.venuePaidKobo;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
-      z.object({ finalPriceKobo: koboAmount(totalPaidKobo), isBalancePaidAtVenue: z.boolean() }),
+      z
+        .object({
+          finalPriceKobo: koboAmount(totalPaidKobo),
+          isBalancePaidAtVenue: z.boolean().optional(),
+        })
+        .refine(
+          ({ finalPriceKobo, isBalancePaidAtVenue }) =>
+            finalPriceKobo <= totalPaidKobo || isBalancePaidAtVenue !== undefined,
+          { path: ['isBalancePaidAtVenue'], message: 'Choose whether it has been paid.' },
+        ),
     ),
-    defaultValues: { finalPriceKobo: booking.priceKobo, isBalancePaidAtVenue: true },
+    // `isBalancePaidAtVenue` has no default, because a venue payment cannot be undone.
+    defaultValues: { finalPriceKobo: booking.priceKobo },
   });
   const finalPriceKobo = useWatch({ control, name: 'finalPriceKobo' });
   const balanceKobo = finalPriceKobo > totalPaidKobo ? finalPriceKobo - totalPaidKobo : 0;
@@ -75,7 +80,10 @@ export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNod
           name="isBalancePaidAtVenue"
           label="Has it been paid?"
           hint="If not, you can collect it by Paystack next."
-          options={PAYMENT_OPTIONS}
+          options={[
+            { value: true, label: `Paid ${formatNaira(balanceKobo)} at the venue` },
+            { value: false, label: 'Not paid yet' },
+          ]}
         />
       )}
       {booking.refundableKobo > 0 && (

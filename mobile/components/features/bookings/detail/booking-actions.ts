@@ -1,5 +1,10 @@
 import type { Booking } from '@rumfa/contract/bookings/schemas';
-import { isActionAllowed, isConfirmed, isInHouse } from '@rumfa/contract/bookings/status';
+import {
+  hasMissedCheckIn,
+  isActionAllowed,
+  isConfirmed,
+  isInHouse,
+} from '@rumfa/contract/bookings/status';
 import { isNightly } from '@rumfa/contract/services/pricing';
 
 import type { GlyphName } from '@/components/ui/Icon';
@@ -19,6 +24,11 @@ interface ActionContext {
   hasOtherResources: boolean;
 }
 
+/** A pending request is declined instead. */
+export function isCancellable(booking: Booking, now: number): boolean {
+  return isConfirmed(booking) && isActionAllowed(booking, 'cancel', now);
+}
+
 /** The actions that the booking page offers. For a confirmed booking, the first is the main one. */
 export function listSheetActions(
   booking: Booking,
@@ -32,7 +42,12 @@ export function listSheetActions(
       icon: 'key-outline',
       isOffered: !inHouse && isActionAllowed(booking, 'checkIn', now),
     },
-    { sheetName: 'complete', label: 'Check out', icon: 'exit-outline', isOffered: inHouse },
+    {
+      sheetName: 'complete',
+      label: 'Check out',
+      icon: 'exit-outline',
+      isOffered: inHouse || hasMissedCheckIn(booking, now),
+    },
     {
       sheetName: 'complete',
       label: 'Complete',
@@ -68,7 +83,7 @@ export function listSheetActions(
       sheetName: 'cancel',
       label: 'Cancel booking',
       icon: 'close-circle-outline',
-      isOffered: canCancel && isConfirmed(booking) && isActionAllowed(booking, 'cancel', now),
+      isOffered: canCancel && isCancellable(booking, now),
     },
   ];
   return actions.filter(({ isOffered }) => isOffered);
