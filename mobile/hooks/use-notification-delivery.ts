@@ -55,7 +55,7 @@ function usePolledNotifications(handler: (notification: NotificationPayload) => 
 }
 
 function useIncomingNotifications(): void {
-  const { notifications, push } = usePorts();
+  const { alarm, notifications, push } = usePorts();
   const dispatch = useAppDispatch();
   const pathname = usePathname();
   const isForeground = useIsForeground();
@@ -63,15 +63,20 @@ function useIncomingNotifications(): void {
   // The same notification can arrive by socket, by push and by polling, in any order.
   const recentIdsRef = useRef<string[]>([]);
 
+  function showFallback({ type, title }: NotificationPayload): void {
+    showToast('caution', title);
+    // In the background the toast is hidden and the order alarm is off.
+    if (type === 'order' && !isForeground) alarm.ringOnce();
+  }
+
   function showOnce(notification: NotificationPayload): void {
     if (recentIdsRef.current.includes(notification.id)) return;
     recentIdsRef.current = [notification.id, ...recentIdsRef.current].slice(0, MAX_RECENT_IDS);
     const isChatVisible =
       notification.type === 'message' && isForeground && pathname === getTargetHref(notification);
     if (isChatVisible) return;
-    const showFallbackToast = (): void => showToast('caution', notification.title);
-    if (isDenied) showFallbackToast();
-    else notifications.showNotification(notification).catch(showFallbackToast);
+    if (isDenied) showFallback(notification);
+    else notifications.showNotification(notification).catch(() => showFallback(notification));
   }
 
   const handlePush = useEffectEvent((notification: NotificationPayload) => {

@@ -30,6 +30,7 @@ test.describe('after a cold start without a network', () => {
   test('an active order that was never opened can be read', async ({ page }) => {
     await getVisibleText(page, '2 × Party jollof').click();
 
+    await expect(getVisibleText(page, 'Total')).toBeVisible();
     await expect(getVisibleText(page, 'Extra pepper')).toBeVisible();
   });
 

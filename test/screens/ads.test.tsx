@@ -94,3 +94,17 @@ test('an edited draft whose first day has passed moves to today and keeps its le
     { body: { status: 'draft', startDate: '2027-03-01', endDate: '2027-03-07' } },
   ]);
 });
+
+test('starting an ad that an earlier attempt saved as a draft says so', async () => {
+  const ports = await renderAds('/ads/new');
+  ports.backend.setResponse(adEndpoints.campaignCreate, ({ body }) => ({
+    ...CAMPAIGN,
+    ...body,
+    status: 'draft',
+  }));
+  await pressControl(/Braids/);
+  for (let stepIndex = 1; stepIndex < 4; stepIndex += 1) await pressControl('Next');
+  await pressControl('Start ad');
+
+  expect(screen.getByText(/This ad was already saved/)).toBeOnTheScreen();
+});

@@ -188,3 +188,12 @@ test('staff can call the rider but cannot cancel', async () => {
   expect(await screen.findByRole('button', { name: 'Call Sani Bello' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel rider' })).not.toBeOnTheScreen();
 });
+
+test('staff who wait for a rider are told that a manager can cancel', async () => {
+  await renderTracking(
+    { ...DELIVERY, status: 'requested' },
+    createWorkplacePorts({ role: 'staff' }),
+  );
+
+  expect(await screen.findByText(/A manager can cancel this rider/)).toBeOnTheScreen();
+});

@@ -1,7 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { businessEndpoints } from '@rumfa/contract/businesses/endpoints';
 import { accessChanged } from '@rumfa/contract/core/events';
-import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { homeEndpoints } from '@rumfa/contract/home/endpoints';
 import { identityEndpoints } from '@rumfa/contract/identity/endpoints';
 import { orderNew } from '@rumfa/contract/orders/events';
@@ -10,26 +9,19 @@ import { router } from 'expo-router';
 
 import { signOut } from '@/lib/store/end-session';
 
+import { NEW_ORDER, ORDER_NOTIFICATION } from './support/order-fixtures';
 import {
   advanceTimers,
   createWorkplacePorts,
   emitSocketEvent,
   pressControl,
+  pressNotification,
   renderApp,
   typeText,
 } from './support/render-app';
-import { ACCOUNT, DASHBOARD, NOW, WORKPLACE } from './support/workplace-fixtures';
+import { ACCOUNT, DASHBOARD, WORKPLACE } from './support/workplace-fixtures';
 
 const PHOTO_URI = 'file:///old-container/photo.jpg';
-const WAITING_ORDER = {
-  id: '00000000-0000-4000-8000-000000000090',
-  branchId: WORKPLACE.branchId,
-  number: 1042,
-  customerName: 'Tunde Bakare',
-  items: [{ name: 'Party jollof', qty: 2 }],
-  totalKobo: 700_000,
-  acceptBy: addMinutes(NOW, 8).toISOString(),
-};
 
 function createPendingPromise() {
   return new Promise(() => undefined);
@@ -47,20 +39,6 @@ async function renderWithPendingPhoto(url: string, addButtonName: string) {
   return { ports, ...view };
 }
 
-async function pressOrderNotification(ports) {
-  const { businessId, branchId } = WORKPLACE;
-  act(() =>
-    ports.notifications.pressNotification({
-      id: 'notification-id',
-      type: 'order',
-      businessId,
-      branchId,
-      targetId: WAITING_ORDER.id,
-    }),
-  );
-  await advanceTimers(50);
-}
-
 test('a new order rings while another request is still running', async () => {
   const ports = createWorkplacePorts();
   ports.backend.setResponse(identityEndpoints.userRename, createPendingPromise);
@@ -71,7 +49,7 @@ test('a new order rings while another request is still running', async () => {
 
   ports.backend.setResponse(homeEndpoints.dashboard, {
     ...DASHBOARD,
-    waitingOrders: [WAITING_ORDER],
+    waitingOrders: [NEW_ORDER],
   });
   await emitSocketEvent(ports, orderNew, { branchId: WORKPLACE.branchId });
 
@@ -96,7 +74,7 @@ test('an open sheet does not cover the order that a notification opens', async (
   const ports = createWorkplacePorts();
   await renderApp('/account', ports);
   await pressControl('Change your name');
-  await pressOrderNotification(ports);
+  await pressNotification(ports, ORDER_NOTIFICATION);
 
   // A native modal is drawn even when its page is hidden.
   expect(screen.queryByText('Save name', { includeHiddenElements: true })).not.toBeOnTheScreen();
@@ -107,7 +85,7 @@ test('a sheet keeps its text while a notification opens another page', async () 
   await renderApp('/account', ports);
   await pressControl('Change your name');
   await typeText('Your name', 'Ngozi Eze');
-  await pressOrderNotification(ports);
+  await pressNotification(ports, ORDER_NOTIFICATION);
   act(() => router.back());
 
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Ngozi Eze');

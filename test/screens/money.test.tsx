@@ -146,6 +146,18 @@ test('a payout confirmed again after an error keeps its request id', async () =>
   expect(secondRequest.body.id).toBe(firstRequest.body.id);
 });
 
+test("a payout that returns an earlier attempt's amount says so", async () => {
+  const ports = createWalletPorts();
+  ports.backend.setResponse(payoutEndpoints.payoutCreate, FAILED_PAYOUT);
+  await renderApp('/payouts/new', ports);
+  await typeText('Amount', '3000');
+  await pressControl('Review payout');
+  await screen.findByRole('button', { name: 'Send to my bank', disabled: false });
+  await pressControl('Send to my bank');
+
+  expect(screen.getByText(/A payout of ₦5,000.00 .* was already requested/)).toBeOnTheScreen();
+});
+
 test('a closing payout sends the whole balance, even under ₦1,000', async () => {
   const ports = createWalletPorts(47_500);
   await renderApp('/payouts/new?closing=1', ports);

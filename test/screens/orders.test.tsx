@@ -1,28 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { orderEndpoints } from '@rumfa/contract/orders/endpoints';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { screen } from '@testing-library/react-native';
 
+import { NEW_ORDER } from './support/order-fixtures';
 import { createWorkplacePorts, pressControl, renderApp } from './support/render-app';
-import { NOW, WORKPLACE } from './support/workplace-fixtures';
-
-const NEW_ORDER: OrderSummary = {
-  id: '00000000-0000-4000-8000-000000000010',
-  branchId: WORKPLACE.branchId,
-  number: 1042,
-  version: 2,
-  status: 'new',
-  fulfilment: 'pickup',
-  deliveryStatus: null,
-  paid: true,
-  customerName: 'Tunde Bakare',
-  items: [{ name: 'Party jollof', qty: 2 }],
-  totalKobo: 700_000,
-  acceptBy: addMinutes(NOW, 8).toISOString(),
-  readyBy: null,
-  createdAt: NOW.toISOString(),
-};
 
 async function renderOrderList(order: OrderSummary) {
   const ports = createWorkplacePorts();
@@ -55,4 +37,18 @@ test('marking an order ready says which tab it moved to', async () => {
   await pressControl('Mark ready');
 
   expect(screen.getByText('Order #1042 is now in Ready.')).toBeOnTheScreen();
+});
+
+test("an active order's card shows its choices and notes", async () => {
+  await renderOrderList({ ...NEW_ORDER, status: 'preparing' });
+
+  for (const text of ['Large · Plantain', '“No groundnut”', 'My son has an allergy'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("a finished order's card lists only its items", async () => {
+  await renderOrderList({ ...NEW_ORDER, status: 'completed' });
+
+  expect(screen.getByText('2 × Party jollof')).toBeOnTheScreen();
+  expect(screen.queryByText(/No groundnut/)).not.toBeOnTheScreen();
 });

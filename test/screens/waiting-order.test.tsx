@@ -7,6 +7,7 @@ import { orderNew } from '@rumfa/contract/orders/events';
 import { ACCEPT_WINDOW_MINUTES, type OrderSummary } from '@rumfa/contract/orders/schemas';
 import { screen } from '@testing-library/react-native';
 
+import { NEW_ORDER } from './support/order-fixtures';
 import {
   createWorkplacePorts,
   emitSocketEvent,
@@ -22,20 +23,11 @@ const ORDER_KEY = {
 
 async function receiveOrderAtSecondBranch(waitedMinutes = 0) {
   const order: OrderSummary = {
+    ...NEW_ORDER,
     id: ORDER_KEY.orderId,
     branchId: ORDER_KEY.branchId,
     number: 1007,
-    version: 2,
-    status: 'new',
-    fulfilment: 'pickup',
-    deliveryStatus: null,
-    paid: true,
-    customerName: 'Tunde Bakare',
-    items: [{ name: 'Beef suya', qty: 3 }],
-    totalKobo: 750_000,
     acceptBy: addMinutes(NOW, ACCEPT_WINDOW_MINUTES - waitedMinutes).toISOString(),
-    readyBy: null,
-    createdAt: NOW.toISOString(),
   };
   const ports = createWorkplacePorts();
   ports.backend.setResponse(businessEndpoints.accountDetail, {
@@ -74,9 +66,15 @@ test('pressing the banner opens the order in its own branch', async () => {
   expect(backend.getRequests(orderEndpoints.orderDetail)).toEqual([ORDER_KEY]);
 });
 
-test('the accept sheet lists what was ordered', async () => {
+test('the accept sheet lists what was ordered, with its choices and notes', async () => {
   await receiveOrderAtSecondBranch();
   await pressControl('Accept order #1007');
 
-  expect(screen.getByText('3 × Beef suya')).toBeOnTheScreen();
+  for (const text of [
+    '2 × Party jollof',
+    'Large · Plantain',
+    '“No groundnut”',
+    'My son has an allergy',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });

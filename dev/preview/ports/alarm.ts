@@ -13,4 +13,8 @@ export const browserAlarm: Alarm = {
     document.body.append(audio);
     return () => audio.remove();
   },
+
+  ringOnce() {
+    Object.assign(new Audio(Asset.fromModule(ringtone).uri), { autoplay: true });
+  },
 };

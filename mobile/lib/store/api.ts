@@ -2,8 +2,8 @@ import { type BaseQueryApi, createApi } from '@reduxjs/toolkit/query/react';
 
 import type { RequestResult } from '@/lib/backend/request-errors';
 
-import { CACHE_TAGS } from './cache-tags';
-import type { AppDispatch, AppThunk } from './store-hooks';
+import { CACHE_TAGS, type CacheTag } from './cache-tags';
+import type { AppDispatch, AppThunk, RootState } from './store-hooks';
 
 const FRESH_FOR_SECONDS = 10;
 
@@ -24,13 +24,24 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-export function waitForRunningQueries(): AppThunk<Promise<unknown>> {
-  return (dispatch) => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+type ApiState = Parameters<typeof api.util.selectInvalidatedBy>[0];
+
+/** Resolves when the running queries that provide one of `tags` have settled. */
+export function waitForRunningQueries(tags: CacheTag[]): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const cacheKeys = api.util
+      .selectInvalidatedBy(getState() as RootState & ApiState, tags)
+      .map(({ queryCacheKey }) => queryCacheKey);
+    const runningQueries = dispatch(api.util.getRunningQueriesThunk());
+    return Promise.all(
+      runningQueries.filter(({ queryCacheKey }) => cacheKeys.includes(queryCacheKey)),
+    );
+  };
 }
 
 export function refetchAllQueries(): AppThunk<Promise<unknown>> {
   return (dispatch) => {
     dispatch(api.util.invalidateTags([...CACHE_TAGS]));
-    return dispatch(waitForRunningQueries());
+    return dispatch(waitForRunningQueries([...CACHE_TAGS]));
   };
 }

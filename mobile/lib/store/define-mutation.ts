@@ -60,7 +60,7 @@ export function defineMutation<E extends Endpoint>(
     ): Promise<AnswerOf<E> | null> {
       setIsPending(true);
       const { data, error } = await dispatch(initiate(input, { track: false }));
-      await dispatch(waitForRunningQueries());
+      await dispatch(waitForRunningQueries(tags));
       setIsPending(false);
       if (!error) return data as AnswerOf<E>;
       onError(error as RequestError);

@@ -50,10 +50,9 @@ export function definePagedQuery<E extends Endpoint>(
     const result = useInfiniteQuery(input ?? skipToken);
     const cachedPage = useCachedResponse(endpoint, input) as Paged<unknown> | undefined;
     const pages = result.currentData?.pages;
-    const items = useMemo(
-      () => pages?.flatMap((page) => page.items) ?? cachedPage?.items,
-      [pages, cachedPage],
-    );
+    // Every refetch replaces `cachedPage`, while `pages` changes only with its content.
+    const loadedItems = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+    const items = loadedItems ?? cachedPage?.items;
     const error = result.error as RequestError | undefined;
     return {
       data: isAccessError(error) ? undefined : (items as PageItem<E>[] | undefined),

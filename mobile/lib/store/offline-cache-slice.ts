@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clearSession, startSession } from './session-slice';
 
 /** Increment when a response's shape changes: a cache with another version is discarded. */
-export const OFFLINE_CACHE_VERSION = 1;
+export const OFFLINE_CACHE_VERSION = 2;
 
 /** The cache is one AsyncStorage row, and Android cannot read a row larger than 2 MB. */
 export const MAX_CACHE_CHARACTERS = 400_000;

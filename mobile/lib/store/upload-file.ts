@@ -6,6 +6,7 @@ import {
   requestFor,
 } from '@rumfa/contract/core/endpoint';
 import debounce from 'lodash.debounce';
+import { AppState } from 'react-native';
 
 import {
   convertToRefusal,
@@ -29,7 +30,15 @@ export function uploadFile<E extends Endpoint>(
 ): AppThunk<Promise<RequestResult<AnswerOf<E> | null>>> {
   return sendRequest(async ({ backend, localFiles }, token) => {
     const controller = new AbortController();
-    const restartStallTimer = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
+    const abortAfterStall = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
+
+    // A suspended app receives no progress, so time in the background does not count as a stall.
+    function restartStallTimer(): void {
+      if (AppState.currentState === 'background') abortAfterStall.cancel();
+      else abortAfterStall();
+    }
+
+    const appStateSubscription = AppState.addEventListener('change', restartStallTimer);
     signal.addEventListener('abort', () => controller.abort());
     restartStallTimer();
     try {
@@ -48,7 +57,8 @@ export function uploadFile<E extends Endpoint>(
       if (signal.aborted) return null;
       throw convertToRefusal(error, controller.signal.aborted);
     } finally {
-      restartStallTimer.cancel();
+      appStateSubscription.remove();
+      abortAfterStall.cancel();
     }
   });
 }

@@ -32,6 +32,7 @@ function createEmitter() {
 function createFakeAlarm() {
   const alarm = {
     isRinging: false,
+    ringOnce: jest.fn(),
     startRinging() {
       alarm.isRinging = true;
       return () => {

@@ -81,3 +81,19 @@ export async function emitSocketEvent(ports, event: { name: string }, payload) {
   act(() => ports.realtime.notifyListeners(event.name, payload));
   await advanceTimers(50);
 }
+
+export async function pressNotification(ports, notification) {
+  act(() => ports.notifications.pressNotification(notification));
+  await advanceTimers(50);
+}
+
+/** Leaves requests to `endpoint` pending, and returns the function that answers them. */
+export function deferResponse(ports, endpoint) {
+  let resolveResponse;
+  const pendingResponse = new Promise((resolve) => (resolveResponse = resolve));
+  ports.backend.setResponse(endpoint, () => pendingResponse);
+  return async (response) => {
+    resolveResponse(response);
+    await advanceTimers(50);
+  };
+}

@@ -6,16 +6,18 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useCampaignDelete, useCampaignStart } from '@/lib/endpoints/ads';
 
 export function DraftActions({ campaign }: { campaign: Campaign }): ReactNode {
+  const leavePage = useLeavePage();
   const campaignStart = useCampaignStart();
   const campaignDelete = useCampaignDelete();
   const deleteSheet = useDisclosure();
   const input = { branchId: campaign.branchId, campaignId: campaign.id };
 
   async function deleteDraft(): Promise<void> {
-    if (await campaignDelete.mutate(input)) router.dismissTo('/ads');
+    if (await campaignDelete.mutate(input)) leavePage(() => router.dismissTo('/ads'));
   }
 
   return (

@@ -9,6 +9,7 @@ import { useSwitchBranch } from '@/hooks/use-switch-branch';
 import { useAccount } from '@/hooks/use-workplace';
 import { useBusinessCreate } from '@/lib/endpoints/businesses';
 import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 interface NewBusinessForm {
   control: Control<NewBusiness>;
@@ -39,6 +40,12 @@ export function useNewBusinessForm(): NewBusinessForm {
   const createBusiness = handleSubmit(async (body) => {
     const response = await businessCreate.mutate({ body }, createFormErrorHandler(setError));
     if (!response) return;
+    const { business } = response;
+    warnIfSavedEarlier(
+      business,
+      { name: body.name, category: body.category, description: body.description },
+      `${business.name} was already created.`,
+    );
     switchBranch(response.branch.id);
     setIsCreated(true);
   }, showValidationToast);

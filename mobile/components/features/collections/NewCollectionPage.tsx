@@ -20,6 +20,7 @@ import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useCollectionCreate } from '@/lib/endpoints/collections';
 import { createFormErrorHandler } from '@/lib/forms';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 function describeFee(typedAmountKobo: unknown): string {
   const { data: amountKobo } = counterCollectionSchema.shape.amountKobo.safeParse(typedAmountKobo);
@@ -45,7 +46,14 @@ export function NewCollectionPage(): ReactNode {
       { branchId, body },
       createFormErrorHandler(setError),
     );
-    setIsCreated(collection !== null);
+    if (!collection) return;
+    // The server fills in a blank name.
+    warnIfSavedEarlier(
+      collection,
+      { ...body, payerName: body.payerName || undefined },
+      `A code for ${formatNaira(collection.amountKobo)} was already made.`,
+    );
+    setIsCreated(true);
   }
 
   if (isCreated) return <Redirect href={`/collections/${collectionId}`} />;

@@ -10,6 +10,7 @@ import { MutationButton } from '@/components/shared/MutationButton';
 import { StackPage } from '@/components/shared/StackPage';
 import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
+import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePermission } from '@/hooks/use-workplace';
 
@@ -62,6 +63,11 @@ export function RiderTracking({ order, delivery, pickup, dropoff }: RiderTrackin
                 : 'A rider can be requested while an order is preparing or ready.'
             }
           />
+        )}
+        {delivery?.status === 'requested' && !canChangeDelivery && (
+          <Text variant="caption" className="text-center">
+            Taking too long? A manager can cancel this rider, and then you can request another.
+          </Text>
         )}
         <DeliveryDetailsCard order={order} delivery={delivery} />
         {delivery && isDeliveryLive(delivery.status) && canChangeDelivery && (

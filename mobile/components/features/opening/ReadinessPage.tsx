@@ -14,17 +14,18 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Row } from '@/components/ui/Row';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchDetail } from '@/lib/endpoints/businesses';
 import { useBranchOpen } from '@/lib/endpoints/opening';
-import { navigateBack } from '@/lib/navigation';
 
 const TITLE = 'Readiness check';
 
 export function ReadinessPage(): ReactNode {
   const { branchId, branchName } = useWorkplace();
   const now = useServerTime();
+  const leavePage = useLeavePage();
   const branchQuery = useBranchDetail({ branchId });
   const branchOpen = useBranchOpen();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
@@ -44,7 +45,7 @@ export function ReadinessPage(): ReactNode {
   }
 
   async function openBranch(): Promise<void> {
-    if (await branchOpen.mutate({ branchId, body: { tickedIds } })) navigateBack();
+    if (await branchOpen.mutate({ branchId, body: { tickedIds } })) leavePage();
   }
 
   return (

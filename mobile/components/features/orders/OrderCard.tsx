@@ -1,10 +1,11 @@
 import { formatNaira } from '@rumfa/contract/core/money';
+import { ENDED_STATUSES } from '@rumfa/contract/orders/edit-rules';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { formatOrderItems } from '@/components/shared/orders/format-order-items';
+import { OrderLines } from '@/components/shared/orders/OrderLines';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -44,9 +45,13 @@ export function OrderCard({
           <Text variant="label" numberOfLines={1}>
             {order.customerName}
           </Text>
-          <Text color="ink" numberOfLines={2}>
-            {formatOrderItems(order)}
-          </Text>
+          {ENDED_STATUSES.includes(order.status) ? (
+            <Text color="ink" numberOfLines={2}>
+              {order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}
+            </Text>
+          ) : (
+            <OrderLines order={order} />
+          )}
         </View>
         <ReadyTime order={order} />
       </Pressable>

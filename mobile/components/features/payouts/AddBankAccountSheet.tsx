@@ -17,6 +17,7 @@ import type { RequestError } from '@/lib/backend/request-errors';
 import { useBankAccountCreate, useBankAccountResolve } from '@/lib/endpoints/payouts';
 import { showRequestError } from '@/lib/store/define-mutation';
 import type { QueryState } from '@/lib/store/define-query';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { BankPicker } from './BankPicker';
 import { CodeStep } from './CodeStep';
@@ -65,6 +66,7 @@ export function AddBankAccountSheet({ onSaved, onClose }: AddBankAccountSheetPro
       handleSaveError,
     );
     if (!account) return;
+    warnIfSavedEarlier(account, fields, `Account ${account.accountNumber} was already saved.`);
     onSaved(account.id);
     onClose();
   }

@@ -10,9 +10,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Totals } from '@/components/ui/Totals';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useAdFunding } from '@/lib/endpoints/ads';
 import { usePayoutCreate } from '@/lib/endpoints/payouts';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { getBankAccountLines } from './payout-labels';
 
@@ -30,6 +32,7 @@ export function ConfirmPayoutSheet({
   onClose,
 }: ConfirmPayoutSheetProps): ReactNode {
   const { businessId } = useWorkplace();
+  const leavePage = useLeavePage();
   const payoutCreate = usePayoutCreate();
   const adFundingQuery = useAdFunding({ businessId });
   const dailyBudgetKobo = adFundingQuery.data?.dailyBudgetKobo ?? 0;
@@ -37,10 +40,20 @@ export function ConfirmPayoutSheet({
   const stopsAnAd = dailyBudgetKobo > 0 && remainingKobo < dailyBudgetKobo;
 
   async function createPayout(): Promise<void> {
-    if (!(await payoutCreate.mutate({ businessId, body: request }))) return;
+    const payout = await payoutCreate.mutate({ businessId, body: request });
+    if (!payout) return;
+    warnIfSavedEarlier(
+      payout,
+      {
+        amountKobo: request.amountKobo,
+        bankCode: account.bankCode,
+        accountNumber: account.accountNumber,
+      },
+      `A payout of ${formatNaira(payout.amountKobo)} to ${payout.bankName} was already requested.`,
+    );
     void notificationAsync(NotificationFeedbackType.Success);
     onClose();
-    router.dismissTo('/wallet');
+    leavePage(() => router.dismissTo('/wallet'));
   }
 
   const footer = (

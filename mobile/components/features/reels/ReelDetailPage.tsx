@@ -17,6 +17,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { usePermission, useWorkplace } from '@/hooks/use-workplace';
 import { useReelDetail, useReelRemove } from '@/lib/endpoints/reels';
 import { showToast } from '@/lib/toast';
@@ -32,6 +33,7 @@ function describeLink({ type, priceLabel, availability }: CatalogueItem): string
 export function ReelDetailPage({ reelId }: { reelId: string }): ReactNode {
   const { branchId } = useWorkplace();
   const canPromote = usePermission('ads');
+  const leavePage = useLeavePage();
   const reelQuery = useReelDetail({ branchId, reelId });
   const reelRemove = useReelRemove();
   const removeSheet = useDisclosure();
@@ -40,7 +42,7 @@ export function ReelDetailPage({ reelId }: { reelId: string }): ReactNode {
   async function removeReel(): Promise<void> {
     if (!(await reelRemove.mutate({ branchId, reelId }))) return;
     showToast('good', 'The reel is removed.');
-    router.dismissTo('/reels');
+    leavePage(() => router.dismissTo('/reels'));
   }
 
   if (!reel) {

@@ -1,5 +1,5 @@
 import { captionSchema } from '@rumfa/contract/reels/schemas';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { showToast } from '@/lib/toast';
 
 import { PostingCard } from './PostingCard';
@@ -19,7 +20,7 @@ import { useReelPosting } from './use-reel-posting';
 import { VideoUploadArea } from './VideoUploadArea';
 
 export function ReelEditorPage(): ReactNode {
-  const navigation = useNavigation();
+  const leavePage = useLeavePage();
   const { draft, deleteDraft } = useReelDraft();
   const discardSheet = useDisclosure();
   const { video } = draft;
@@ -28,8 +29,7 @@ export function ReelEditorPage(): ReactNode {
   function closeEditor(): void {
     discardSheet.close();
     deleteDraft();
-    // During a long upload, an alert may have opened an order above this page.
-    if (navigation.isFocused()) router.dismissTo('/reels');
+    leavePage(() => router.dismissTo('/reels'));
   }
 
   const posting = useReelPosting(() => {

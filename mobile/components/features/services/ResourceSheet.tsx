@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useResourceCreate, useResourceRename } from '@/lib/endpoints/services';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 interface ResourceSheetProps {
   /** The resource to rename. Without it, the sheet adds one. */
@@ -33,6 +34,7 @@ export function ResourceSheet({ resource, onSaved, onClose }: ResourceSheetProps
       ? await resourceRename.mutate({ branchId, resourceId: id, body: { name } })
       : await resourceCreate.mutate({ branchId, body: { id, name } });
     if (!savedResource) return;
+    warnIfSavedEarlier(savedResource, { name }, `${savedResource.name} was already saved.`);
     onSaved?.(savedResource);
     onClose();
   }

@@ -18,6 +18,7 @@ import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useServiceCreate, useServiceUpdate } from '@/lib/endpoints/services';
 import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { DeleteServiceButton } from './DeleteServiceButton';
 import { ServiceResourcesCard } from './ServiceResourcesCard';
@@ -66,7 +67,12 @@ export function ServiceForm({ service }: { service?: Service }): ReactNode {
     const savedService = service
       ? await serviceUpdate.mutate({ branchId, serviceId: service.id, body: editedFields }, onError)
       : await serviceCreate.mutate({ branchId, body: { ...fields, id: requestId } }, onError);
-    setIsFinished(savedService !== null);
+    if (!savedService) return;
+    // The server clears a room type's resources.
+    const createdFields = { ...fields, resourceIds: isRoomType ? [] : fields.resourceIds };
+    if (!service)
+      warnIfSavedEarlier(savedService, createdFields, `${savedService.name} was already saved.`);
+    setIsFinished(true);
   }
 
   return (

@@ -4,37 +4,38 @@ import { isActiveBooking } from '@rumfa/contract/bookings/status';
 import { pathFor } from '@rumfa/contract/core/endpoint';
 import { lagosDate, shiftDate } from '@rumfa/contract/core/lagos-time';
 import isDeepEqual from 'fast-deep-equal';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useCalendarData } from '@/components/shared/bookings/use-calendar-data';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useBookingSummary } from '@/lib/endpoints/bookings';
 import { fetchAndCache } from '@/lib/store/fetch-and-cache';
-import { type AppThunk, useAppDispatch } from '@/lib/store/store-hooks';
+import type { AppThunk } from '@/lib/store/store-hooks';
+
+import { usePrefetch } from './use-prefetch';
 
 const MAX_PREFETCHED_BOOKINGS = 50;
 
-function prefetchBookingIfOutdated(summary: BookingSummary): AppThunk {
-  return (dispatch, getState) => {
+function prefetchBookingIfOutdated(summary: BookingSummary): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const input = { branchId: summary.branchId, bookingId: summary.id, query: {} };
     const path = pathFor(bookingEndpoints.bookingDetail, input);
     const cachedBooking = getState().offlineCache.entriesByPath[path]?.data as Booking | undefined;
     const matchesSummary = isDeepEqual(cachedBooking, { ...cachedBooking, ...summary });
-    if (!matchesSummary) void dispatch(fetchAndCache(bookingEndpoints.bookingDetail, input, {}));
+    if (!matchesSummary) await dispatch(fetchAndCache(bookingEndpoints.bookingDetail, input, {}));
   };
 }
 
 function TodayPrefetch(): ReactNode {
-  const dispatch = useAppDispatch();
   const today = lagosDate(useServerTime());
   const bookings = useCalendarData({ from: today, to: shiftDate(today, 1) }).data?.bookings;
 
-  useEffect(() => {
-    const activeBookings = (bookings ?? []).filter(isActiveBooking);
-    for (const booking of activeBookings.slice(0, MAX_PREFETCHED_BOOKINGS))
-      dispatch(prefetchBookingIfOutdated(booking));
-  }, [dispatch, bookings]);
+  const activeBookings = useMemo(
+    () => (bookings ?? []).filter(isActiveBooking).slice(0, MAX_PREFETCHED_BOOKINGS),
+    [bookings],
+  );
+  usePrefetch(activeBookings, prefetchBookingIfOutdated);
 
   return null;
 }

@@ -7,6 +7,7 @@ import { AcceptOrderSheet } from '@/components/shared/orders/AcceptOrderSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOpenInBranch } from '@/hooks/use-open-in-branch';
 import { useOtherWorkplace, useWorkplace } from '@/hooks/use-workplace';
@@ -14,9 +15,11 @@ import { usePorts } from '@/lib/ports/ports-context';
 
 import { useWaitingOrder } from './use-waiting-order';
 
+/** Android freezes timers and polling in the background, where nothing would stop the alarm. */
 function useAlarm(shouldRing: boolean): void {
   const { alarm } = usePorts();
-  useEffect(() => (shouldRing ? alarm.startRinging() : undefined), [alarm, shouldRing]);
+  const isRinging = useIsForeground() && shouldRing;
+  useEffect(() => (isRinging ? alarm.startRinging() : undefined), [alarm, isRinging]);
 }
 
 /** Shows the most urgent paid order on every page, and rings until it is answered or lapses. */

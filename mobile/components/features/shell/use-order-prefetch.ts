@@ -1,42 +1,46 @@
 import { pathFor } from '@rumfa/contract/core/endpoint';
 import { orderEndpoints } from '@rumfa/contract/orders/endpoints';
 import type { Order, OrderSummary } from '@rumfa/contract/orders/schemas';
-import type { OrderTab } from '@rumfa/contract/orders/status';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useOrderList } from '@/lib/endpoints/orders';
 import { fetchAndCache } from '@/lib/store/fetch-and-cache';
 import { type AppThunk, useAppDispatch } from '@/lib/store/store-hooks';
 
-function prefetchOrderIfOutdated({ branchId, id: orderId, version }: OrderSummary): AppThunk {
-  return (dispatch, getState) => {
+import { usePrefetch } from './use-prefetch';
+
+function prefetchOrderIfOutdated({
+  branchId,
+  id: orderId,
+  version,
+}: OrderSummary): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     const input = { branchId, orderId, query: {} };
     const cachedOrder = getState().offlineCache.entriesByPath[
       pathFor(orderEndpoints.orderDetail, input)
     ]?.data as Order | undefined;
     if (!cachedOrder || cachedOrder.version < version)
-      void dispatch(fetchAndCache(orderEndpoints.orderDetail, input, {}));
+      await dispatch(fetchAndCache(orderEndpoints.orderDetail, input, {}));
   };
-}
-
-function useActiveTabPrefetch(branchId: string, tab: OrderTab): void {
-  const dispatch = useAppDispatch();
-  const orders = useOrderList({ branchId, query: { tab } }).data;
-
-  useEffect(() => {
-    for (const order of orders ?? []) if (order.paid) dispatch(prefetchOrderIfOutdated(order));
-  }, [dispatch, orders]);
 }
 
 /** Keeps the order tabs and each active order in the offline cache, even if never opened. */
 export function useOrderPrefetch(): void {
   const dispatch = useAppDispatch();
   const { branchId } = useWorkplace();
-  useActiveTabPrefetch(branchId, 'new');
-  useActiveTabPrefetch(branchId, 'preparing');
-  useActiveTabPrefetch(branchId, 'ready');
-  useActiveTabPrefetch(branchId, 'out_for_delivery');
+  const newOrders = useOrderList({ branchId, query: { tab: 'new' } }).data;
+  const preparingOrders = useOrderList({ branchId, query: { tab: 'preparing' } }).data;
+  const readyOrders = useOrderList({ branchId, query: { tab: 'ready' } }).data;
+  const dispatchedOrders = useOrderList({ branchId, query: { tab: 'out_for_delivery' } }).data;
+  const paidOrders = useMemo(
+    () =>
+      [newOrders, preparingOrders, readyOrders, dispatchedOrders]
+        .flatMap((orders) => orders ?? [])
+        .filter(({ paid }) => paid),
+    [newOrders, preparingOrders, readyOrders, dispatchedOrders],
+  );
+  usePrefetch(paidOrders, prefetchOrderIfOutdated);
 
   // Done is the largest response and the least urgent, so it is fetched once instead of on every event.
   useEffect(() => {

@@ -1,3 +1,5 @@
+import { addressOf } from '@rumfa/contract/core/contact';
+import { formatAddress } from '@rumfa/contract/identity/contact-address';
 import { type Assignment, INVITATION_VALIDITY_DAYS } from '@rumfa/contract/staff/schemas';
 import { type ReactNode, useState } from 'react';
 
@@ -11,6 +13,7 @@ import { useContactInput } from '@/hooks/use-contact-input';
 import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useInvitationCreate } from '@/lib/endpoints/staff';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { AssignmentFields } from './AssignmentFields';
 import { showDeliveryToast } from './invitation-status';
@@ -31,7 +34,12 @@ export function InviteMemberPage(): ReactNode {
       ({ message }) => contactInput.setError(message),
     );
     if (!invitation) return;
-    showDeliveryToast(invitation);
+    const isSavedEarlier = warnIfSavedEarlier(
+      invitation,
+      { ...assignment, recipient: addressOf(contact) },
+      `${formatAddress(invitation.recipient)} was already invited.`,
+    );
+    if (!isSavedEarlier) showDeliveryToast(invitation);
     setIsSent(true);
   }
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type OwnRider, ownRiderSchema } from '@rumfa/contract/deliveries/schemas';
+import { type Delivery, type OwnRider, ownRiderSchema } from '@rumfa/contract/deliveries/schemas';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
@@ -20,6 +20,7 @@ import {
 } from '@/lib/endpoints/deliveries';
 import { createFormErrorHandler } from '@/lib/forms';
 import { showRequestError } from '@/lib/store/define-mutation';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { CarrierOptions } from './CarrierOptions';
 
@@ -52,7 +53,8 @@ export function RequestRiderSheet({
     ? undefined
     : quotes?.find((quote) => quote.partnerId === partnerId);
 
-  function openTracking(): void {
+  function openTracking(delivery: Delivery, submittedFields: Partial<Delivery>): void {
+    warnIfSavedEarlier(delivery, submittedFields, 'A rider was already requested.');
     void notificationAsync(NotificationFeedbackType.Success);
     onClose();
     router.navigate(`/orders/${order.id}/rider`);
@@ -66,12 +68,14 @@ export function RequestRiderSheet({
   async function requestPartnerRider(): Promise<void> {
     if (!selectedQuote) return;
     const input = { ...orderKey, body: { id, quote: selectedQuote } };
-    if (await partnerRequest.mutate(input, handlePartnerError)) openTracking();
+    const delivery = await partnerRequest.mutate(input, handlePartnerError);
+    if (delivery) openTracking(delivery, { partnerName: selectedQuote.partnerName });
   }
 
   async function assignOwnRider(rider: OwnRider): Promise<void> {
     const input = { ...orderKey, body: { id, ...rider } };
-    if (await ownRiderAssign.mutate(input, createFormErrorHandler(setError))) openTracking();
+    const delivery = await ownRiderAssign.mutate(input, createFormErrorHandler(setError));
+    if (delivery) openTracking(delivery, rider);
   }
 
   const footer = isOwnRider ? (

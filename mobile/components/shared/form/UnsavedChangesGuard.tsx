@@ -1,9 +1,13 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useNavigation, useNavigationContainerRef, useRoute } from 'expo-router';
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+} from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { navigateBack } from '@/lib/navigation';
+import { useLeavePage } from '@/hooks/use-leave-page';
 
 interface UnsavedChangesGuardProps {
   isDirty: boolean;
@@ -14,11 +18,19 @@ interface UnsavedChangesGuardProps {
 /** Asks before the back button, a swipe or Android's system back discards an edited form. */
 export function UnsavedChangesGuard({ isDirty, isFinished }: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
+  // `navigation` marks an action as this page's, and the root stack then ignores a dismissal.
+  const rootNavigation = useNavigationContainerRef();
+  const route = useRoute();
+  const leavePage = useEffectEvent(useLeavePage());
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isFinished, ({ data }) => {
+    setBlockedAction(data.action);
+    // The question shows only on the focused page.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
 
   useEffect(() => {
-    if (isFinished) navigateBack();
+    if (isFinished) leavePage();
   }, [isFinished]);
 
   if (!blockedAction) return null;
@@ -31,7 +43,7 @@ export function UnsavedChangesGuard({ isDirty, isFinished }: UnsavedChangesGuard
       cancelLabel="Keep editing"
       isDestructive
       isLocal
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => rootNavigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -15,7 +15,7 @@ import { updatePreferences } from '@/lib/store/preferences-slice';
 import { useAppDispatch, useAppSelector } from '@/lib/store/store-hooks';
 import { showToast } from '@/lib/toast';
 
-import { formatOrderItems } from './format-order-items';
+import { OrderLines } from './OrderLines';
 
 const PRESET_OPTIONS = [10, 15, 20, 30, 45].map((value) => ({ value, label: String(value) }));
 
@@ -63,9 +63,7 @@ export function AcceptOrderSheet({
         />
       }
     >
-      <Text variant="strong" numberOfLines={3} className="text-center">
-        {formatOrderItems(order)}
-      </Text>
+      <OrderLines order={order} />
       <Stepper
         label="Minutes"
         unit="min"

@@ -9,20 +9,27 @@ import { FormText } from '@/components/shared/form/FormText';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useRefundCreate } from '@/lib/endpoints/refunds';
 import { showToast } from '@/lib/toast';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 interface RefundSheetProps {
+  requestId: string;
   paymentRef: string;
   refundableKobo: number;
+  onRefunded(): void;
   onClose(): void;
 }
 
-export function RefundSheet({ paymentRef, refundableKobo, onClose }: RefundSheetProps): ReactNode {
+export function RefundSheet({
+  requestId,
+  paymentRef,
+  refundableKobo,
+  onRefunded,
+  onClose,
+}: RefundSheetProps): ReactNode {
   const { branchId } = useWorkplace();
-  const requestId = useRequestId();
   const refundCreate = useRefundCreate();
   const limitMessage = `You can refund up to ${formatNaira(refundableKobo)}.`;
   const { control, handleSubmit } = useForm<RefundFields>({
@@ -42,7 +49,10 @@ export function RefundSheet({ paymentRef, refundableKobo, onClose }: RefundSheet
       body: { ...fields, id: requestId },
     });
     if (!refund) return;
-    showToast('good', `${formatNaira(refund.amountKobo)} is on its way back to the customer.`);
+    const amount = formatNaira(refund.amountKobo);
+    if (!warnIfSavedEarlier(refund, fields, `A refund of ${amount} was already sent.`))
+      showToast('good', `${amount} is on its way back to the customer.`);
+    onRefunded();
     onClose();
   }
 

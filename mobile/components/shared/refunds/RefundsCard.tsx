@@ -1,4 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { Fragment, type ReactNode, useState } from 'react';
 
 import { MutationButton } from '@/components/shared/MutationButton';
 import { RetryNotice } from '@/components/shared/RetryNotice';
@@ -18,6 +19,8 @@ export function RefundsCard({ paymentRef }: { paymentRef: string }): ReactNode {
   const hasRefundPermission = usePermission('refund');
   const { data, error, refetch } = usePaymentRefunds({ branchId, paymentRef });
   const refundSheet = useDisclosure();
+  // The id outlives the sheet, so that reopening it before a response cannot refund twice.
+  const [requestId, setRequestId] = useState(randomUUID);
 
   if (!data) {
     // The offline banner already explains a request that got no response.
@@ -48,8 +51,10 @@ export function RefundsCard({ paymentRef }: { paymentRef: string }): ReactNode {
       </Card>
       {canRefund && refundSheet.isOpen && (
         <RefundSheet
+          requestId={requestId}
           paymentRef={paymentRef}
           refundableKobo={data.refundableKobo}
+          onRefunded={() => setRequestId(randomUUID())}
           onClose={refundSheet.close}
         />
       )}

@@ -3,14 +3,15 @@ import type { AdTarget, Campaign } from '@rumfa/contract/ads/schemas';
 import { lagosDate } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
 import { countOf } from '@rumfa/contract/core/words';
-import { router, useNavigation } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { UnsavedChangesGuard } from '@/components/shared/form/UnsavedChangesGuard';
 import { StackPage } from '@/components/shared/StackPage';
 import { Button } from '@/components/ui/Button';
 import { Totals } from '@/components/ui/Totals';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useRequestId } from '@/hooks/use-request-id';
 import { useServerTime } from '@/hooks/use-server-time';
 
@@ -48,7 +49,8 @@ function NextStepFooter({
 }
 
 export function CampaignWizard({ draft, initialTarget }: CampaignWizardProps): ReactNode {
-  const navigation = useNavigation();
+  const rootNavigation = useNavigationContainerRef();
+  const leavePage = useEffectEvent(useLeavePage());
   const today = lagosDate(useServerTime());
   const requestId = useRequestId();
   const campaignId = draft?.id ?? requestId;
@@ -64,10 +66,10 @@ export function CampaignWizard({ draft, initialTarget }: CampaignWizardProps): R
   // Going back returns to the previous step. Other navigation, such as to a new order, proceeds.
   usePreventRemove(stepIndex > 0 && !isSaved, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) setStepIndex(stepIndex - 1);
-    else navigation.dispatch(action);
+    else rootNavigation.dispatch(action);
   });
   useEffect(() => {
-    if (isSaved) router.dismissTo(`/ads/${campaignId}`);
+    if (isSaved) leavePage(() => router.dismissTo(`/ads/${campaignId}`));
   }, [isSaved, campaignId]);
 
   function selectTarget(newTarget: AdTarget): void {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useCampaignCreate, useCampaignUpdate } from '@/lib/endpoints/ads';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 interface SaveButtonsProps {
   campaignId: string;
@@ -25,7 +26,14 @@ export function SaveButtons({ campaignId, isNew, fields, onSaved }: SaveButtonsP
       ? await campaignCreate.mutate({ branchId, body: { ...fields, status, id: campaignId } })
       : await campaignUpdate.mutate({ branchId, campaignId, body: { ...fields, status } });
     setPendingStatus(null);
-    if (campaign) onSaved();
+    if (!campaign) return;
+    // The server moves a start date that has passed, and a started ad can have any other status.
+    warnIfSavedEarlier(
+      { ...campaign, isDraft: campaign.status === 'draft' },
+      { ...fields, startDate: undefined, isDraft: status === 'draft' },
+      'This ad was already saved.',
+    );
+    onSaved();
   }
 
   return (

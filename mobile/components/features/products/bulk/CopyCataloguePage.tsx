@@ -12,10 +12,10 @@ import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { Text } from '@/components/ui/Text';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useAccount, useWorkplace } from '@/hooks/use-workplace';
 import { useDashboard } from '@/lib/endpoints/home';
 import { useCatalogueCopy } from '@/lib/endpoints/products';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 /** Copies from the selected branch, or into it while it has no products. */
@@ -28,6 +28,7 @@ export function CopyCataloguePage(): ReactNode {
   const otherBranches = useAccount().workplaces.filter(
     (workplace) => workplace.businessId === businessId && workplace.branchId !== branchId,
   );
+  const leavePage = useLeavePage();
   const catalogueCopy = useCatalogueCopy();
   const [selectedBranchId, setSelectedBranchId] = useState<string>();
   const otherBranch =
@@ -45,7 +46,7 @@ export function CopyCataloguePage(): ReactNode {
         ? `${source.branchName} has no product that ${target.branchName} lacks.`
         : `Copied ${countOf(result.addedCount, 'product')} to ${target.branchName}.`,
     );
-    navigateBack();
+    leavePage();
   }
 
   if (!otherBranch) {

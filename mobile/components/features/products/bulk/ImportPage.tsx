@@ -16,10 +16,10 @@ import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/PageScroll';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useUpload } from '@/hooks/use-upload';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { NO_RESPONSE_STATUS } from '@/lib/backend/request-errors';
-import { navigateBack } from '@/lib/navigation';
 import type { PickedDocument } from '@/lib/ports/documents';
 import { usePorts } from '@/lib/ports/ports-context';
 import { showToast } from '@/lib/toast';
@@ -37,6 +37,7 @@ interface ImportRequest {
 export function ImportPage(): ReactNode {
   const { branchId } = useWorkplace();
   const { documents } = usePorts();
+  const leavePage = useLeavePage();
   const previewUpload = useUpload(catalogueEndpoints.catalogueImportPreview);
   const importUpload = useUpload(catalogueEndpoints.catalogueImport, ['product']);
   const [request, setRequest] = useState<ImportRequest>();
@@ -72,7 +73,7 @@ export function ImportPage(): ReactNode {
       'good',
       `Added ${countOf(result.addedCount, 'product')} and changed ${result.changedCount}.`,
     );
-    navigateBack();
+    leavePage();
   }
 
   const preview = previewUpload.data;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useProductDelete } from '@/lib/endpoints/products';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 import type { StoredProduct } from './use-product-form';
@@ -20,6 +20,7 @@ export function DeleteProductSheet({
   onClose,
 }: DeleteProductSheetProps): ReactNode {
   const { branchId } = useWorkplace();
+  const leavePage = useLeavePage();
   const productDelete = useProductDelete();
 
   async function deleteProduct(): Promise<void> {
@@ -27,7 +28,7 @@ export function DeleteProductSheet({
     onDeleted();
     onClose();
     showToast('good', `${product.name} is deleted.`);
-    navigateBack();
+    leavePage();
   }
 
   return (

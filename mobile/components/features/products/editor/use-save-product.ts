@@ -1,17 +1,13 @@
-import {
-  DEFAULT_PRODUCT_FIELDS,
-  pickProductFields,
-  type ProductFields,
-} from '@rumfa/contract/products/schemas';
+import { DEFAULT_PRODUCT_FIELDS, type ProductFields } from '@rumfa/contract/products/schemas';
 import { router } from 'expo-router';
-import isEqual from 'fast-deep-equal';
 
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useWorkplace } from '@/hooks/use-workplace';
 import type { RequestError } from '@/lib/backend/request-errors';
 import { useProductCreate, useProductUpdate } from '@/lib/endpoints/products';
 import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { useProductDrafts } from '../use-product-drafts';
 import type { ProductFormState } from './use-product-form';
@@ -27,6 +23,7 @@ export function useSaveProduct(
 ): { saveProduct(): Promise<void>; isSaving: boolean } {
   const { branchId } = useWorkplace();
   const { saveDraft } = useProductDrafts();
+  const leavePage = useLeavePage();
   const productCreate = useProductCreate();
   const productUpdate = useProductUpdate();
 
@@ -38,7 +35,7 @@ export function useSaveProduct(
   function finishEditing({ name }: ProductFields): void {
     closeDraft();
     showToast('good', `${name} is saved.`);
-    navigateBack();
+    leavePage();
   }
 
   async function createProduct(fields: ProductFields): Promise<void> {
@@ -47,16 +44,18 @@ export function useSaveProduct(
       handleError,
     );
     if (!created) return;
-    if (isEqual(pickProductFields(created), fields)) return finishEditing(created);
+    const isSavedEarlier = warnIfSavedEarlier(
+      created,
+      fields,
+      `${created.name} was already saved.`,
+      'Save again to apply your later changes.',
+    );
+    if (!isSavedEarlier) return finishEditing(created);
 
     // An earlier save succeeded but its response was lost, so the later changes become an edit.
     closeDraft();
     saveDraft(productId, { productId, base: DEFAULT_PRODUCT_FIELDS, values: fields });
-    showToast(
-      'caution',
-      `${created.name} was already saved. Save again to apply your later changes.`,
-    );
-    router.replace(`/products/${productId}`);
+    leavePage(() => router.replace(`/products/${productId}`));
   }
 
   async function updateProduct(fields: ProductFields): Promise<void> {
