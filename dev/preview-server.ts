@@ -1,8 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import getPort from 'get-port';
-
 import { PREVIEW_DIRECTORY, runExpo } from './expo';
+import { findFreePort } from './free-port';
 import { localUrl } from './local-settings';
 
 const POLL_INTERVAL_MS = 250;
@@ -17,7 +16,7 @@ interface PreviewServer {
 
 /** Starts Metro and requests the bundle at once, so that it builds while sample data loads. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const port = await getPort();
+  const port = await findFreePort();
   const url = localUrl(port);
   const metro = runExpo(PREVIEW_DIRECTORY, ['start', '--web', '--port', String(port)]);
 

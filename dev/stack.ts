@@ -6,9 +6,9 @@ import { realPorts } from '@rumfa/server/adapters/real-ports';
 import { compose, type RumfaServer } from '@rumfa/server/compose';
 import { readSettings } from '@rumfa/server/platform/settings';
 import type { PushMessage } from '@rumfa/server/ports/messaging';
-import getPort from 'get-port';
 
 import { createScratchDatabase } from './databases';
+import { findFreePort } from './free-port';
 import { localUrl } from './local-settings';
 import { MovableClock } from './stand-ins/clock';
 import { type StandIns, startStandIns } from './stand-ins/start';
@@ -33,7 +33,7 @@ interface StackOptions {
 
 /** Jobs run only through `passTime`, until the caller starts `server.jobs`. */
 export async function startStack(options: StackOptions): Promise<Stack> {
-  const port = options.port ?? (await getPort({ host: '127.0.0.1' }));
+  const port = options.port ?? (await findFreePort());
   const url = localUrl(port);
   const clock = new MovableClock();
   const { environment, ...standIns } = await startStandIns(url, clock, options.paystackPort);

@@ -3,12 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { createScratchDatabase } from '@rumfa/dev/databases';
+import { findFreePort } from '@rumfa/dev/free-port';
 import { localUrl } from '@rumfa/dev/local-settings';
 import { type ServerProcess, startServerProcess } from '@rumfa/dev/production-server';
 import { MovableClock } from '@rumfa/dev/stand-ins/clock';
 import { type StandIns, startStandIns } from '@rumfa/dev/stand-ins/start';
 import { type Database, openDatabase, openPool } from '@rumfa/server/platform/database';
-import getPort from 'get-port';
 
 import { terminateOtherConnections } from '../support/connections';
 
@@ -32,7 +32,7 @@ export async function startCluster(): Promise<Cluster> {
   const database = await createScratchDatabase();
   const directory = await mkdtemp(join(tmpdir(), 'rumfa-soak-'));
   const logPath = join(directory, 'server.log');
-  const [firstPort, secondPort] = [await getPort(), await getPort()];
+  const [firstPort, secondPort] = [await findFreePort(), await findFreePort()];
   const standIns = await startStandIns(localUrl(firstPort), new MovableClock());
   const environment = {
     ...standIns.environment,
