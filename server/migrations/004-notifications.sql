@@ -12,7 +12,7 @@ create table notifications (
 );
 create index on notifications (user_id, created_at, sequence);
 create index on notifications (user_id, sequence) where not read;
-create index on notifications (target_id) where type = 'message' and not read;
+create index on notifications (target_id) where not read;
 
 -- Notifications up to this sequence count as read, so "mark all" writes one row for any backlog.
 create table notification_read_marks (

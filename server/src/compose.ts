@@ -46,6 +46,7 @@ export async function compose(
   const sockets = createSocketServer(relayPool, log);
   const runtime: Runtime = {
     db: openDatabase(queryPool),
+    pool: queryPool,
     ports,
     settings,
     log,

@@ -12,5 +12,7 @@ const payload = z.object({
   version: z.int(),
 });
 
+export type OrderEvent = z.infer<typeof payload>;
+
 export const orderNew = { name: 'order:new', access: 'orders', payload } as const;
 export const orderUpdated = { name: 'order:updated', access: 'orders', payload } as const;

@@ -1,7 +1,10 @@
+import { chunk } from 'es-toolkit';
 import type { Server as SocketServer } from 'socket.io';
 
 const RELAY_EVENT = 'relay-broadcasts';
 const RELAY_INTERVAL_MS = 15;
+/** Keeps a typical batch within one NOTIFY. The adapter passes a larger one through a table. */
+const MAX_BATCH_SIZE = 16;
 
 export interface Broadcast {
   namespace: string;
@@ -23,7 +26,8 @@ export function createBroadcaster(sockets: SocketServer): (broadcast: Broadcast)
   }
 
   function relayPendingBroadcasts(): void {
-    sockets.serverSideEmit(RELAY_EVENT, pendingBroadcasts.splice(0));
+    for (const batch of chunk(pendingBroadcasts.splice(0), MAX_BATCH_SIZE))
+      sockets.serverSideEmit(RELAY_EVENT, batch);
   }
 
   sockets.on(RELAY_EVENT, (broadcasts: Broadcast[]) => broadcasts.forEach(emitLocally));

@@ -1,8 +1,11 @@
+import { asyncNoop, noop } from 'es-toolkit';
 import { type ColumnType, Kysely, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { PreparedPostgresDialect } from './dialect';
+import { SnakeCaseDialect } from './dialect';
+import type { TransactionPipeline } from './pipeline';
+import { executeStatement } from './statements';
 
 /** Each module adds the tables that it owns, in its `tables.ts`. */
 export interface Tables {
@@ -55,5 +58,27 @@ export function openPool(
 }
 
 export function openDatabase(pool: pg.Pool): Database {
-  return new Kysely({ dialect: new PreparedPostgresDialect(pool) });
+  const dialect = new SnakeCaseDialect({
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text, values) => executeStatement(client, text, values),
+        release: client.release,
+      };
+    },
+    end: () => pool.end(),
+  });
+  return new Kysely({ dialect });
+}
+
+/** A query builder whose queries run in the transaction of `pipeline`. */
+export function openTransactionDatabase(pipeline: TransactionPipeline): Database {
+  const dialect = new SnakeCaseDialect({
+    connect: async () => ({
+      query: (text, values) => pipeline.execute(text, values),
+      release: noop,
+    }),
+    end: asyncNoop,
+  });
+  return new Kysely({ dialect });
 }

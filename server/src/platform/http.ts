@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { notFound } from '@rumfa/contract/core/refusal';
+import { noop } from 'es-toolkit';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -26,7 +29,9 @@ function bearerToken(request: FastifyRequest): string {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-function addSecurityHeaders(http: FastifyInstance): void {
+/** Runs helmet once, because its headers are the same for every request. */
+function getSecurityHeaders(): OutgoingHttpHeaders {
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
   // HTML pages replace this policy with their own.
   const setHeaders = helmet({
     // These four serve retired browsers and plugins, and would add bytes to every response.
@@ -36,10 +41,16 @@ function addSecurityHeaders(http: FastifyInstance): void {
     xXssProtection: false,
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
   });
-  http.addHook('onRequest', (request, reply, done) => {
-    // Keeps responses out of the phone's HTTP cache, which a sign-out does not clear.
-    reply.header('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, () => done());
+  setHeaders(response.req, response, noop);
+  // Keeps responses out of the phone's HTTP cache, which a sign-out does not clear.
+  return { ...response.getHeaders(), 'cache-control': 'no-store' };
+}
+
+function addSecurityHeaders(http: FastifyInstance): void {
+  const headers = getSecurityHeaders();
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }
 

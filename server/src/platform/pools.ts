@@ -49,7 +49,7 @@ function manageRelayClients(pool: pg.Pool): () => Promise<void> {
 }
 
 export function openServerPools(databaseUrl: string, log: Logger): ServerPools {
-  const queryPool = openPool(databaseUrl, 20, log, SESSION_TIMEOUTS);
+  const queryPool = openPool(databaseUrl, 20, log, { ...SESSION_TIMEOUTS, pipeline: true });
   const jobPool = openPool(databaseUrl, 6, log, SESSION_TIMEOUTS);
   const relayPool = openPool(databaseUrl, 3, log, SESSION_TIMEOUTS);
   const closeRelayPool = manageRelayClients(relayPool);

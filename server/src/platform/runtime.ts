@@ -1,16 +1,20 @@
+import { once } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 
 import type { Ports } from '../ports/ports';
 import type { Broadcast } from './broadcaster';
-import type { Database } from './database';
+import { type Database, openTransactionDatabase } from './database';
+import { TransactionPipeline } from './pipeline';
 import type { RateLimiter } from './rate-limit';
 import type { Settings } from './settings';
 
 /** What routes and jobs work with. */
 export interface Runtime {
   db: Database;
+  /** The pool behind `db`, in pipeline mode. */
+  pool: pg.Pool;
   ports: Ports;
   settings: Settings;
   log: Logger;
@@ -25,6 +29,7 @@ type Effect = (runtime: Runtime) => unknown;
 /** One transaction. It has no ports, so nothing inside it can call the network. */
 export interface Tx {
   db: Database;
+  pipeline: TransactionPipeline;
   now: Date;
   /** For messages that may be lost: the answer does not wait for them. */
   afterCommit(effect: Effect): void;
@@ -62,11 +67,27 @@ async function runTransaction<Result>(
   work: (tx: Tx) => Result | Promise<Result>,
 ): Promise<Result> {
   const effects: Effect[] = [];
-  const result = await runtime.db
-    .transaction()
-    .execute(async (db) =>
-      work({ db, now: runtime.now(), afterCommit: (effect) => effects.push(effect) }),
-    );
+  const client = await runtime.pool.connect();
+  const pipeline = new TransactionPipeline(client);
+  // Lazy, because a transaction of precompiled queries needs no query builder.
+  const getDatabase = once(() => openTransactionDatabase(pipeline));
+  let result: Result;
+  try {
+    result = await work({
+      get db() {
+        return getDatabase();
+      },
+      pipeline,
+      now: runtime.now(),
+      afterCommit: (effect) => effects.push(effect),
+    });
+    await pipeline.commit();
+  } catch (error) {
+    // The pool discards a client that is released with an error.
+    await pipeline.rollback().then(() => client.release(), client.release);
+    throw error;
+  }
+  client.release();
   for (const effect of effects) void runEffect(runtime, effect);
   return result;
 }

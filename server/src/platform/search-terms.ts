@@ -2,7 +2,7 @@ import { foldForSearch } from '@rumfa/contract/core/words';
 import { type RawBuilder, sql } from 'kysely';
 
 const NUMERIC_SEARCH = /^[#+]?[\d\s()-]+$/;
-const LAST_CODE_POINT = '\u{10FFFF}';
+export const LAST_CODE_POINT = '\u{10FFFF}';
 
 export interface SearchTerm {
   term: string;

@@ -15,6 +15,7 @@ import { branchRoom, userRoom } from './announce';
 import type { BranchMember, Gatekeeper } from './callers';
 import { invalidInput, toRefusal } from './refusals';
 import { type Runtime, type Tx } from './runtime';
+import { filterOutput } from './serialization';
 
 const RECHECK = 'recheck-access';
 
@@ -112,7 +113,7 @@ export function serveSockets(
         branchId: payload.branchId,
       });
       const data = await handle({ caller: caller as BranchMember, payload }, runtime);
-      return { data: event.response.encode(data) };
+      return { data: filterOutput(event.response, data) };
     } catch (error) {
       const { status, body } = toRefusal(error, log);
       return { status, refusal: body };

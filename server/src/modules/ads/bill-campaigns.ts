@@ -14,12 +14,8 @@ import { endCampaign } from './end-campaign';
 import type { CampaignRow } from './tables';
 import { loadAdContent } from './targets';
 
-function notifyOwner(
-  tx: Tx,
-  { id, businessId, branchId }: CampaignRow,
-  title: string,
-): Promise<void> {
-  return notify(tx, { type: 'ad', businessId, branchId, targetId: id, title });
+function notifyOwner(tx: Tx, { id, businessId, branchId }: CampaignRow, title: string): void {
+  notify(tx, { type: 'ad', businessId, branchId, targetId: id, title });
 }
 
 function lockDueCampaigns(tx: Tx, businessId: string): Promise<CampaignRow[]> {
@@ -45,7 +41,8 @@ async function billCampaign(tx: Tx, campaign: CampaignRow, target: AdTarget): Pr
   const branch = await readBranch(tx, campaign.branchId);
   if (campaign.endDate < today || target.availability === 'deleted' || branch.archived) {
     await endCampaign(tx, campaign);
-    return notifyOwner(tx, campaign, `Ad ended: ${target.name}`);
+    notifyOwner(tx, campaign, `Ad ended: ${target.name}`);
+    return;
   }
 
   await updateCampaign(tx, campaign, { billAt: lagosInstant(shiftDate(today, 1)) });
@@ -55,7 +52,7 @@ async function billCampaign(tx: Tx, campaign: CampaignRow, target: AdTarget): Pr
   const status = isPaid ? 'active' : 'insufficient_funds';
   if (status === campaign.status) return;
   await updateCampaign(tx, campaign, { status });
-  await notifyOwner(
+  notifyOwner(
     tx,
     campaign,
     isPaid

@@ -10,7 +10,7 @@ import type { CampaignRow } from './tables';
 /** Posts `entry` to the ledger and applies it to the campaign's `spendKobo`. */
 async function postCampaignEntry(tx: Tx, campaign: CampaignRow, entry: Entry): Promise<void> {
   const { id: targetId, businessId, branchId } = campaign;
-  await post(
+  post(
     tx,
     { businessId, branchId, targetId, paymentRef: null, status: 'available', availableAt: tx.now },
     [entry],

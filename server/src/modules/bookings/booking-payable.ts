@@ -52,7 +52,7 @@ export const bookingPayable: Payable = {
     );
     if (isAdvancePayment) return submitOrRefundBooking(tx, paidBooking);
     if (booking.status === 'completed') await startClearing(tx, payment.reference);
-    await sendBookingAlert(tx, booking, `${booking.customerName} paid ${amount}`);
+    sendBookingAlert(tx, booking, `${booking.customerName} paid ${amount}`);
   },
 
   async expire(tx, payment) {

@@ -99,7 +99,7 @@ export async function requestBalancePayment(
 
   await closeUnpaidPayments(tx, booking);
   const payerEmail = payments[0]?.payerEmail ?? null;
-  const reference = await requestPayment(
+  const reference = requestPayment(
     tx,
     {
       purpose: 'booking',

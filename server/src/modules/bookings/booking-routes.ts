@@ -23,7 +23,7 @@ import {
   lockBooking,
   readBooking,
 } from './queries';
-import { confirmBooking } from './requests';
+import { confirmBooking, declineBooking } from './requests';
 import { lockSchedule } from './schedule';
 import { searchBookings } from './search-bookings';
 import { checkInGuest, extendStay } from './stays';
@@ -78,9 +78,7 @@ export const bookingRoutes: Route[] = [
     runAction(tx, params, (booking) => confirmBooking(tx, booking, caller.userName)),
   ),
   changeRoute(endpoints.bookingDecline, ({ caller, params, body }, tx) =>
-    runAction(tx, params, (booking) =>
-      endBookingWithRefund(tx, booking, 'decline', { ...body, by: caller.userName }),
-    ),
+    runAction(tx, params, (booking) => declineBooking(tx, booking, body.reason, caller.userName)),
   ),
   changeRoute(endpoints.bookingCancel, ({ caller, params, body }, tx) =>
     runAction(tx, params, (booking) =>

@@ -49,5 +49,5 @@ export async function cancelAsCustomer(tx: Tx, booking: BookingRow): Promise<voi
   }
   // The merchant was never alerted to an unpaid booking.
   if (!isAwaitingPayment(booking))
-    await sendBookingAlert(tx, booking, `${booking.customerName} cancelled`);
+    sendBookingAlert(tx, booking, `${booking.customerName} cancelled`);
 }

@@ -112,7 +112,7 @@ export async function createCustomerBooking(tx: Tx, request: NewCustomerBooking)
   const paymentRef =
     amountKobo === 0
       ? null
-      : await requestPayment(
+      : requestPayment(
           tx,
           {
             purpose: 'booking',

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 
 import type { Job } from '../../platform/jobs';
 import { transact, type Tx } from '../../platform/runtime';
+import { markTargetNotificationsRead } from '../notifications/mark-read';
 import { readServiceIncludingDeleted } from '../services/queries';
 import { endBookingWithRefund } from './cancel-booking';
 import { lockBooking } from './queries';
@@ -49,7 +50,7 @@ export async function submitRequest(tx: Tx, booking: BookingRow): Promise<void> 
       { what: 'Sent to you to confirm', by: null },
     );
   }
-  await sendBookingAlert(
+  sendBookingAlert(
     tx,
     booking,
     `${autoConfirm ? 'New booking' : 'Booking request'} from ${booking.customerName}`,
@@ -59,6 +60,17 @@ export async function submitRequest(tx: Tx, booking: BookingRow): Promise<void> 
 export async function confirmBooking(tx: Tx, booking: BookingRow, by: string): Promise<void> {
   assertActionAllowed(booking, 'confirm', tx.now);
   await updateBooking(tx, booking, { status: 'confirmed' }, { what: 'Confirmed', by });
+  markTargetNotificationsRead(tx, 'booking', booking.id);
+}
+
+export async function declineBooking(
+  tx: Tx,
+  booking: BookingRow,
+  reason: string,
+  by: string,
+): Promise<void> {
+  await endBookingWithRefund(tx, booking, 'decline', { reason, by });
+  markTargetNotificationsRead(tx, 'booking', booking.id);
 }
 
 export const expireRequestJob: Job = {
@@ -78,6 +90,6 @@ export const expireRequestJob: Job = {
         reason: 'Not answered in time',
         by: null,
       });
-      await sendBookingAlert(tx, booking, `Missed request from ${booking.customerName}`);
+      sendBookingAlert(tx, booking, `Missed request from ${booking.customerName}`);
     }),
 };

@@ -4,6 +4,7 @@ import type { Updateable } from 'kysely';
 
 import { tellBranch, tellMarketplace } from '../../platform/announce';
 import type { Tables } from '../../platform/database';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import type { BranchRow } from './tables';
 
@@ -40,17 +41,16 @@ const HELD_COLUMNS = [
   'archived',
 ] as const;
 
+const holdBranchQuery = precompile((db, { branchId }: Placeholders<{ branchId: string }>) =>
+  db.selectFrom('branches').select(HELD_COLUMNS).where('id', '=', branchId).forKeyShare(),
+);
+
 /** Keeps the branch from closing until commit. Any number of transactions can hold it at once. */
 export function holdBranch(
   tx: Tx,
   branchId: string,
 ): Promise<Pick<BranchRow, (typeof HELD_COLUMNS)[number]>> {
-  return tx.db
-    .selectFrom('branches')
-    .select(HELD_COLUMNS)
-    .where('id', '=', branchId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => notFound('branch'));
+  return holdBranchQuery.executeTakeFirstOrThrow(tx, { branchId }, () => notFound('branch'));
 }
 
 export async function changeBranch(

@@ -4,6 +4,7 @@ import { can, type Permission, type Role } from '@rumfa/contract/core/roles';
 import { sql } from 'kysely';
 
 import type { BusinessMember, Gatekeeper, Scope, SignedInUser } from '../../platform/callers';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Runtime } from '../../platform/runtime';
 import { digest, sameSecret } from '../../platform/secrets';
 import { renewIfAging } from '../identity/sessions';
@@ -20,21 +21,36 @@ interface Standing extends SignedInUser {
 
 const idOrNull = (given?: string): string | null => (given && id.safeParse(given).data) || null;
 
-/** The session with the membership that best fits the scope, in the one query that every call pays. */
-async function readStanding(runtime: Runtime, token: string, scope: Scope): Promise<Standing> {
-  const { rows } = await sql<Standing>`
+interface StandingParams {
+  tokenHash: string;
+  branchId: string | null;
+  businessId: string | null;
+  now: Date;
+}
+
+const standingQuery = precompile(
+  (_db, { tokenHash, branchId, businessId, now }: Placeholders<StandingParams>) => sql<Standing>`
     select sessions.id as session_id, sessions.user_id, sessions.code_entered_at, sessions.expires_at,
       users.name as user_name, branches.id as branch_id, branches.archived,
       memberships.business_id, memberships.role, memberships.branch_id as member_of_branch_id
     from sessions
     join users on users.id = sessions.user_id
-    left join branches on branches.id = ${idOrNull(scope.branchId)}
+    left join branches on branches.id = ${branchId}
     left join memberships on memberships.user_id = users.id
-      and memberships.business_id = coalesce(branches.business_id, ${idOrNull(scope.businessId)})
-    where sessions.token_hash = ${digest(token)} and sessions.expires_at > ${runtime.now()}
+      and memberships.business_id = coalesce(branches.business_id, ${businessId})
+    where sessions.token_hash = ${tokenHash} and sessions.expires_at > ${now}
     order by memberships.role = 'owner' desc, memberships.branch_id = branches.id desc
-    limit 1`.execute(runtime.db);
-  const [standing] = rows;
+    limit 1`,
+);
+
+/** The session with the membership that best fits the scope, in the one query that every call pays. */
+async function readStanding(runtime: Runtime, token: string, scope: Scope): Promise<Standing> {
+  const standing = await standingQuery.executeTakeFirst(runtime, {
+    tokenHash: digest(token),
+    branchId: idOrNull(scope.branchId),
+    businessId: idOrNull(scope.businessId),
+    now: runtime.now(),
+  });
   if (!standing) throw refusal('signed_out', 'Your session has ended. Sign in again.');
   await renewIfAging(runtime, standing.sessionId, standing.expiresAt);
   return standing;

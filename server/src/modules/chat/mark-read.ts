@@ -2,7 +2,7 @@ import { chatUpdated } from '@rumfa/contract/chat/events';
 
 import { tellBranch, tellMarketplace } from '../../platform/announce';
 import type { Tx } from '../../platform/runtime';
-import { markThreadNotificationsRead } from '../notifications/mark-read';
+import { markTargetNotificationsRead } from '../notifications/mark-read';
 import { lockThread, type ThreadKey } from './queries';
 import type { ThreadRow } from './tables';
 
@@ -37,7 +37,7 @@ export async function markReadByBranch(
     .where('sender', '=', 'customer')
     .executeTakeFirstOrThrow();
   await updateReadState(tx, thread, { branchReadSequence, unreadCount });
-  if (unreadCount === 0) await markThreadNotificationsRead(tx, thread.id);
+  if (unreadCount === 0) markTargetNotificationsRead(tx, 'message', thread.id);
 }
 
 export async function markReadByCustomer(

@@ -20,7 +20,7 @@ async function notifyBranch(
   request: NewMessage,
 ): Promise<void> {
   await deleteUnreadThreadNotifications(tx, id);
-  await notify(tx, {
+  notify(tx, {
     type: 'message',
     businessId,
     branchId,

@@ -27,7 +27,7 @@ export const collectionPayable: Payable = {
       await startClearing(tx, reference);
       // The amount comes first, so that a payer's name cannot pass for it in a truncated alert.
       const title = `${formatNaira(payment.amountKobo)} received from ${payment.payerName}`;
-      await notify(tx, { type: 'payment', businessId, branchId, targetId: collectionId, title });
+      notify(tx, { type: 'payment', businessId, branchId, targetId: collectionId, title });
     }
   },
 

@@ -46,7 +46,7 @@ export async function createCollection(tx: Tx, request: NewCollection): Promise<
   const branch = await holdBranch(tx, branchId);
   assertTakesPayments(branch);
   const payerName = request.payerName || DEFAULT_PAYER_NAME;
-  const paymentRef = await requestPayment(
+  const paymentRef = requestPayment(
     tx,
     {
       purpose: 'qr',

@@ -14,7 +14,5 @@ export async function billDelivery(
 ): Promise<void> {
   await updateDelivery(tx, deliveryId, { feeKobo, isBilled: true, syncAt: null });
   const payment = await lockPayment(tx, paymentRef);
-  await postToSale(tx, payment, [
-    { reason: 'rider', amountKobo: -feeKobo, ref: `rider-${deliveryId}` },
-  ]);
+  postToSale(tx, payment, [{ reason: 'rider', amountKobo: -feeKobo, ref: `rider-${deliveryId}` }]);
 }

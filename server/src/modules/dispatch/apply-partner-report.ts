@@ -60,7 +60,7 @@ async function notifyOfLateFailure(
   report: PartnerReport,
 ): Promise<void> {
   if (report.status !== 'failed' || delivery.status !== 'delivered' || delivery.isBilled) return;
-  await notifyAboutOrder(
+  notifyAboutOrder(
     tx,
     order,
     `${delivery.partnerName} says order #${order.number} was not delivered. Call the customer`,
@@ -75,7 +75,7 @@ async function notifyOfLateDelivery(
 ): Promise<void> {
   if (report.status !== 'delivered' || !isDeliveryAborted(delivery.status)) return;
   if (delivery.isBilled || hasOrderEnded(order)) return;
-  await notifyAboutOrder(
+  notifyAboutOrder(
     tx,
     order,
     `${delivery.partnerName} says order #${order.number} was delivered after all. Call the customer`,

@@ -83,7 +83,7 @@ async function recordRefusedCancellation(
       {},
       { what: `The rider could not be cancelled: ${reason}`, by: delivery.partnerName },
     );
-    await notifyAboutOrder(
+    notifyAboutOrder(
       tx,
       order,
       `${delivery.partnerName} could not cancel the rider for order #${order.number}, and may charge for the trip`,

@@ -31,8 +31,8 @@ export function notifyAboutOrder(
   tx: Tx,
   { id, businessId, branchId }: OrderRow,
   title: string,
-): Promise<void> {
-  return notify(tx, { type: 'order', businessId, branchId, targetId: id, title });
+): void {
+  notify(tx, { type: 'order', businessId, branchId, targetId: id, title });
 }
 
 /** A rider who has the order proves that it was ready, even if the kitchen did not mark it. */
@@ -62,15 +62,11 @@ async function updateOrder(tx: Tx, { order, delivery }: LockedDelivery): Promise
     case 'delivered':
       return completeOrder(tx, await ensureDispatched(tx, order, by), by);
     case 'failed':
-      await notifyAboutOrder(
-        tx,
-        order,
-        `Order #${order.number} needs another rider: ${failureReason}`,
-      );
+      notifyAboutOrder(tx, order, `Order #${order.number} needs another rider: ${failureReason}`);
       return changeOrder(tx, order, {}, { what: `Delivery failed: ${failureReason}`, by });
     case 'cancelled':
       if (!cancelRequestedBy)
-        await notifyAboutOrder(
+        notifyAboutOrder(
           tx,
           order,
           `Order #${order.number} needs another rider: ${partnerName} cancelled`,

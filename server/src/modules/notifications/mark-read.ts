@@ -1,8 +1,11 @@
 import { notFound } from '@rumfa/contract/core/refusal';
 import { notificationRead } from '@rumfa/contract/notifications/events';
+import type { NotificationType } from '@rumfa/contract/notifications/schemas';
+import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { tellUser } from '../../platform/announce';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import { listUnreadSequences } from './queries';
 
@@ -37,15 +40,25 @@ export async function markAllNotificationsRead(tx: Tx, userId: string): Promise<
   tellUser(tx, userId, notificationRead, {});
 }
 
-/** Applies to every recipient, because the members of a branch share one inbox. */
-export async function markThreadNotificationsRead(tx: Tx, threadId: string): Promise<void> {
-  const rows = await tx.db
-    .updateTable('notifications')
-    .set({ read: true })
-    .where('type', '=', sql.lit('message' as const))
-    .where('read', '=', sql.lit(false))
-    .where('targetId', '=', threadId)
-    .returning('userId')
-    .execute();
-  for (const { userId } of rows) tellUser(tx, userId, notificationRead, {});
+const markTargetReadQuery = precompile(
+  (db, { type, targetId }: Placeholders<{ type: NotificationType; targetId: string }>) =>
+    db
+      .updateTable('notifications')
+      .set({ read: true })
+      .where('targetId', '=', targetId)
+      .where('type', '=', type)
+      .where('read', '=', sql.lit(false))
+      .returning('userId'),
+);
+
+/** Applies to every recipient, because one member's answer settles the matter for the whole branch. */
+export function markTargetNotificationsRead(
+  tx: Tx,
+  type: NotificationType,
+  targetId: string,
+): void {
+  markTargetReadQuery.enqueue(tx, { type, targetId }, (rows) => {
+    for (const { userId } of uniqBy(rows, (row) => row.userId))
+      tellUser(tx, userId, notificationRead, {});
+  });
 }

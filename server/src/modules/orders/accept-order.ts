@@ -2,6 +2,7 @@ import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { orderRefusal } from '@rumfa/contract/orders/schemas';
 
 import type { Tx } from '../../platform/runtime';
+import { markTargetNotificationsRead } from '../notifications/mark-read';
 import { moveStock } from '../products/move-stock';
 import { changeOrder, statusAfter } from './change-order';
 import { hasLapsed } from './lapse-order';
@@ -22,13 +23,16 @@ export async function acceptOrder(
       `Time ran out for order #${order.number}, so the customer is being refunded.`,
     );
   }
-  const accepted = await changeOrder(
-    tx,
-    order,
-    { status, prepMinutes, acceptedAt: tx.now, readyBy: addMinutes(tx.now, prepMinutes) },
-    { what: `Accepted, to be ready in ${prepMinutes} min`, by },
-  );
-  // Last, because every order for a popular dish queues for its row.
-  await moveStock(tx, order, order.items);
+  markTargetNotificationsRead(tx, 'order', order.id);
+  const [accepted] = await Promise.all([
+    changeOrder(
+      tx,
+      order,
+      { status, prepMinutes, acceptedAt: tx.now, readyBy: addMinutes(tx.now, prepMinutes) },
+      { what: `Accepted, to be ready in ${prepMinutes} min`, by },
+    ),
+    // Last, because every order for a popular dish queues for its row.
+    moveStock(tx, order, order.items),
+  ]);
   return accepted;
 }

@@ -17,6 +17,9 @@ export async function dispatchOrder(tx: Tx, order: OrderRow, by: string | null):
 export async function completeOrder(tx: Tx, order: OrderRow, by: string | null): Promise<OrderRow> {
   const status = statusAfter(order, 'complete');
   if (order.fulfilment === 'delivery') await advanceLiveDelivery(tx, order.id, 'delivered');
-  await startClearing(tx, order.paymentRef);
-  return changeOrder(tx, order, { status, endedAt: tx.now }, { what: 'Completed', by });
+  const [completed] = await Promise.all([
+    changeOrder(tx, order, { status, endedAt: tx.now }, { what: 'Completed', by }),
+    startClearing(tx, order.paymentRef),
+  ]);
+  return completed;
 }

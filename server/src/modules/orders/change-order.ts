@@ -1,5 +1,6 @@
+import type { BranchEvent } from '@rumfa/contract/core/events';
 import type { Refusal } from '@rumfa/contract/core/refusal';
-import { orderUpdated } from '@rumfa/contract/orders/events';
+import { type OrderEvent, orderUpdated } from '@rumfa/contract/orders/events';
 import { orderRefusal, type TimelineEntry } from '@rumfa/contract/orders/schemas';
 import {
   canMove,
@@ -12,11 +13,19 @@ import type { Updateable } from 'kysely';
 
 import { tellBranch, tellMarketplace } from '../../platform/announce';
 import { json, type Tables } from '../../platform/database';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import type { OrderRow } from './tables';
 
 /** Columns that PostgreSQL computes, which any update may therefore change. */
 const DERIVED_COLUMNS = ['totalKobo', 'deliveryStatus', 'tab', 'sortAt'] as const;
+
+type OrderChanges = Partial<Omit<OrderRow, (typeof DERIVED_COLUMNS)[number]>>;
+
+const updateOrderQuery = precompile(
+  (db, { id, ...changes }: Placeholders<Updateable<Tables['orders']> & { id: string }>) =>
+    db.updateTable('orders').set(changes).where('id', '=', id).returning(DERIVED_COLUMNS),
+);
 
 /** The status that a move leads to. It refuses calmly when someone else got there first. */
 export function statusAfter(order: OrderRow, move: OrderMove): OrderStatus {
@@ -37,24 +46,37 @@ export function createMovedOnRefusal({ number, status, timeline }: OrderRow): Re
   );
 }
 
+export function buildOrderEvent({
+  id,
+  branchId,
+  number,
+  status,
+  paid,
+  version,
+}: OrderRow): OrderEvent {
+  return { orderId: id, branchId, number, status, paid, version };
+}
+
 /** Every change to a locked order goes through here: it adds to the timeline and tells listeners. */
 export async function changeOrder(
   tx: Tx,
   order: OrderRow,
-  changes: Updateable<Tables['orders']>,
+  changes: OrderChanges,
   entry: Omit<TimelineEntry, 'at'>,
+  branchEvent: BranchEvent<OrderEvent> = orderUpdated,
 ): Promise<OrderRow> {
   const timeline = [...order.timeline, { at: tx.now.toISOString(), ...entry }];
-  const values = { ...changes, version: order.version + 1, timeline: json(timeline) };
-  const updatedColumns = await tx.db
-    .updateTable('orders')
-    .set(values)
-    .where('id', '=', order.id)
-    .returning([...(Object.keys(values) as (keyof typeof values)[]), ...DERIVED_COLUMNS])
-    .executeTakeFirstOrThrow();
-  const changed = { ...order, ...updatedColumns };
-  const news = { ...changed, orderId: changed.id };
-  tellBranch(tx, orderUpdated, news);
-  tellMarketplace(tx, orderUpdated, news);
+  const version = order.version + 1;
+  const derivedColumns = await updateOrderQuery.executeTakeFirstOrThrow(tx, {
+    ...changes,
+    id: order.id,
+    version,
+    items: changes.items && json(changes.items),
+    timeline: json(timeline),
+  });
+  const changed = { ...order, ...changes, version, timeline, ...derivedColumns };
+  const payload = buildOrderEvent(changed);
+  tellBranch(tx, branchEvent, payload);
+  tellMarketplace(tx, orderUpdated, payload);
   return changed;
 }

@@ -5,11 +5,11 @@ import { changeRoute, route } from '../../platform/routes';
 import { acceptOrder } from './accept-order';
 import { completeOrder, dispatchOrder, markReady } from './advance-order';
 import { cancelAcceptedOrder } from './cancel-order';
-import { endWithRefund } from './end-order';
 import { escalateOrderJob } from './escalate-order';
 import { extendPrepTime } from './extend-prep-time';
 import { lapseOrderJob } from './lapse-order';
 import { listOrders, lockOrder, readOrder } from './queries';
+import { rejectOrder } from './reject-order';
 import { removeItem } from './remove-item';
 import { searchOrders } from './search-orders';
 import { updateAddress } from './update-address';
@@ -23,8 +23,8 @@ export const orders: Module = {
     changeRoute(endpoints.orderAccept, ({ caller, params, body }, tx) =>
       acceptOrder(tx, params, body.prepMinutes, caller.userName),
     ),
-    changeRoute(endpoints.orderReject, async ({ caller, params, body }, tx) =>
-      endWithRefund(tx, await lockOrder(tx, params), 'reject', { ...body, by: caller.userName }),
+    changeRoute(endpoints.orderReject, ({ caller, params, body }, tx) =>
+      rejectOrder(tx, params, body.reason, caller.userName),
     ),
     changeRoute(endpoints.orderReady, async ({ caller, params }, tx) =>
       markReady(tx, await lockOrder(tx, params), caller.userName),

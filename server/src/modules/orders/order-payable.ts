@@ -1,9 +1,8 @@
 import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { formatNaira } from '@rumfa/contract/core/money';
-import { orderNew } from '@rumfa/contract/orders/events';
+import { orderNew, orderUpdated } from '@rumfa/contract/orders/events';
 import { ACCEPT_WINDOW_MINUTES } from '@rumfa/contract/orders/schemas';
 
-import { tellBranch } from '../../platform/announce';
 import { holdBranch } from '../businesses/change-branch';
 import { notify } from '../notifications/notify';
 import type { Payable } from '../payments/payable';
@@ -16,8 +15,10 @@ import { lockOrder } from './queries';
 
 export const orderPayable: Payable = {
   async receive(tx, payment, charge) {
-    const branch = await holdBranch(tx, payment.branchId);
-    const unpaid = await lockOrder(tx, { orderId: payment.subjectId });
+    const [branch, unpaid] = await Promise.all([
+      holdBranch(tx, payment.branchId),
+      lockOrder(tx, { orderId: payment.subjectId }),
+    ]);
     if (!(await recordCharge(tx, payment, charge))) return;
 
     if (unpaid.status !== 'new') {
@@ -31,21 +32,22 @@ export const orderPayable: Payable = {
       return;
     }
     const acceptBy = addMinutes(tx.now, ACCEPT_WINDOW_MINUTES);
+    const isBranchClosed = branch.status === 'closed';
     const order = await changeOrder(
       tx,
       unpaid,
       { paid: true, acceptBy, escalateAt: addMinutes(tx.now, ESCALATION_DELAY_MINUTES) },
       { what: 'Paid', by: null },
+      isBranchClosed ? orderUpdated : orderNew,
     );
-    if (branch.status === 'closed') {
+    if (isBranchClosed) {
       await endWithRefund(tx, order, 'withdraw', {
         reason: 'The branch closed before the payment came',
         by: null,
       });
       return;
     }
-    tellBranch(tx, orderNew, { ...order, orderId: order.id });
-    await notify(tx, {
+    notify(tx, {
       type: 'order',
       businessId: order.businessId,
       branchId: order.branchId,

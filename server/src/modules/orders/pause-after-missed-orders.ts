@@ -30,7 +30,7 @@ export async function pauseAfterMissedOrders(tx: Tx, branch: BranchRow): Promise
   if (tradingState(branch, tx.now) !== 'open' || !(await hasReachedMissedOrderLimit(tx, branch)))
     return;
   await changeBranch(tx, branch.id, { pauseReason: 'missed_orders', pausedUntil: null });
-  await notify(tx, {
+  notify(tx, {
     type: 'branch',
     businessId: branch.businessId,
     branchId: branch.id,

@@ -5,8 +5,9 @@ import type { OrderTab } from '@rumfa/contract/orders/status';
 import type { Expression, SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
-import type { Tables } from '../../platform/database';
-import { paginate } from '../../platform/paging';
+import type { Database, Tables } from '../../platform/database';
+import { precompilePage } from '../../platform/paging';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Reader, Tx } from '../../platform/runtime';
 import type { OrderRow } from './tables';
 
@@ -16,26 +17,29 @@ export interface OrderKey {
   branchId?: string;
 }
 
-function orderAt(
-  { db }: Reader,
-  { orderId, branchId }: OrderKey,
+function selectOrder(
+  db: Database,
+  { orderId, branchId }: Placeholders<OrderKey>,
 ): SelectQueryBuilder<Tables, 'orders', OrderRow> {
   const order = db.selectFrom('orders').selectAll().where('id', '=', orderId);
   return branchId ? order.where('branchId', '=', branchId) : order;
 }
 
+const findOrderQuery = precompile(selectOrder);
+const lockOrderQuery = precompile((db, key: Placeholders<OrderKey>) =>
+  selectOrder(db, key).forNoKeyUpdate(),
+);
+
 export function findOrder(reader: Reader, key: OrderKey): Promise<OrderRow | undefined> {
-  return orderAt(reader, key).executeTakeFirst();
+  return findOrderQuery.executeTakeFirst(reader, key);
 }
 
 export function readOrder(reader: Reader, key: OrderKey): Promise<OrderRow> {
-  return orderAt(reader, key).executeTakeFirstOrThrow(() => notFound('order'));
+  return findOrderQuery.executeTakeFirstOrThrow(reader, key, () => notFound('order'));
 }
 
 export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
-  return orderAt(tx, key)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('order'));
+  return lockOrderQuery.executeTakeFirstOrThrow(tx, key, () => notFound('order'));
 }
 
 export const SUMMARY_COLUMNS = [
@@ -49,6 +53,7 @@ export const SUMMARY_COLUMNS = [
   'paid',
   'customerName',
   'items',
+  'note',
   'totalKobo',
   'acceptBy',
   'readyBy',
@@ -59,20 +64,27 @@ export type OrderSummaryRow = Pick<OrderRow, (typeof SUMMARY_COLUMNS)[number]>;
 
 const BY_DEADLINE = { sortAt: instant, number: z.int32() };
 
+function selectTab(
+  db: Database,
+  { branchId, tab }: Placeholders<{ branchId: string; tab: OrderTab }>,
+): SelectQueryBuilder<Tables, 'orders', OrderSummaryRow> {
+  return db
+    .selectFrom('orders')
+    .select(SUMMARY_COLUMNS)
+    .where('branchId', '=', branchId)
+    .where('tab', '=', tab);
+}
+
+const listEarliestFirst = precompilePage(selectTab, { by: BY_DEADLINE, direction: 'asc' });
+const listLatestFirst = precompilePage(selectTab, { by: BY_DEADLINE, direction: 'desc' });
+
 export function listOrders(
-  { db }: Reader,
+  reader: Reader,
   branchId: string,
   query: PageQuery & { tab: OrderTab },
 ): Promise<Paged<OrderSummaryRow>> {
-  return paginate(
-    db
-      .selectFrom('orders')
-      .select(SUMMARY_COLUMNS)
-      .where('branchId', '=', branchId)
-      .where('tab', '=', query.tab),
-    query,
-    { by: BY_DEADLINE, direction: query.tab === 'done' ? 'desc' : 'asc' },
-  );
+  const listPage = query.tab === 'done' ? listLatestFirst : listEarliestFirst;
+  return listPage(reader, { branchId, tab: query.tab }, query);
 }
 
 type ActiveTab = Exclude<OrderTab, 'done'>;

@@ -3,7 +3,6 @@ import { refusal } from '@rumfa/contract/core/refusal';
 import { canRemoveItem, countUnits } from '@rumfa/contract/orders/edit-rules';
 import type { ItemRemoval } from '@rumfa/contract/orders/schemas';
 
-import { json } from '../../platform/database';
 import type { Tx } from '../../platform/runtime';
 import { refundPayment } from '../payments/refund-payment';
 import { moveStock } from '../products/move-stock';
@@ -41,7 +40,7 @@ export async function removeItem(
   return changeOrder(
     tx,
     order,
-    { items: json(items), subtotalKobo: order.subtotalKobo - amountKobo },
+    { items, subtotalKobo: order.subtotalKobo - amountKobo },
     { what: `${description} and refunded ${formatNaira(amountKobo)}`, by },
   );
 }

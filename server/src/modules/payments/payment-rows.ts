@@ -4,9 +4,8 @@ import { addMinutes } from '@rumfa/contract/core/lagos-time';
 import { formatNaira, MAX_KOBO } from '@rumfa/contract/core/money';
 import { notFound } from '@rumfa/contract/core/refusal';
 import { MIN_CHARGE_KOBO, paymentRefusal } from '@rumfa/contract/payments/schemas';
-import type { InsertQueryBuilder, InsertResult } from 'kysely';
 
-import type { Tables } from '../../platform/database';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Reader, Tx } from '../../platform/runtime';
 import type { PaymentRow } from './tables';
 
@@ -19,33 +18,22 @@ type Bill = Pick<
   'purpose' | 'subjectId' | 'businessId' | 'branchId' | 'payerName' | 'payerEmail' | 'amountKobo'
 >;
 
-/** The caller executes `insert`, alone or as a CTE of the statement that writes the purchase. */
-export function buildPaymentRequest(
-  tx: Tx,
-  bill: Bill,
-  holdMinutes: number,
-): { reference: string; insert: InsertQueryBuilder<Tables, 'payments', InsertResult> } {
+const insertPaymentQuery = precompile(
+  (db, payment: Placeholders<Bill & Pick<PaymentRow, 'reference' | 'createdAt' | 'expiresAt'>>) =>
+    db
+      .insertInto('payments')
+      .values({ ...payment, chargeRef: payment.reference, checkAt: payment.expiresAt }),
+);
+
+/** Records that we await an amount, and returns the payment's reference. */
+export function requestPayment(tx: Tx, bill: Bill, holdMinutes: number): string {
   if (bill.amountKobo < MIN_CHARGE_KOBO || bill.amountKobo > MAX_KOBO) {
     const range = `${formatNaira(MIN_CHARGE_KOBO)} to ${formatNaira(MAX_KOBO)}`;
     throw paymentRefusal('amount_out_of_range', `A payment must be from ${range}.`);
   }
   const reference = newReference(bill.purpose);
   const expiresAt = addMinutes(tx.now, holdMinutes);
-  const insert = tx.db.insertInto('payments').values({
-    ...bill,
-    reference,
-    chargeRef: reference,
-    createdAt: tx.now,
-    expiresAt,
-    checkAt: expiresAt,
-  });
-  return { reference, insert };
-}
-
-/** Records that we await an amount, and returns the payment's reference. */
-export async function requestPayment(tx: Tx, bill: Bill, holdMinutes: number): Promise<string> {
-  const { reference, insert } = buildPaymentRequest(tx, bill, holdMinutes);
-  await insert.execute();
+  insertPaymentQuery.enqueue(tx, { ...bill, reference, createdAt: tx.now, expiresAt });
   return reference;
 }
 
@@ -57,15 +45,15 @@ export function readPayment({ db }: Reader, reference: string): Promise<PaymentR
     .executeTakeFirstOrThrow(() => notFound('payment'));
 }
 
+const findByChargeQuery = precompile((db, { chargeRef }: Placeholders<{ chargeRef: string }>) =>
+  db.selectFrom('payments').selectAll().where('chargeRef', '=', chargeRef),
+);
+
 export function findPaymentByCharge(
-  { db }: Reader,
+  reader: Reader,
   chargeRef: string,
 ): Promise<PaymentRow | undefined> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where('chargeRef', '=', chargeRef)
-    .executeTakeFirst();
+  return findByChargeQuery.executeTakeFirst(reader, { chargeRef });
 }
 
 export function lockPayment(tx: Tx, reference: string): Promise<PaymentRow> {

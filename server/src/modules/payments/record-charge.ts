@@ -1,5 +1,6 @@
 import { serviceFee } from '@rumfa/contract/wallet/ledger';
 
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import type { Charge } from '../../ports/paystack';
 import { newReference } from './payment-rows';
@@ -24,22 +25,37 @@ async function returnWrongCharge(tx: Tx, payment: PaymentRow, charge: Charge): P
   });
 }
 
+const markPaidQuery = precompile(
+  (
+    db,
+    {
+      chargeRef,
+      chargeId,
+      paidAt,
+    }: Placeholders<{ chargeRef: string; chargeId: string; paidAt: Date }>,
+  ) =>
+    db
+      .updateTable('payments')
+      .set({ status: 'paid', paidAt, chargeId, checkAt: null })
+      .where('chargeRef', '=', chargeRef)
+      .where('status', '!=', 'paid')
+      .returning(['cleared', 'clearsAt']),
+);
+
 /** Books a charge as a sale with its fee. False for a repeat, and for a charge that pays for nothing. */
 export async function recordCharge(tx: Tx, payment: PaymentRow, charge: Charge): Promise<boolean> {
   if (charge.currency !== 'NGN' || charge.amountKobo !== payment.amountKobo) {
     await returnWrongCharge(tx, payment, charge);
     return false;
   }
-  const clearing = await tx.db
-    .updateTable('payments')
-    .set({ status: 'paid', paidAt: tx.now, chargeId: charge.id, checkAt: null })
-    .where('chargeRef', '=', charge.reference)
-    .where('status', '!=', 'paid')
-    .returning(['cleared', 'clearsAt'])
-    .executeTakeFirst();
+  const clearing = await markPaidQuery.executeTakeFirst(tx, {
+    chargeRef: charge.reference,
+    chargeId: charge.id,
+    paidAt: tx.now,
+  });
   if (!clearing) return false;
   const paid = { ...payment, ...clearing };
-  await postToSale(tx, paid, [
+  postToSale(tx, paid, [
     { reason: paid.purpose, amountKobo: paid.amountKobo, ref: paid.reference },
     {
       reason: 'service_fee',

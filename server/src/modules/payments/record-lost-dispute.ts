@@ -29,7 +29,7 @@ export async function recordLostDispute(
     status: 'processed',
     checkAt: null,
   });
-  await notify(tx, {
+  notify(tx, {
     type: 'refund',
     businessId: payment.businessId,
     branchId: payment.branchId,

@@ -21,7 +21,7 @@ export async function reverseSale(
     .set({ refundedKobo: payment.refundedKobo + amountKobo })
     .where('reference', '=', payment.reference)
     .execute();
-  await postToSale(tx, payment, [
+  postToSale(tx, payment, [
     { reason, amountKobo: -amountKobo, ref },
     {
       reason: 'fee_reversal',

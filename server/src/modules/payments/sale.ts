@@ -4,6 +4,7 @@ import { CLEARING_HOURS } from '@rumfa/contract/wallet/ledger';
 import { sql } from 'kysely';
 
 import type { Job } from '../../platform/jobs';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import { transact, type Tx } from '../../platform/runtime';
 import { emitToOwner } from '../wallet/emit-to-owner';
 import { changeSaleRows, type Entry, post } from '../wallet/ledger';
@@ -11,8 +12,8 @@ import { lockPayment } from './payment-rows';
 import type { PaymentRow } from './tables';
 
 /** Posts rows that clear with the sale, or at once if it has cleared. The payment must be locked. */
-export function postToSale(tx: Tx, payment: PaymentRow, entries: Entry[]): Promise<void> {
-  return post(
+export function postToSale(tx: Tx, payment: PaymentRow, entries: Entry[]): void {
+  post(
     tx,
     {
       businessId: payment.businessId,
@@ -26,18 +27,22 @@ export function postToSale(tx: Tx, payment: PaymentRow, entries: Entry[]): Promi
   );
 }
 
+const startClearingQuery = precompile(
+  (db, { reference, clearsAt }: Placeholders<{ reference: string; clearsAt: Date }>) =>
+    db
+      .updateTable('payments')
+      .set({ clearsAt })
+      .where('reference', '=', reference)
+      .where('status', '=', 'paid')
+      .where('clearsAt', 'is', null)
+      .returning('reference'),
+);
+
 /** Starts the 24 hours after which a paid sale is available. Repeats change nothing. */
 export async function startClearing(tx: Tx, reference: string): Promise<void> {
   const clearsAt = addMinutes(tx.now, CLEARING_HOURS * 60);
-  const { numUpdatedRows } = await tx.db
-    .updateTable('payments')
-    .set({ clearsAt })
-    .where('reference', '=', reference)
-    .where('status', '=', 'paid')
-    .where('clearsAt', 'is', null)
-    .executeTakeFirst();
-  if (numUpdatedRows > 0)
-    await changeSaleRows(tx, reference, { status: 'pending', availableAt: clearsAt });
+  const updatedPayment = await startClearingQuery.executeTakeFirst(tx, { reference, clearsAt });
+  if (updatedPayment) changeSaleRows(tx, reference, { status: 'pending', availableAt: clearsAt });
 }
 
 export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Promise<void> {
@@ -46,7 +51,7 @@ export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Prom
     .set({ cleared: true, clearsAt })
     .where('reference', '=', reference)
     .execute();
-  await changeSaleRows(tx, reference, { status: 'available', availableAt: clearsAt });
+  changeSaleRows(tx, reference, { status: 'available', availableAt: clearsAt });
 }
 
 export const clearSaleJob: Job = {

@@ -26,7 +26,7 @@ async function recordProgress(
   const stuck = isStuck(changes.status ?? refund.status, refund.queuedAt, tx.now);
   await updateRefund(tx, refund, { ...changes, stuck });
   if (!stuck || refund.stuck) return;
-  await notify(tx, {
+  notify(tx, {
     type: 'refund',
     businessId: refund.businessId,
     branchId: refund.branchId,

@@ -6,8 +6,8 @@ import { type Entry, post } from '../wallet/ledger';
 import type { PayoutRow } from './tables';
 
 /** A payout's rows belong to no branch and are available at once. */
-export function postToPayout(tx: Tx, { id, businessId }: PayoutRow, entry: Entry): Promise<void> {
-  return post(
+export function postToPayout(tx: Tx, { id, businessId }: PayoutRow, entry: Entry): void {
+  post(
     tx,
     {
       businessId,

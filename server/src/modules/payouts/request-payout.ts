@@ -84,7 +84,7 @@ export async function requestPayout(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await postToPayout(tx, payout, {
+  postToPayout(tx, payout, {
     reason: 'payout',
     amountKobo: -amountKobo,
     ref: payout.reference,

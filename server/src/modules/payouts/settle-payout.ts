@@ -39,7 +39,7 @@ async function finishPayout(
     .returningAll()
     .executeTakeFirstOrThrow();
   await emitPayoutUpdated(tx, payout);
-  await notify(tx, { type: 'payout', businessId, branchId: null, targetId: id, title: alertTitle });
+  notify(tx, { type: 'payout', businessId, branchId: null, targetId: id, title: alertTitle });
 }
 
 /**
@@ -66,7 +66,7 @@ export async function settlePayout(
     );
     return;
   }
-  await postToPayout(tx, payout, {
+  postToPayout(tx, payout, {
     reason: 'payout_restored',
     amountKobo: payout.amountKobo,
     ref: `${reference}-restored`,

@@ -1,11 +1,13 @@
 import { type PricedLine, PRODUCT_LIMITS, productRefusal } from '@rumfa/contract/products/schemas';
 import { lowStockLeft, stockHolder } from '@rumfa/contract/products/stock';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { json } from '../../platform/database';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import { notify } from '../notifications/notify';
-import { productsOf } from './queries';
+import { type ProductSelection, selectProductsById } from './queries';
 import type { ProductRow } from './tables';
 import { emitProductEvent } from './write-products';
 
@@ -47,23 +49,26 @@ function stockAlert({ name, before, after }: StockMove, threshold: number): stri
   return before > threshold && after <= threshold ? `${name} is running low: ${after} left` : null;
 }
 
+const lockStockQuery = precompile((db, selection: ProductSelection) =>
+  selectProductsById(db, selection).clearSelect().select(STOCK_COLUMNS).orderBy('id').forUpdate(),
+);
+
+const updateStockQuery = precompile(
+  (_db, { counts, productIds }: Placeholders<{ counts: string; productIds: string[] }>) => sql`
+    update products
+    set stock = counts.stock, variations = counts.variations, low_stock_left = counts.low
+    from jsonb_to_recordset(${counts}) as counts (id uuid, stock int, variations jsonb, low int)
+    where products.id = counts.id and products.id in (${sql.join(productIds)})`,
+);
+
 /** Takes stock for all the lines or for none. A negative quantity puts stock back. */
 export async function moveStock(
   tx: Tx,
   { businessId, branchId }: { businessId: string; branchId: string },
   lines: StockLine[],
 ): Promise<void> {
-  const products = await productsOf(tx, branchId)
-    .clearSelect()
-    .select(STOCK_COLUMNS)
-    .where(
-      'id',
-      'in',
-      lines.map((line) => line.productId),
-    )
-    .orderBy('id')
-    .forUpdate()
-    .execute();
+  const productIds = uniq(lines.map((line) => line.productId));
+  const products = await lockStockQuery.execute(tx, { branchId, productIds });
   const counted = products
     .map((product) => ({ product, moves: countOut(product, lines) }))
     .filter(({ moves }) => moves.length > 0);
@@ -75,13 +80,7 @@ export async function moveStock(
     variations: product.variations,
     low: lowStockLeft(product),
   }));
-  await sql`
-    update products
-    set stock = counts.stock, variations = counts.variations, low_stock_left = counts.low
-    from jsonb_to_recordset(${json(counts)}) as counts (id uuid, stock int, variations jsonb, low int)
-    where products.id = counts.id and products.id = any(${counts.map(({ id }) => id)})`.execute(
-    tx.db,
-  );
+  updateStockQuery.enqueue(tx, { counts: json(counts), productIds });
 
   // Above the threshold availability cannot change, and the order's own event reports the sale.
   const lowStockProducts = counted
@@ -94,8 +93,7 @@ export async function moveStock(
   for (const { product, moves } of counted) {
     for (const move of moves) {
       const title = stockAlert(move, product.lowStockAt);
-      if (title)
-        await notify(tx, { type: 'stock', businessId, branchId, targetId: product.id, title });
+      if (title) notify(tx, { type: 'stock', businessId, branchId, targetId: product.id, title });
     }
   }
 }

@@ -3,10 +3,10 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import { contains, type Tables } from '../../platform/database';
 import { type PageOrder, paginate } from '../../platform/paging';
+import { LAST_CODE_POINT } from '../../platform/search-terms';
 import type { ProductRow } from './tables';
 
 const SHORT_WORD_PATTERN = /^[\p{L}\d]{1,2}$/u;
-const MAX_CODE_POINT = '\u{10FFFF}';
 
 /** Starts a cursor that is past the prefix matches. It is not a base64url character. */
 const INFIX_CURSOR_MARKER = '.';
@@ -27,7 +27,7 @@ export async function paginateSearch(
   { cursor, limit }: PageQuery,
   order: PageOrder,
 ): Promise<Paged<ProductRow>> {
-  const isPrefixMatch = sql<boolean>`(search_name between ${term} and ${term + MAX_CODE_POINT})`;
+  const isPrefixMatch = sql<boolean>`(search_name between ${term} and ${term + LAST_CODE_POINT})`;
   const isInfixMatch = sql<boolean>`not ${isPrefixMatch} and ${sql.join(term.split(' ').map(matchWord), sql` and `)}`;
 
   async function readInfixPage(pageQuery: PageQuery): Promise<Paged<ProductRow>> {

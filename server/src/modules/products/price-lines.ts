@@ -6,11 +6,12 @@ import {
   productRefusal,
   type Variation,
 } from '@rumfa/contract/products/schemas';
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
+import { precompile } from '../../platform/precompile';
 import type { Reader } from '../../platform/runtime';
 import { countOut } from './move-stock';
-import { productsOf } from './queries';
+import { selectProductsById } from './queries';
 import type { ProductRow } from './tables';
 
 function selectVariation(product: ProductRow, { variationId }: BasketLine): Variation | undefined {
@@ -77,19 +78,19 @@ function priceLine(line: BasketLine, product: ProductRow | undefined): PricedLin
   };
 }
 
-/** Prices a basket from the catalogue, refusing what could not be served right now. */
-export async function priceLines(
+const productsQuery = precompile(selectProductsById);
+
+export function listBasketProducts(
   reader: Reader,
   branchId: string,
   lines: BasketLine[],
-): Promise<PricedLine[]> {
-  const products = await productsOf(reader, branchId)
-    .where(
-      'id',
-      'in',
-      lines.map((line) => line.productId),
-    )
-    .execute();
+): Promise<ProductRow[]> {
+  const productIds = uniq(lines.map((line) => line.productId));
+  return productsQuery.execute(reader, { branchId, productIds });
+}
+
+/** Prices a basket from its products, refusing what could not be served right now. */
+export function priceLines(lines: BasketLine[], products: ProductRow[]): PricedLine[] {
   const priced = lines.map((line) =>
     priceLine(
       line,

@@ -8,8 +8,9 @@ import { isAvailable } from '@rumfa/contract/products/stock';
 import { type Expression, type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
-import type { Tables } from '../../platform/database';
+import type { Database, Tables } from '../../platform/database';
 import { mapPage, type PageOrder, paginate } from '../../platform/paging';
+import type { Placeholders } from '../../platform/precompile';
 import type { Reader } from '../../platform/runtime';
 import { paginateSearch } from './paginate-search';
 import type { ProductRow } from './tables';
@@ -34,6 +35,15 @@ export function productsOf(
     .selectAll()
     .where('branchId', '=', branchId)
     .where('deletedAt', 'is', null);
+}
+
+export type ProductSelection = Placeholders<{ branchId: string; productIds: string[] }>;
+
+export function selectProductsById(
+  db: Database,
+  { branchId, productIds }: ProductSelection,
+): SelectQueryBuilder<Tables, 'products', ProductRow> {
+  return productsOf({ db }, branchId).where('id', 'in', productIds);
 }
 
 export async function readProduct(

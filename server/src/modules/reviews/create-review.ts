@@ -67,7 +67,7 @@ export async function createReview(tx: Tx, request: NewReview): Promise<ReviewRo
     );
   await incrementRatingCounts(tx, review);
   tellBranch(tx, reviewNew, { branchId, reviewId: id, customerId });
-  await notify(tx, {
+  notify(tx, {
     type: 'review',
     businessId,
     branchId,

@@ -17,7 +17,7 @@ export async function forfeitBalance(tx: Tx, businessId: string): Promise<void> 
       `Your wallet holds ${formatNaira(availableKobo)}. Pay it out first.`,
     );
   }
-  await post(
+  post(
     tx,
     {
       businessId,

@@ -1,5 +1,8 @@
 import { TXN_TYPE_BY_REASON, type TxnReason } from '@rumfa/contract/wallet/ledger';
+import type { Insertable } from 'kysely';
 
+import type { Tables } from '../../platform/database';
+import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 
 export interface Entry {
@@ -19,7 +22,12 @@ interface Posting {
   availableAt: Date | null;
 }
 
-export async function post(tx: Tx, posting: Posting, entries: Entry[]): Promise<void> {
+const insertEntriesQuery = precompile(
+  (db, { rows }: Placeholders<{ rows: Insertable<Tables['walletTxns']>[] }>) =>
+    db.insertInto('walletTxns').values(rows),
+);
+
+export function post(tx: Tx, posting: Posting, entries: Entry[]): void {
   const rows = entries
     .filter((entry) => entry.amountKobo !== 0)
     .map((entry) => ({
@@ -28,21 +36,23 @@ export async function post(tx: Tx, posting: Posting, entries: Entry[]): Promise<
       type: TXN_TYPE_BY_REASON[entry.reason],
       createdAt: tx.now,
     }));
-  if (rows.length > 0) await tx.db.insertInto('walletTxns').values(rows).execute();
+  if (rows.length > 0) insertEntriesQuery.enqueue(tx, { rows });
 }
 
+type SaleChanges = Pick<Posting, 'status' | 'availableAt'>;
+
+const updateSaleRowsQuery = precompile(
+  (db, { paymentRef, ...changes }: Placeholders<SaleChanges & { paymentRef: string }>) =>
+    db
+      .updateTable('walletTxns')
+      .set(changes)
+      .where('paymentRef', '=', paymentRef)
+      .where('status', '=', 'pending'),
+);
+
 /** Dates or releases all the pending rows of one sale together. */
-export async function changeSaleRows(
-  tx: Tx,
-  paymentRef: string,
-  changes: Pick<Posting, 'status' | 'availableAt'>,
-): Promise<void> {
-  await tx.db
-    .updateTable('walletTxns')
-    .set(changes)
-    .where('paymentRef', '=', paymentRef)
-    .where('status', '=', 'pending')
-    .execute();
+export function changeSaleRows(tx: Tx, paymentRef: string, changes: SaleChanges): void {
+  updateSaleRowsQuery.enqueue(tx, { ...changes, paymentRef });
 }
 
 /** The available balance, held until commit. Whatever spends from the wallet takes this lock. */
