@@ -2,9 +2,9 @@ import { chunk } from 'es-toolkit';
 import type { Server as SocketServer } from 'socket.io';
 
 const RELAY_EVENT = 'relay-broadcasts';
-const RELAY_INTERVAL_MS = 15;
+const RELAY_INTERVAL_MS = 25;
 /** Keeps a typical batch within one NOTIFY. The adapter passes a larger one through a table. */
-const MAX_BATCH_SIZE = 16;
+const MAX_BATCH_SIZE = 18;
 
 export interface Broadcast {
   namespace: string;

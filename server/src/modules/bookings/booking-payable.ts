@@ -51,7 +51,7 @@ export const bookingPayable: Payable = {
       { what: `${amount} paid by Paystack`, by: null },
     );
     if (isAdvancePayment) return submitOrRefundBooking(tx, paidBooking);
-    if (booking.status === 'completed') await startClearing(tx, payment.reference);
+    if (booking.status === 'completed') startClearing(tx, payment.reference);
     sendBookingAlert(tx, booking, `${booking.customerName} paid ${amount}`);
   },
 

@@ -63,8 +63,7 @@ export async function refundAllPayments(
 }
 
 export async function startClearingPayments(tx: Tx, booking: BookingRow): Promise<void> {
-  for (const { reference } of await lockPayments(tx, booking.id))
-    await startClearing(tx, reference);
+  for (const { reference } of await lockPayments(tx, booking.id)) startClearing(tx, reference);
 }
 
 async function closeUnpaidPayments(tx: Tx, booking: BookingRow): Promise<void> {

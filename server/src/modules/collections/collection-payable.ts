@@ -24,7 +24,7 @@ export const collectionPayable: Payable = {
     } else if (collection.cancelled) {
       await refundPayment(tx, reference, { reason: 'Paid after the request was cancelled' });
     } else {
-      await startClearing(tx, reference);
+      startClearing(tx, reference);
       // The amount comes first, so that a payer's name cannot pass for it in a truncated alert.
       const title = `${formatNaira(payment.amountKobo)} received from ${payment.payerName}`;
       notify(tx, { type: 'payment', businessId, branchId, targetId: collectionId, title });

@@ -23,16 +23,14 @@ export async function acceptOrder(
       `Time ran out for order #${order.number}, so the customer is being refunded.`,
     );
   }
+  const accepted = await changeOrder(
+    tx,
+    order,
+    { status, prepMinutes, acceptedAt: tx.now, readyBy: addMinutes(tx.now, prepMinutes) },
+    { what: `Accepted, to be ready in ${prepMinutes} min`, by },
+  );
   markTargetNotificationsRead(tx, 'order', order.id);
-  const [accepted] = await Promise.all([
-    changeOrder(
-      tx,
-      order,
-      { status, prepMinutes, acceptedAt: tx.now, readyBy: addMinutes(tx.now, prepMinutes) },
-      { what: `Accepted, to be ready in ${prepMinutes} min`, by },
-    ),
-    // Last, because every order for a popular dish queues for its row.
-    moveStock(tx, order, order.items),
-  ]);
+  // Last, because every order for a popular dish queues for its row.
+  await moveStock(tx, order, order.items);
   return accepted;
 }

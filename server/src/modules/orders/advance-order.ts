@@ -17,9 +17,6 @@ export async function dispatchOrder(tx: Tx, order: OrderRow, by: string | null):
 export async function completeOrder(tx: Tx, order: OrderRow, by: string | null): Promise<OrderRow> {
   const status = statusAfter(order, 'complete');
   if (order.fulfilment === 'delivery') await advanceLiveDelivery(tx, order.id, 'delivered');
-  const [completed] = await Promise.all([
-    changeOrder(tx, order, { status, endedAt: tx.now }, { what: 'Completed', by }),
-    startClearing(tx, order.paymentRef),
-  ]);
-  return completed;
+  startClearing(tx, order.paymentRef);
+  return changeOrder(tx, order, { status, endedAt: tx.now }, { what: 'Completed', by });
 }

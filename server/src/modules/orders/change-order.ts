@@ -17,8 +17,8 @@ import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import type { OrderRow } from './tables';
 
-/** Columns that PostgreSQL computes, which any update may therefore change. */
-const DERIVED_COLUMNS = ['totalKobo', 'deliveryStatus', 'tab', 'sortAt'] as const;
+/** PostgreSQL computes these from the subtotal and from the order's deliveries. */
+const DERIVED_COLUMNS = ['totalKobo', 'deliveryStatus'] as const;
 
 type OrderChanges = Partial<Omit<OrderRow, (typeof DERIVED_COLUMNS)[number]>>;
 
@@ -67,14 +67,19 @@ export async function changeOrder(
 ): Promise<OrderRow> {
   const timeline = [...order.timeline, { at: tx.now.toISOString(), ...entry }];
   const version = order.version + 1;
-  const derivedColumns = await updateOrderQuery.executeTakeFirstOrThrow(tx, {
+  const update = {
     ...changes,
     id: order.id,
     version,
     items: changes.items && json(changes.items),
     timeline: json(timeline),
-  });
-  const changed = { ...order, ...changes, version, timeline, ...derivedColumns };
+  };
+  const changed = { ...order, ...changes, version, timeline };
+  const canDerivedColumnsChange = 'subtotalKobo' in changes || order.fulfilment === 'delivery';
+  if (canDerivedColumnsChange)
+    Object.assign(changed, await updateOrderQuery.executeTakeFirstOrThrow(tx, update));
+  else updateOrderQuery.enqueue(tx, update);
+
   const payload = buildOrderEvent(changed);
   tellBranch(tx, branchEvent, payload);
   tellMarketplace(tx, orderUpdated, payload);

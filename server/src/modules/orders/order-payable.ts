@@ -15,11 +15,12 @@ import { lockOrder } from './queries';
 
 export const orderPayable: Payable = {
   async receive(tx, payment, charge) {
-    const [branch, unpaid] = await Promise.all([
+    const [branch, unpaid, isRecorded] = await Promise.all([
       holdBranch(tx, payment.branchId),
       lockOrder(tx, { orderId: payment.subjectId }),
+      recordCharge(tx, payment, charge),
     ]);
-    if (!(await recordCharge(tx, payment, charge))) return;
+    if (!isRecorded) return;
 
     if (unpaid.status !== 'new') {
       await refundPayment(tx, payment.reference, { reason: 'Paid after the order had ended' });

@@ -2,7 +2,7 @@ import { instant } from '@rumfa/contract/core/fields';
 import type { Paged, PageQuery } from '@rumfa/contract/core/paging';
 import { notFound } from '@rumfa/contract/core/refusal';
 import type { OrderTab } from '@rumfa/contract/orders/status';
-import type { Expression, SelectQueryBuilder } from 'kysely';
+import type { Expression, Selectable, SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import type { Database, Tables } from '../../platform/database';
@@ -60,7 +60,7 @@ export const SUMMARY_COLUMNS = [
   'createdAt',
   'sortAt',
 ] as const;
-export type OrderSummaryRow = Pick<OrderRow, (typeof SUMMARY_COLUMNS)[number]>;
+export type OrderSummaryRow = Pick<Selectable<Tables['orders']>, (typeof SUMMARY_COLUMNS)[number]>;
 
 const BY_DEADLINE = { sortAt: instant, number: z.int32() };
 

@@ -55,4 +55,5 @@ declare module '../../platform/database' {
   }
 }
 
-export type OrderRow = Selectable<Tables['orders']>;
+/** Leaves out the columns that only order the lists. */
+export type OrderRow = Omit<Selectable<Tables['orders']>, 'tab' | 'sortAt'>;

@@ -7,7 +7,7 @@ import type { Job } from '../../platform/jobs';
 import { type Placeholders, precompile } from '../../platform/precompile';
 import { transact, type Tx } from '../../platform/runtime';
 import { emitToOwner } from '../wallet/emit-to-owner';
-import { changeSaleRows, type Entry, post } from '../wallet/ledger';
+import { dateSaleRows, type Entry, post, releaseSaleRows } from '../wallet/ledger';
 import { lockPayment } from './payment-rows';
 import type { PaymentRow } from './tables';
 
@@ -34,15 +34,14 @@ const startClearingQuery = precompile(
       .set({ clearsAt })
       .where('reference', '=', reference)
       .where('status', '=', 'paid')
-      .where('clearsAt', 'is', null)
-      .returning('reference'),
+      .where('clearsAt', 'is', null),
 );
 
-/** Starts the 24 hours after which a paid sale is available. Repeats change nothing. */
-export async function startClearing(tx: Tx, reference: string): Promise<void> {
+/** Starts the 24 hours after which a paid sale is available. Repeats change nothing. The purchase must be locked. */
+export function startClearing(tx: Tx, reference: string): void {
   const clearsAt = addMinutes(tx.now, CLEARING_HOURS * 60);
-  const updatedPayment = await startClearingQuery.executeTakeFirst(tx, { reference, clearsAt });
-  if (updatedPayment) changeSaleRows(tx, reference, { status: 'pending', availableAt: clearsAt });
+  startClearingQuery.enqueue(tx, { reference, clearsAt });
+  dateSaleRows(tx, reference, clearsAt);
 }
 
 export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Promise<void> {
@@ -51,7 +50,7 @@ export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Prom
     .set({ cleared: true, clearsAt })
     .where('reference', '=', reference)
     .execute();
-  changeSaleRows(tx, reference, { status: 'available', availableAt: clearsAt });
+  await releaseSaleRows(tx, reference, clearsAt);
 }
 
 export const clearSaleJob: Job = {

@@ -39,20 +39,32 @@ export function post(tx: Tx, posting: Posting, entries: Entry[]): void {
   if (rows.length > 0) insertEntriesQuery.enqueue(tx, { rows });
 }
 
-type SaleChanges = Pick<Posting, 'status' | 'availableAt'>;
-
-const updateSaleRowsQuery = precompile(
-  (db, { paymentRef, ...changes }: Placeholders<SaleChanges & { paymentRef: string }>) =>
+const dateSaleRowsQuery = precompile(
+  (db, { paymentRef, availableAt }: Placeholders<{ paymentRef: string; availableAt: Date }>) =>
     db
       .updateTable('walletTxns')
-      .set(changes)
+      .set({ availableAt })
       .where('paymentRef', '=', paymentRef)
-      .where('status', '=', 'pending'),
+      .where('availableAt', 'is', null),
 );
 
-/** Dates or releases all the pending rows of one sale together. */
-export function changeSaleRows(tx: Tx, paymentRef: string, changes: SaleChanges): void {
-  updateSaleRowsQuery.enqueue(tx, { ...changes, paymentRef });
+/** Sets when the rows of one sale will become available, unless that is already known. */
+export function dateSaleRows(tx: Tx, paymentRef: string, availableAt: Date): void {
+  dateSaleRowsQuery.enqueue(tx, { paymentRef, availableAt });
+}
+
+/** Makes all the pending rows of one sale available together. */
+export async function releaseSaleRows(
+  tx: Tx,
+  paymentRef: string,
+  availableAt: Date,
+): Promise<void> {
+  await tx.db
+    .updateTable('walletTxns')
+    .set({ status: 'available', availableAt })
+    .where('paymentRef', '=', paymentRef)
+    .where('status', '=', 'pending')
+    .execute();
 }
 
 /** The available balance, held until commit. Whatever spends from the wallet takes this lock. */

@@ -20,10 +20,11 @@ const PAYABLES: Record<PaymentPurpose, Payable> = {
 const WATCH_CLOSED_MINUTES = 3 * DAY_MINUTES;
 
 /** Hands a successful charge to whatever it pays for. A charge that is not ours is ignored. */
-export async function settleCharge(runtime: Runtime, charge: Charge): Promise<void> {
-  const payment = await findPaymentByCharge(runtime, charge.reference);
-  if (!payment) return;
-  await transact(runtime, async (tx) => PAYABLES[payment.purpose].receive(tx, payment, charge));
+export function settleCharge(runtime: Runtime, charge: Charge): Promise<void> {
+  return transact(runtime, async (tx) => {
+    const payment = await findPaymentByCharge(tx, charge.reference);
+    if (payment) await PAYABLES[payment.purpose].receive(tx, payment, charge);
+  });
 }
 
 /** Every minute for the first 30 minutes, then at growing intervals, and always at `expiresAt`. */
