@@ -163,6 +163,16 @@ test('a walk-in needs only a name', async () => {
   ]);
 });
 
+test("a retry that returns an earlier attempt's booking says who was booked", async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(bookingEndpoints.bookingCreate, BOOKING);
+  await renderApp('/bookings/new', ports);
+  await typeText("Customer's name", 'Kemi');
+  await pressControl('Add booking');
+
+  expect(screen.getByText(/Ngozi Eze was already booked/)).toBeOnTheScreen();
+});
+
 test('a walk-in who finds no free place is offered the next free times', async () => {
   const ports = createBookingPorts();
   ports.backend.setResponse(bookingEndpoints.bookingCreate, () => {

@@ -4,20 +4,21 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { MutationButton } from '@/components/shared/MutationButton';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLeavePage } from '@/hooks/use-leave-page';
 import { useBranchArchive } from '@/lib/endpoints/branches';
-import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 export function ArchiveBranchButton({ branch }: { branch: Branch }): ReactNode {
   const branchArchive = useBranchArchive();
   const sheet = useDisclosure();
+  const leavePage = useLeavePage();
 
   async function archiveBranch(): Promise<void> {
     const archivedBranch = await branchArchive.mutate({ branchId: branch.id });
     sheet.close();
     if (!archivedBranch) return;
     showToast('good', `${branch.name} is archived.`);
-    navigateBack();
+    leavePage();
   }
 
   return (

@@ -12,6 +12,7 @@ import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchCreate } from '@/lib/endpoints/branches';
 import { createFormErrorHandler, showValidationToast } from '@/lib/forms';
 import { showToast } from '@/lib/toast';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { BranchFields } from './BranchFields';
 
@@ -32,7 +33,11 @@ export function NewBranchPage(): ReactNode {
       createFormErrorHandler(setError),
     );
     if (!branch) return;
-    showToast('good', `${branch.name} is added. Switch to it from Home.`);
+    const { name, phone, location } = fields;
+    if (
+      !warnIfSavedEarlier(branch, { name, phone, ...location }, `${branch.name} was already added.`)
+    )
+      showToast('good', `${branch.name} is added. Switch to it from Home.`);
     setIsSaved(true);
   }, showValidationToast);
 

@@ -10,8 +10,10 @@ import { useRequestId } from '@/hooks/use-request-id';
 import { useWorkplace } from '@/hooks/use-workplace';
 import { useTimeBlockCreate } from '@/lib/endpoints/bookings';
 import { showToast } from '@/lib/toast';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import type { CalendarFilter } from '../calendar/calendar-filter';
+import { describeBlockPeriod } from './describe-block';
 
 export interface BlockSheetProps {
   initialDate: string;
@@ -50,8 +52,10 @@ export function NewBlockSheet({
     setIsSubmitted(true);
     const error = scopeError ?? reasonError;
     if (error) return showToast('bad', error);
-    if (!(await timeBlockCreate.mutate({ branchId, body: block }))) return;
-    showToast('good', 'The block is saved.');
+    const savedBlock = await timeBlockCreate.mutate({ branchId, body: block });
+    if (!savedBlock) return;
+    const message = `A block for ${describeBlockPeriod(savedBlock)} was already saved.`;
+    if (!warnIfSavedEarlier(savedBlock, scope, message)) showToast('good', 'The block is saved.');
     onClose();
   }
 

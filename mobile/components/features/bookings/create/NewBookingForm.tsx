@@ -26,6 +26,7 @@ import { useBookingCreate } from '@/lib/endpoints/bookings';
 import { showValidationToast } from '@/lib/forms';
 import { showRequestError } from '@/lib/store/define-mutation';
 import { showToast } from '@/lib/toast';
+import { warnIfSavedEarlier } from '@/lib/warn-if-saved-earlier';
 
 import { AppointmentFields } from './AppointmentFields';
 import {
@@ -109,7 +110,17 @@ export function NewBookingForm({
       isWalkIn && !isNightly(service) ? handleWalkInError : showRequestError,
     );
     if (!booking) return;
-    showToast('good', `${booking.customerName} is booked for ${formatBookingPeriod(booking)}.`);
+    const period = formatBookingPeriod(booking);
+    const isSavedEarlier = warnIfSavedEarlier(
+      booking,
+      {
+        customerName: customer.customerName,
+        serviceId: service.id,
+        start: isWalkIn || isNightly(service) ? undefined : start,
+      },
+      `${booking.customerName} was already booked for ${period}.`,
+    );
+    if (!isSavedEarlier) showToast('good', `${booking.customerName} is booked for ${period}.`);
     setIsSaved(true);
   }
 

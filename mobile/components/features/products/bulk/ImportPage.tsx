@@ -28,7 +28,7 @@ import { ImportGuide } from './ImportGuide';
 import { ImportPreviewCards } from './ImportPreviewCards';
 
 interface ImportRequest {
-  /** Made once for each chosen file, so that a retry is idempotent. */
+  /** Made once for each choice of file and stock mode, so that a retry is idempotent. */
   id: string;
   file: PickedDocument;
   stockMode: StockMode;
@@ -145,7 +145,9 @@ export function ImportPage(): ReactNode {
                 preview={preview}
                 stockMode={request.stockMode}
                 isImporting={isImporting}
-                onStockModeChange={(stockMode) => loadPreview({ ...request, stockMode })}
+                onStockModeChange={(stockMode) =>
+                  loadPreview({ ...request, id: randomUUID(), stockMode })
+                }
               />
             )}
           </>
