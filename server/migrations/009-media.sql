@@ -12,9 +12,10 @@ create index on media (user_id);
 create index on media (business_id);
 
 create table media_uses (
-  -- The id of the product, branch, business, message or reel that shows the file.
+  -- Clients make the ids, so records of different types can share one.
+  record_type text not null check (record_type in ('product', 'branch', 'business', 'message', 'reel')),
   record_id uuid not null,
   url text not null references media,
-  primary key (record_id, url)
+  primary key (record_id, record_type, url)
 );
 create index on media_uses (url);

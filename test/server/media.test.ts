@@ -31,8 +31,10 @@ async function fetchStatus(url) {
   return (await fetch(stack.url + url, { method: 'HEAD' })).status;
 }
 
-function attachMedia(merchant, urls, id = randomUUID()) {
-  return transact(stack.server.runtime, (tx) => setMediaUses(tx, merchant, [{ id, urls }]));
+function attachMedia(merchant, urls, id = randomUUID(), recordType = 'product') {
+  return transact(stack.server.runtime, (tx) =>
+    setMediaUses(tx, merchant, recordType, [{ id, urls }]),
+  );
 }
 
 test('a large photo is downscaled', async () => {
@@ -120,6 +122,15 @@ test('an upload stays while one of two records still uses it', async () => {
   await attachMedia(owner, [url]);
   await attachMedia(owner, [url], recordId);
   await attachMedia(owner, [], recordId);
+  await stack.passTime(30 * DAY_MINUTES);
+  expect(await fetchStatus(url)).toBe(200);
+});
+
+test("a message with a product's id does not release the product's photo", async () => {
+  const url = await uploadAsOwner(JPEG);
+  const sharedId = randomUUID();
+  await attachMedia(owner, [url], sharedId, 'product');
+  await attachMedia(owner, [await uploadAsOwner(JPEG)], sharedId, 'message');
   await stack.passTime(30 * DAY_MINUTES);
   expect(await fetchStatus(url)).toBe(200);
 });

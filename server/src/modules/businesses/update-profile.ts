@@ -42,7 +42,9 @@ export async function updateBusinessProfile(
 ): Promise<BusinessRow> {
   const { id, name, category, description, logoUrl } = await lockBusiness(tx, caller.businessId);
   const profile = applyUpdate({ name, category, description, logoUrl }, update);
-  await setMediaUses(tx, caller, [{ id, urls: profile.logoUrl ? [profile.logoUrl] : [] }]);
+  await setMediaUses(tx, caller, 'business', [
+    { id, urls: profile.logoUrl ? [profile.logoUrl] : [] },
+  ]);
   for (const branch of await listBranches(tx, id)) {
     tellBranch(tx, branchUpdated, { branchId: branch.id });
     tellMarketplace(tx, branchUpdated, { branchId: branch.id });
@@ -62,7 +64,7 @@ export async function updateBranchProfile(
   );
   if (details.name !== branch.name && !can(caller.role, 'branches'))
     throw refusal('not_allowed', 'Only the owner can rename a branch.');
-  await setMediaUses(tx, caller, [{ id: branch.id, urls: details.photos }]);
+  await setMediaUses(tx, caller, 'branch', [{ id: branch.id, urls: details.photos }]);
   return changeBranch(tx, branch.id, {
     ...details,
     ...location,

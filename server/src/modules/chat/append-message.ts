@@ -30,7 +30,7 @@ export async function appendMessage(
   const message = { id, threadId, sequence, sender, authorId, text, imageUrl, createdAt: tx.now };
   await tx.db.insertInto('chatMessages').values(message).execute();
   if (imageUrl)
-    await setMediaUses(tx, { businessId, userId: authorId }, [{ id, urls: [imageUrl] }]);
+    await setMediaUses(tx, { businessId, userId: authorId }, 'message', [{ id, urls: [imageUrl] }]);
   await tx.db
     .updateTable('chatThreads')
     .set({

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../../platform/runtime';
 
 import { PRIVATE_URL_PREFIX } from './media-files';
+import type { MediaRecordType } from './tables';
 
 /** `userId` is null for the marketplace API. */
 interface MediaUser {
@@ -41,17 +42,16 @@ async function claimMedia(
   }
 }
 
-/**
- * A file left unused is deleted a day later. Record ids are made by clients and come from several
- * tables, so they are matched only within `businessId`.
- */
-async function releaseMedia(tx: Tx, businessId: string, recordIds: string[]): Promise<void> {
+/** A file left unused is deleted a day later. */
+async function releaseMedia(
+  tx: Tx,
+  recordType: MediaRecordType,
+  recordIds: string[],
+): Promise<void> {
   await sql`
     with released as (
-      delete from media_uses using media
-      where record_id = any(${recordIds}) and media.url = media_uses.url
-        and media.business_id = ${businessId}
-      returning media.url
+      delete from media_uses where record_type = ${recordType} and record_id = any(${recordIds})
+      returning url
     )
     update media set check_at = ${addMinutes(tx.now, DAY_MINUTES)}
     where url in (select url from released)`.execute(tx.db);
@@ -61,20 +61,21 @@ async function releaseMedia(tx: Tx, businessId: string, recordIds: string[]): Pr
 export async function setMediaUses(
   tx: Tx,
   mediaUser: MediaUser,
+  recordType: MediaRecordType,
   records: { id: string; urls: string[] }[],
 ): Promise<void> {
   const uses = records.flatMap(({ id, urls }) => urls.map((url) => ({ recordId: id, url })));
   const urls = uses.map(({ url }) => url);
   await releaseMedia(
     tx,
-    mediaUser.businessId,
+    recordType,
     records.map(({ id }) => id),
   );
   if (uses.length === 0) return;
   await claimMedia(tx, mediaUser, urls);
   await sql`
-    insert into media_uses (record_id, url)
-    select distinct * from unnest(${uses.map(({ recordId }) => recordId)}::uuid[], ${urls}::text[])`.execute(
+    insert into media_uses (record_type, record_id, url)
+    select distinct ${recordType}::text, * from unnest(${uses.map(({ recordId }) => recordId)}::uuid[], ${urls}::text[])`.execute(
     tx.db,
   );
 }

@@ -1,3 +1,5 @@
+export type MediaRecordType = 'product' | 'branch' | 'business' | 'message' | 'reel';
+
 export interface MediaTable {
   url: string;
   userId: string | null;
@@ -8,6 +10,6 @@ export interface MediaTable {
 declare module '../../platform/database' {
   interface Tables {
     media: MediaTable;
-    mediaUses: { recordId: string; url: string };
+    mediaUses: { recordType: MediaRecordType; recordId: string; url: string };
   }
 }

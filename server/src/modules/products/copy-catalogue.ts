@@ -47,6 +47,7 @@ export async function copyCatalogue(
   await setMediaUses(
     tx,
     caller,
+    'product',
     copies.map(({ id, images }) => ({ id, urls: images })),
   );
   return { addedCount: copies.length, skippedCount: sourceProducts.length - copies.length };

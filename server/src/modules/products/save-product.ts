@@ -34,7 +34,7 @@ export async function createProduct(
   }
 
   await writeProducts(tx, branchId, [product]);
-  await setMediaUses(tx, caller, [{ id: product.id, urls: product.images }]);
+  await setMediaUses(tx, caller, 'product', [{ id: product.id, urls: product.images }]);
   return toProduct({ ...product, branchId });
 }
 
@@ -76,7 +76,7 @@ export async function updateProduct(
   const updated = { ...current, ...applyEdit(current, edit) };
   await writeProducts(tx, caller.branchId, [updated]);
   if (!isEqual(updated.images, current.images))
-    await setMediaUses(tx, caller, [{ id: productId, urls: updated.images }]);
+    await setMediaUses(tx, caller, 'product', [{ id: productId, urls: updated.images }]);
   return toProduct(updated);
 }
 
@@ -94,6 +94,6 @@ export async function deleteProduct(
     .where('id', '=', productId)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('product'));
-  await setMediaUses(tx, caller, [{ id: productId, urls: [] }]);
+  await setMediaUses(tx, caller, 'product', [{ id: productId, urls: [] }]);
   emitProductEvent(tx, branchId, [deleted]);
 }

@@ -40,7 +40,7 @@ export async function createReel(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await setMediaUses(tx, caller, [{ id: reel.id, urls: [reel.videoUrl, reel.thumbUrl] }]);
+  await setMediaUses(tx, caller, 'reel', [{ id: reel.id, urls: [reel.videoUrl, reel.thumbUrl] }]);
   await startJob(tx, processReelJob, reel.id);
   tellBranch(tx, reelUpdated, { branchId, reelId: reel.id });
   return reel;

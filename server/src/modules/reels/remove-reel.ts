@@ -16,7 +16,7 @@ export async function removeReel(tx: Tx, caller: BranchMember, reelId: string): 
     .where('branchId', '=', branchId)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('reel'));
-  await setMediaUses(tx, caller, [{ id: reelId, urls: [] }]);
+  await setMediaUses(tx, caller, 'reel', [{ id: reelId, urls: [] }]);
   tellBranch(tx, reelUpdated, { branchId, reelId });
 }
 
