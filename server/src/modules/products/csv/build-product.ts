@@ -7,7 +7,7 @@ import {
   PRODUCT_LIMITS,
   validProductFields,
 } from '@rumfa/contract/products/schemas';
-import { partition } from 'es-toolkit';
+import { isNotNil, partition, uniq } from 'es-toolkit';
 
 import type { ProductRecord } from '../write-products';
 import { COLUMN_HEADERS, COLUMNS } from './columns';
@@ -20,15 +20,27 @@ function createFromRow({ name, priceKobo }: ImportRow): ProductRecord {
   return { ...DEFAULT_PRODUCT_FIELDS, id: randomUUID(), name, priceKobo };
 }
 
+/** The value that any of the product's rows gives for `column`. Throws a `RowError` if they disagree. */
+function getSharedValue<Column extends 'lowStockAt' | 'switchedOn'>(
+  rows: RowGroup,
+  column: Column,
+): ImportRow[Column] | undefined {
+  const [value, otherValue] = uniq(rows.map((row) => row[column]).filter(isNotNil));
+  if (otherValue === undefined) return value;
+  throw new RowError(
+    `${COLUMN_HEADERS[column][0]} applies to the whole product, but its rows differ. Give it one value.`,
+  );
+}
+
 /** Applies the columns that describe the whole product even in a variation's row. */
-function applySharedColumns(product: ProductRecord, row: ImportRow): ProductRecord {
+function applySharedColumns(product: ProductRecord, row: ImportRow, rows: RowGroup): ProductRecord {
   return {
     ...product,
     // A match by name ignores case and tone marks, so only a match by id may rename.
     name: row.productId === product.id ? row.name : product.name,
     categoryName: row.categoryName ?? product.categoryName,
-    lowStockAt: row.lowStockAt ?? product.lowStockAt,
-    switchedOn: row.switchedOn ?? product.switchedOn,
+    lowStockAt: getSharedValue(rows, 'lowStockAt') ?? product.lowStockAt,
+    switchedOn: getSharedValue(rows, 'switchedOn') ?? product.switchedOn,
   };
 }
 
@@ -112,7 +124,7 @@ export function buildProduct(
 
   const mainRow = productRows[0] ?? rows[0];
   const keepsStock = existing !== undefined && stockMode === 'keep';
-  let product = applySharedColumns(existing ?? createFromRow(mainRow), mainRow);
+  let product = applySharedColumns(existing ?? createFromRow(mainRow), mainRow, rows);
   // The product's row goes first, because a variation's price is stored relative to the product's.
   for (const row of [...productRows, ...variationRows])
     product = applyPriceAndStock(product, row, keepsStock);

@@ -40,12 +40,14 @@ export function describeNewProduct({
   categoryName,
   stock,
   variations,
+  switchedOn,
 }: ProductFields): string {
   return [
     formatNaira(priceKobo),
     categoryName,
     stock !== null && `${stock} in stock`,
     variations.length > 0 && countOf(variations.length, 'variation'),
+    !switchedOn && 'Not available',
   ]
     .filter(Boolean)
     .join(' · ');

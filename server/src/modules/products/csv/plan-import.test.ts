@@ -38,6 +38,25 @@ test("a row with another branch's id is added under a new id", () => {
   expect(added).toMatchObject([{ product: { id: expect.not.stringContaining(foreignId) } }]);
 });
 
+test.each([
+  ['Available', 'Yes', 'No'],
+  ['Low stock at', '2', '5'],
+])('variation rows that disagree on %s are refused', (header, firstValue, secondValue) => {
+  const { refused } = planText(
+    `Name,Size,Price,${header}\nZobo,Cup,800,${firstValue}\nZobo,Litre,2000,${secondValue}`,
+  );
+  expect(refused).toMatchObject([
+    { detail: expect.stringContaining(`${header} applies to the whole product`) },
+  ]);
+});
+
+test("Available on a later variation's row applies to the product, and the preview says so", () => {
+  const { added } = planText('Name,Size,Price,Available\nZobo,Cup,800,\nZobo,Litre,2000,No');
+  expect(added).toMatchObject([
+    { product: { switchedOn: false }, detail: expect.stringContaining('Not available') },
+  ]);
+});
+
 test('variation rows under one name make one product', () => {
   const { added } = planText(
     'Name,Category,Size,Price,Stock\nZobo,Drinks,Cup,800,\n,,Litre,2000,12',
