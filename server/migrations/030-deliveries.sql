@@ -13,8 +13,9 @@ create table deliveries (
   -- Set before the first create call, so that a retry looks the delivery up first.
   is_sent boolean not null default false,
   external_id text,
-  -- The version of the newest partner report applied.
+  -- The version and status of the newest partner report applied.
   report_version bigint not null default 0,
+  report_status text,
   tracking_url text,
   rider_name text,
   rider_phone text,

@@ -11,7 +11,7 @@ export type PartnerDeliveryRow = DeliveryRow & { partnerId: string; quoteId: str
 
 type SyncState = Pick<
   DeliveryRow,
-  'isSent' | 'reportVersion' | 'cancelRequestedBy' | 'isCancelRefused' | 'syncAt'
+  'isSent' | 'reportVersion' | 'reportStatus' | 'cancelRequestedBy' | 'isCancelRefused' | 'syncAt'
 >;
 
 /** Writes columns that no client sees, so it emits no event. */

@@ -17,6 +17,7 @@ declare module '../../platform/database' {
       isSent: Generated<boolean>;
       externalId: string | null;
       reportVersion: Generated<number>;
+      reportStatus: DeliveryStatus | null;
       trackingUrl: string | null;
       riderName: string | null;
       riderPhone: string | null;

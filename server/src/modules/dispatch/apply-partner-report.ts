@@ -54,12 +54,12 @@ async function applyPosition(
 }
 
 /** Staff completed the order manually, so the failure cannot change its status any more. */
-async function notifyOfLateFailure(
+function notifyOfLateFailure(
   tx: Tx,
   { order, delivery }: LockedDelivery,
   report: PartnerReport,
-): Promise<void> {
-  if (report.status !== 'failed' || delivery.status !== 'delivered' || delivery.isBilled) return;
+): void {
+  if (report.status !== 'failed' || delivery.status !== 'delivered') return;
   notifyAboutOrder(
     tx,
     order,
@@ -68,13 +68,13 @@ async function notifyOfLateFailure(
 }
 
 /** The branch gave this delivery up and may have sent another rider, so the order is left to staff. */
-async function notifyOfLateDelivery(
+function notifyOfLateDelivery(
   tx: Tx,
   { order, delivery }: LockedDelivery,
   report: PartnerReport,
-): Promise<void> {
+): void {
   if (report.status !== 'delivered' || !isDeliveryAborted(delivery.status)) return;
-  if (delivery.isBilled || hasOrderEnded(order)) return;
+  if (hasOrderEnded(order)) return;
   notifyAboutOrder(
     tx,
     order,
@@ -114,12 +114,18 @@ export async function applyPartnerReport(
 ): Promise<void> {
   const { order, delivery } = await lockDelivery(tx, unlockedDelivery);
   if (report.version <= delivery.reportVersion) return;
-  await updateSyncState(tx, delivery.id, { reportVersion: report.version });
+  await updateSyncState(tx, delivery.id, {
+    reportVersion: report.version,
+    reportStatus: report.status,
+  });
 
   const detailedDelivery = await applyDetails(tx, delivery, report);
   const transitioned = await transitionDelivery(tx, { order, delivery: detailedDelivery }, report);
   await applyPosition(tx, transitioned.delivery, report);
-  await notifyOfLateFailure(tx, transitioned, report);
-  await notifyOfLateDelivery(tx, transitioned, report);
+  // A later report can repeat the status to add the bill.
+  if (report.status !== delivery.reportStatus) {
+    notifyOfLateFailure(tx, transitioned, report);
+    notifyOfLateDelivery(tx, transitioned, report);
+  }
   await applyBill(tx, transitioned, report);
 }
