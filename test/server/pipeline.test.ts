@@ -89,6 +89,11 @@ describe('a transaction', () => {
     );
   });
 
+  test('refuses an enqueued write after it has ended', async () => {
+    const endedTx = await transact(runtime, (tx) => tx);
+    expect(() => insertSample.enqueue(endedTx, { id: randomUUID() })).toThrow('already ended');
+  });
+
   test('sends no write when `begin` fails', async () => {
     const id = randomUUID();
     const client = await runtime.pool.connect();

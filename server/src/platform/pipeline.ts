@@ -25,7 +25,7 @@ export class TransactionPipeline {
 
   /** Sends a statement and returns its result. */
   async execute(text: string, values: unknown[]): Promise<StatementResult> {
-    if (this.#isEnded) throw new Error('The transaction has already ended.');
+    this.#assertNotEnded();
     // A write sent behind a failed `begin` would commit on its own. Later statements also wait, to
     // keep their order.
     this.#mustAwaitBegin ||= !this.#isBegun && !text.startsWith('select');
@@ -33,8 +33,9 @@ export class TransactionPipeline {
     return this.#send(text, values);
   }
 
-  /** Sends a statement without waiting for it. `onResult` runs before `commit` resolves. */
+  /** Sends a statement without waiting for it. `onResult` runs before `commit` resolves, and must not throw. */
   enqueue(text: string, values: unknown[], onResult?: (result: StatementResult) => void): void {
+    this.#assertNotEnded();
     const result = this.execute(text, values).then(onResult);
     // `commit` reports the failure.
     result.catch(noop);
@@ -54,6 +55,10 @@ export class TransactionPipeline {
     // Waiting writes must reach the server first, or they would run outside the transaction.
     await this.#begun.catch(noop);
     await this.#send('rollback', []);
+  }
+
+  #assertNotEnded(): void {
+    if (this.#isEnded) throw new Error('The transaction has already ended.');
   }
 
   async #send(text: string, values: unknown[]): Promise<StatementResult> {

@@ -16,7 +16,7 @@ interface PrecompiledQuery<Params, Row> {
   execute(reader: Reader, params: Params): Promise<Row[]>;
   executeTakeFirst(reader: Reader, params: Params): Promise<Row | undefined>;
   executeTakeFirstOrThrow(reader: Reader, params: Params, createError?: () => Error): Promise<Row>;
-  /** Does not wait, so the write shares a round trip with the next statement or with the commit. */
+  /** Does not wait: the write travels with the next statement or the commit, which reports its failure. */
   enqueue(tx: Tx, params: Params, onRows?: (rows: Row[]) => void): void;
 }
 
@@ -36,7 +36,8 @@ const createNoRowError = (): Error => new Error('The query returned no row.');
 
 /**
  * For queries on the path of every order. It builds and compiles a query once for each shape of
- * `params` (defined keys and array lengths), so `build` must depend on nothing else.
+ * `params` (defined keys and array lengths), so `build` must depend on nothing else. In a
+ * transaction the query is sent during the call, whereas a Kysely query is sent some microtasks later.
  */
 export function precompile<Params extends object, Row>(
   build: (db: Database, placeholders: Placeholders<Params>) => Compilable<Row> | RawBuilder<Row>,

@@ -75,8 +75,9 @@ export async function changeOrder(
     timeline: json(timeline),
   };
   const changed = { ...order, ...changes, version, timeline };
-  const canDerivedColumnsChange = 'subtotalKobo' in changes || order.fulfilment === 'delivery';
-  if (canDerivedColumnsChange)
+  // Otherwise they cannot have changed, and the update can travel with the commit.
+  const mustReadDerivedColumns = 'subtotalKobo' in changes || order.fulfilment === 'delivery';
+  if (mustReadDerivedColumns)
     Object.assign(changed, await updateOrderQuery.executeTakeFirstOrThrow(tx, update));
   else updateOrderQuery.enqueue(tx, update);
 

@@ -15,6 +15,7 @@ import { lockOrder } from './queries';
 
 export const orderPayable: Payable = {
   async receive(tx, payment, charge) {
+    // Each starts with a precompiled query, so the locks are taken in this order.
     const [branch, unpaid, isRecorded] = await Promise.all([
       holdBranch(tx, payment.branchId),
       lockOrder(tx, { orderId: payment.subjectId }),

@@ -7,7 +7,7 @@ import type { Job } from '../../platform/jobs';
 import { type Placeholders, precompile } from '../../platform/precompile';
 import { transact, type Tx } from '../../platform/runtime';
 import { emitToOwner } from '../wallet/emit-to-owner';
-import { dateSaleRows, type Entry, post, releaseSaleRows } from '../wallet/ledger';
+import { setSaleAvailableAt, type Entry, post, releaseSaleRows } from '../wallet/ledger';
 import { lockPayment } from './payment-rows';
 import type { PaymentRow } from './tables';
 
@@ -41,7 +41,7 @@ const startClearingQuery = precompile(
 export function startClearing(tx: Tx, reference: string): void {
   const clearsAt = addMinutes(tx.now, CLEARING_HOURS * 60);
   startClearingQuery.enqueue(tx, { reference, clearsAt });
-  dateSaleRows(tx, reference, clearsAt);
+  setSaleAvailableAt(tx, reference, clearsAt);
 }
 
 export async function clearSale(tx: Tx, reference: string, clearsAt: Date): Promise<void> {

@@ -7,7 +7,7 @@ import { json } from '../../platform/database';
 import { type Placeholders, precompile } from '../../platform/precompile';
 import type { Tx } from '../../platform/runtime';
 import { notify } from '../notifications/notify';
-import { type ProductSelection, selectProductsById } from './queries';
+import { type ProductIdParams, selectProductsById } from './queries';
 import type { ProductRow } from './tables';
 import { emitProductEvent } from './write-products';
 
@@ -49,8 +49,8 @@ function stockAlert({ name, before, after }: StockMove, threshold: number): stri
   return before > threshold && after <= threshold ? `${name} is running low: ${after} left` : null;
 }
 
-const lockStockQuery = precompile((db, selection: ProductSelection) =>
-  selectProductsById(db, selection).clearSelect().select(STOCK_COLUMNS).orderBy('id').forUpdate(),
+const lockStockQuery = precompile((db, params: ProductIdParams) =>
+  selectProductsById(db, params).clearSelect().select(STOCK_COLUMNS).orderBy('id').forUpdate(),
 );
 
 const updateStockQuery = precompile(

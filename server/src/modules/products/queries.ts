@@ -37,11 +37,11 @@ export function productsOf(
     .where('deletedAt', 'is', null);
 }
 
-export type ProductSelection = Placeholders<{ branchId: string; productIds: string[] }>;
+export type ProductIdParams = Placeholders<{ branchId: string; productIds: string[] }>;
 
 export function selectProductsById(
   db: Database,
-  { branchId, productIds }: ProductSelection,
+  { branchId, productIds }: ProductIdParams,
 ): SelectQueryBuilder<Tables, 'products', ProductRow> {
   return productsOf({ db }, branchId).where('id', 'in', productIds);
 }

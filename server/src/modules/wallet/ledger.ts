@@ -39,7 +39,7 @@ export function post(tx: Tx, posting: Posting, entries: Entry[]): void {
   if (rows.length > 0) insertEntriesQuery.enqueue(tx, { rows });
 }
 
-const dateSaleRowsQuery = precompile(
+const setSaleAvailableAtQuery = precompile(
   (db, { paymentRef, availableAt }: Placeholders<{ paymentRef: string; availableAt: Date }>) =>
     db
       .updateTable('walletTxns')
@@ -49,8 +49,8 @@ const dateSaleRowsQuery = precompile(
 );
 
 /** Sets when the rows of one sale will become available, unless that is already known. */
-export function dateSaleRows(tx: Tx, paymentRef: string, availableAt: Date): void {
-  dateSaleRowsQuery.enqueue(tx, { paymentRef, availableAt });
+export function setSaleAvailableAt(tx: Tx, paymentRef: string, availableAt: Date): void {
+  setSaleAvailableAtQuery.enqueue(tx, { paymentRef, availableAt });
 }
 
 /** Makes all the pending rows of one sale available together. */
