@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { lagosInstant } from '@rumfa/contract/core/lagos-time';
 import { addStaffBooking } from '@rumfa/dev/actors/bookings';
 
 import { newOwner } from '../support/shop';
@@ -122,4 +123,21 @@ test('a hotel checks a guest in, extends the stay and checks them out', async ({
   await getButton(page, 'Check out guest').click();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, '1 of 1 left')).toBeVisible();
+});
+
+test('at 02:00 a room can be taken out of service for the night in progress', async ({
+  page,
+  stack,
+  signInAs,
+}) => {
+  stack.clock.set(lagosInstant('2027-03-02', '02:00'));
+  await signInAs(await createHotel(stack));
+  await selectTab(page, 'Bookings');
+  await getButton(page, 'Take rooms out of service').click();
+  await getButton(page, /^First night/).click();
+  await page.getByRole('button', { name: /Monday 1 March/ }).click();
+  await getField(page, 'Reason').fill('Burst pipe');
+  await getButton(page, 'Save block').click();
+
+  await expect(getVisibleText(page, 'Full')).toBeVisible();
 });

@@ -63,6 +63,15 @@ const BOOKING: Booking = {
   createdAt: NOW.toISOString(),
 };
 
+const ALL_DAY_BLOCK = {
+  id: '00000000-0000-4000-8000-000000000044',
+  start: toIsoTime('00:00'),
+  end: toIsoTime('00:00', '2027-03-02'),
+  serviceId: null,
+  resourceId: null,
+  roomCount: null,
+  reason: 'Spa closed',
+};
 const SUMMARY = { hasServices: true, todayCount: 1, pendingCount: 0, overdueCount: 0 };
 
 function createBookingPorts({
@@ -189,7 +198,7 @@ test('a walk-in who finds no free place is offered the next free times', async (
   expect(await screen.findByRole('radio', { name: '10:00, 1 left' })).toBeOnTheScreen();
 });
 
-test('a refused deletion stays explained in the delete sheet', async () => {
+test('a refused deletion stays explained and offers the bookings', async () => {
   const ports = createBookingPorts();
   ports.backend.setResponse(serviceEndpoints.serviceDelete, () => {
     throw new Refusal(409, { code: 'service_has_bookings', message: 'It has 1 open booking.' });
@@ -200,6 +209,10 @@ test('a refused deletion stays explained in the delete sheet', async () => {
   await advanceTimers(10_000);
 
   expect(screen.getByText('It has 1 open booking.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+
+  await pressControl('See bookings');
+  expect(await screen.findByText('Ngozi Eze')).toBeOnTheScreen();
 });
 
 test('the slot preview follows the timing fields', async () => {
@@ -349,20 +362,71 @@ test('the front desk does not list a block on all services', async () => {
     service: { ...SERVICE, pricingType: 'per_night' },
     booking: { ...BOOKING, pricingType: 'per_night' },
   });
-  const block = {
-    id: '00000000-0000-4000-8000-000000000044',
-    start: toIsoTime('00:00'),
-    end: toIsoTime('00:00', '2027-03-02'),
-    serviceId: null,
-    resourceId: null,
-    roomCount: null,
-    reason: 'Spa closed',
-  };
-  ports.backend.setResponse(calendarEndpoints.timeBlockList, toPage([block]));
+  ports.backend.setResponse(calendarEndpoints.timeBlockList, toPage([ALL_DAY_BLOCK]));
   await renderApp('/bookings', ports);
   await screen.findByText('Arrivals · 1');
 
   expect(screen.queryByText(/Spa closed/)).not.toBeOnTheScreen();
+});
+
+test('the timeline labels an all-day block as such', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(calendarEndpoints.timeBlockList, toPage([ALL_DAY_BLOCK]));
+  await renderApp('/bookings', ports);
+
+  expect(
+    await screen.findByRole('button', { name: 'Blocked, Mon 1 Mar, all day, Spa closed' }),
+  ).toBeOnTheScreen();
+});
+
+test('the front desk marks a stay that ended without a check-in', async () => {
+  const ports = createBookingPorts({
+    service: { ...SERVICE, pricingType: 'per_night' },
+    booking: { ...BOOKING, pricingType: 'per_night' },
+  });
+  await renderApp('/bookings', ports, { now: lagosInstant('2027-03-01', '13:00') });
+
+  expect(await screen.findByText('Missed check-in')).toBeOnTheScreen();
+});
+
+describe("a new booking follows the calendar's filter", () => {
+  const SUITE: Service = {
+    ...SERVICE,
+    id: '00000000-0000-4000-8000-000000000045',
+    name: 'Suite',
+    pricingType: 'per_night',
+    resourceIds: [],
+  };
+
+  test.each([
+    ['All rooms', { serviceId: SUITE.id }],
+    ['Bisi', { serviceId: SERVICE.id, resourceId: STYLIST.id }],
+  ])('%s', async (filterLabel, expectedBody) => {
+    const ports = createBookingPorts();
+    ports.backend.setResponse(serviceEndpoints.serviceList, toPage([SERVICE, SUITE]));
+    await renderApp('/bookings', ports);
+    await pressControl(/^Show/);
+    await pressControl(filterLabel, 'radio');
+    await pressControl('New booking');
+    await typeText("Customer's name", 'Kemi');
+    await pressControl('Add booking');
+
+    expect(ports.backend.getRequests(bookingEndpoints.bookingCreate)).toMatchObject([
+      { body: expectedBody },
+    ]);
+  });
+});
+
+test('opening hours list the affected bookings only after an edit', async () => {
+  const ports = createBookingPorts();
+  ports.backend.setResponse(calendarEndpoints.affectedBookingList, { count: 1, items: [BOOKING] });
+  await renderApp('/profile/hours', ports);
+  await pressControl(/^Monday/);
+  expect(ports.backend.getRequests(calendarEndpoints.affectedBookingList)).toEqual([]);
+
+  await pressControl('Open on this day', 'switch');
+  await pressControl('Done');
+  expect(await screen.findByText('This affects 1 booking')).toBeOnTheScreen();
 });
 
 describe('an unpaid balance', () => {
@@ -432,6 +496,13 @@ describe('a branch that is open 18:00–03:00 and closed on Monday', () => {
     await renderApp('/bookings', createNightBranchPorts());
 
     expect(await screen.findByText(/^You are open until 03:00/)).toBeOnTheScreen();
+  });
+
+  test('suggests blocking the first hour of the shift', async () => {
+    await renderApp('/bookings?date=2027-03-05', createNightBranchPorts());
+    await pressControl('Block time');
+
+    expect(screen.getByRole('button', { name: 'Start time: 18:00' })).toBeOnTheScreen();
   });
 
   test("blocks Friday's whole shift and none of Thursday's with All day", async () => {

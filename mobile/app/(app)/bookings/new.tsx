@@ -5,6 +5,6 @@ import type { ReactNode } from 'react';
 import { NewBookingPage } from '@/components/features/bookings/create/NewBookingPage';
 
 export default function NewBookingRoute(): ReactNode {
-  const { date } = useLocalSearchParams();
-  return <NewBookingPage requestedDate={calendarDate.safeParse(date).data} />;
+  const { date, filter } = useLocalSearchParams<{ date?: string; filter?: string }>();
+  return <NewBookingPage requestedDate={calendarDate.safeParse(date).data} filterKey={filter} />;
 }

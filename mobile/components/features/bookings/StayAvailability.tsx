@@ -34,7 +34,7 @@ function RoomsLeftNotice({ serviceId, stay, excludedBookingId }: StayAvailabilit
     <Notice
       tone="good"
       icon="bed-outline"
-      message={`${countOf(getFewestRoomsLeft(roomType), 'room')} left until check-out on ${formatDate(stay.checkOut, 'ddd D MMM')}.`}
+      message={`${countOf(getFewestRoomsLeft(roomType), 'room')} left. Check-out is ${formatDate(stay.checkOut, 'ddd D MMM')}.`}
     />
   );
 }

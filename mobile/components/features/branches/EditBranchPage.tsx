@@ -8,6 +8,7 @@ import { MutationButton } from '@/components/shared/MutationButton';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { useSwitchBranch } from '@/hooks/use-switch-branch';
+import { useWorkplace } from '@/hooks/use-workplace';
 import { useBranchRestore } from '@/lib/endpoints/branches';
 import { showToast } from '@/lib/toast';
 
@@ -41,6 +42,7 @@ function ArchivedNotice({ branchId }: { branchId: string }): ReactNode {
 
 export function EditBranchPage({ branchId }: { branchId: string }): ReactNode {
   const switchBranch = useSwitchBranch();
+  const isSelected = useWorkplace().branchId === branchId;
 
   function openProfile(): void {
     switchBranch(branchId);
@@ -62,7 +64,9 @@ export function EditBranchPage({ branchId }: { branchId: string }): ReactNode {
               <LinkRow
                 icon="time-outline"
                 title="Hours, photos and checklist"
-                caption="Switch to this branch to edit them"
+                caption={
+                  isSelected ? 'Edit them in your profile' : 'Switch to this branch to edit them'
+                }
                 onPress={openProfile}
               />
               <ArchiveBranchButton branch={branch} />

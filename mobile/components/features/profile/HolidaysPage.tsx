@@ -30,7 +30,10 @@ interface HolidayFieldsProps {
 }
 
 function HolidayFields({ control, hours }: HolidayFieldsProps): ReactNode {
-  const { value: exceptions, onChange } = useController({ control, name: 'exceptions' }).field;
+  const {
+    field: { value: exceptions, onChange },
+    fieldState: { isDirty },
+  } = useController({ control, name: 'exceptions' });
   const today = lagosDate(useServerTime());
   const sheet = useDisclosure();
   const [editedHoliday, setEditedHoliday] = useState<HoursException>();
@@ -44,7 +47,7 @@ function HolidayFields({ control, hours }: HolidayFieldsProps): ReactNode {
 
   return (
     <>
-      <AffectedBookings change={{ timetable: { hours, exceptions } }} />
+      {isDirty && <AffectedBookings change={{ timetable: { hours, exceptions } }} />}
       {holidays.length === 0 && (
         <StatusMessage
           icon="calendar-outline"

@@ -22,11 +22,14 @@ interface HoursFieldsProps {
 }
 
 function HoursFields({ control, exceptions }: HoursFieldsProps): ReactNode {
-  const { value: hours, onChange } = useController({ control, name: 'hours' }).field;
+  const {
+    field: { value: hours, onChange },
+    fieldState: { isDirty },
+  } = useController({ control, name: 'hours' });
   const [selectedDay, setSelectedDay] = useState<(typeof WEEKDAYS)[number] | null>(null);
   return (
     <>
-      <AffectedBookings change={{ timetable: { hours, exceptions } }} />
+      {isDirty && <AffectedBookings change={{ timetable: { hours, exceptions } }} />}
       <Card>
         <View className="-my-3">
           {WEEKDAYS.map((day, index) => (

@@ -1,9 +1,9 @@
 import type { Service } from '@rumfa/contract/services/schemas';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { RequestError } from '@/lib/backend/request-errors';
 import { useServiceDelete } from '@/lib/endpoints/services';
@@ -25,9 +25,14 @@ export function DeleteServiceButton({
   const sheet = useDisclosure();
   const [refusalMessage, setRefusalMessage] = useState<string>();
 
-  function openSheet(): void {
+  function closeSheet(): void {
     setRefusalMessage(undefined);
-    sheet.open();
+    sheet.close();
+  }
+
+  function openBookings(): void {
+    closeSheet();
+    router.push('/bookings/list');
   }
 
   function showError(error: RequestError): void {
@@ -45,23 +50,30 @@ export function DeleteServiceButton({
 
   return (
     <>
-      <IconButton icon="trash-outline" label={label} onPress={openSheet} />
-      {sheet.isOpen && (
-        <ConfirmSheet
-          icon="trash-outline"
-          title={`${label}?`}
-          message={`Nobody can book ${service.name} any more. Its past bookings stay.`}
-          confirmLabel="Delete"
-          isDestructive
-          isLoading={serviceDelete.isPending}
-          onConfirm={deleteService}
-          onClose={sheet.close}
-        >
-          {refusalMessage ? (
-            <Notice tone="bad" icon="alert-circle-outline" message={refusalMessage} />
-          ) : null}
-        </ConfirmSheet>
-      )}
+      <IconButton icon="trash-outline" label={label} onPress={sheet.open} />
+      {sheet.isOpen &&
+        (refusalMessage ? (
+          <ConfirmSheet
+            icon="calendar-outline"
+            title="Cannot delete it yet"
+            message={refusalMessage}
+            confirmLabel="See bookings"
+            isLocal
+            onConfirm={openBookings}
+            onClose={closeSheet}
+          />
+        ) : (
+          <ConfirmSheet
+            icon="trash-outline"
+            title={`${label}?`}
+            message={`Nobody can book ${service.name} any more. Its past bookings stay.`}
+            confirmLabel="Delete"
+            isDestructive
+            isLoading={serviceDelete.isPending}
+            onConfirm={deleteService}
+            onClose={closeSheet}
+          />
+        ))}
     </>
   );
 }

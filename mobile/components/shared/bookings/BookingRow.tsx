@@ -1,6 +1,6 @@
 import { formatBookingPeriod, formatTimeRange } from '@rumfa/contract/bookings/format';
 import type { BookingSummary } from '@rumfa/contract/bookings/schemas';
-import { isInHouse } from '@rumfa/contract/bookings/status';
+import { hasMissedCheckIn, isInHouse } from '@rumfa/contract/bookings/status';
 import { formatNaira } from '@rumfa/contract/core/money';
 import { isNightly } from '@rumfa/contract/services/pricing';
 import { router } from 'expo-router';
@@ -11,6 +11,7 @@ import { CallButton } from '@/components/shared/CallButton';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useServerTime } from '@/hooks/use-server-time';
 
 import { describeBookedService, getBookingBadge } from './booking-labels';
 
@@ -21,6 +22,7 @@ interface BookingRowProps {
 }
 
 export function BookingRow({ booking, showsDate }: BookingRowProps): ReactNode {
+  const now = useServerTime();
   const owesBalance =
     booking.balanceKobo > 0 && (booking.status === 'completed' || isInHouse(booking));
   return (
@@ -36,7 +38,11 @@ export function BookingRow({ booking, showsDate }: BookingRowProps): ReactNode {
             ? formatBookingPeriod(booking)
             : formatTimeRange(booking)}
         </Text>
-        <Badge {...getBookingBadge(booking)} />
+        {hasMissedCheckIn(booking, now) ? (
+          <Badge label="Missed check-in" tone="caution" />
+        ) : (
+          <Badge {...getBookingBadge(booking)} />
+        )}
         {owesBalance && <Badge label={`Owes ${formatNaira(booking.balanceKobo)}`} tone="caution" />}
       </View>
     </Row>

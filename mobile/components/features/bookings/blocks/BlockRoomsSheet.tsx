@@ -1,4 +1,5 @@
-import { lagosDate, lagosInstant, shiftDate } from '@rumfa/contract/core/lagos-time';
+import { getCurrentNight } from '@rumfa/contract/bookings/nights';
+import { lagosInstant, shiftDate } from '@rumfa/contract/core/lagos-time';
 import { isNightly } from '@rumfa/contract/services/pricing';
 import { type ReactNode, useState } from 'react';
 
@@ -12,7 +13,7 @@ import { useServerTime } from '@/hooks/use-server-time';
 import { type BlockSheetProps, NewBlockSheet } from './NewBlockSheet';
 
 export function BlockRoomsSheet({ initialDate, filter, onClose }: BlockSheetProps): ReactNode {
-  const today = lagosDate(useServerTime());
+  const currentNight = getCurrentNight(useServerTime());
   const roomTypes = useAllServices().data?.filter(isNightly) ?? [];
   const [serviceId, setServiceId] = useState(filter.serviceId);
   const [roomCount, setRoomCount] = useState(1);
@@ -55,7 +56,12 @@ export function BlockRoomsSheet({ initialDate, filter, onClose }: BlockSheetProp
           onChange={setRoomCount}
         />
       </FieldFrame>
-      <DateField label="First night" value={startDate} minDate={today} onChange={changeStartDate} />
+      <DateField
+        label="First night"
+        value={startDate}
+        minDate={currentNight}
+        onChange={changeStartDate}
+      />
       <DateField
         label="Back in service on"
         value={endDate}

@@ -1,4 +1,4 @@
-import { getBusinessDayStart } from '@rumfa/contract/businesses/hours';
+import { getBusinessDayStart, shiftOn, type Timetable } from '@rumfa/contract/businesses/hours';
 import {
   addMinutes,
   formatLagos,
@@ -24,9 +24,11 @@ import { describeBlockPeriod } from './describe-block';
 import { FieldPair } from './FieldPair';
 import { type BlockSheetProps, NewBlockSheet } from './NewBlockSheet';
 
-/** 13:00–14:00 on `date`, or the current hour once that has passed. */
-function getInitialPeriod(date: string, now: number): TimeRange {
-  const defaultStart = lagosInstant(date, '13:00');
+/** An hour on `date`, from the latest of 13:00, the opening time and the current hour. */
+function getInitialPeriod(timetable: Timetable | undefined, date: string, now: number): TimeRange {
+  const openingTime = timetable && shiftOn(timetable, date)?.start;
+  const lunchTime = lagosInstant(date, '13:00');
+  const defaultStart = openingTime && openingTime > lunchTime ? openingTime : lunchTime;
   const currentHour = lagosInstant(lagosDate(now), formatLagos(now, 'HH:00'));
   const start = currentHour > defaultStart ? currentHour : defaultStart;
   return { start, end: addMinutes(start, 60) };
@@ -37,7 +39,7 @@ export function BlockTimeSheet({ initialDate, filter, onClose }: BlockSheetProps
   const timetable = useBranchDetail({ branchId }).data;
   const now = useServerTime();
   const today = lagosDate(now);
-  const initialPeriod = getInitialPeriod(initialDate, now);
+  const initialPeriod = getInitialPeriod(timetable, initialDate, now);
   const targets = useCalendarFilters().filter(({ showsStays }) => !showsStays);
   const [targetKey, setTargetKey] = useState(filter.key);
   const [isAllDay, setIsAllDay] = useState(false);

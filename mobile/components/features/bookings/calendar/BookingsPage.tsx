@@ -74,7 +74,7 @@ export function BookingsPage({ selectedDate }: { selectedDate?: string }): React
           label="New booking"
           fill="brand"
           disabled={!isOnline}
-          onPress={() => router.push(`/bookings/new?date=${date}`)}
+          onPress={() => router.push(`/bookings/new?date=${date}&filter=${filter.key}`)}
         />
       )}
     </>

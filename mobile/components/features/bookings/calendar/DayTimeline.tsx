@@ -1,5 +1,5 @@
 import { findOvernightClose, shiftOn, type Timetable } from '@rumfa/contract/businesses/hours';
-import { lagosInstant, lagosTime } from '@rumfa/contract/core/lagos-time';
+import { lagosTime } from '@rumfa/contract/core/lagos-time';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -9,12 +9,13 @@ import { useServerTime } from '@/hooks/use-server-time';
 
 import { type CalendarViewProps, listEvents } from './calendar-events';
 import {
-  clipToDay,
   formatHour,
-  getHourRange,
+  getInitialMinute,
   getMinuteOfDay,
+  getVisibleHours,
   layoutDay,
   listHours,
+  listOpenSpans,
 } from './day-layout';
 import { TimelineEvent } from './TimelineEvent';
 
@@ -24,8 +25,9 @@ const TOP_PADDING = 20;
 /** More columns than fit at this width make the timeline scroll sideways. */
 const MIN_COLUMN_WIDTH = 78;
 
-function describeEmptyDay(hasShift: boolean, overnightClose: Date | null): string {
-  if (hasShift) return 'No bookings on this day. Tap + to add one.';
+function describeEmptyDay(timetable: Timetable, date: string): string {
+  if (shiftOn(timetable, date)) return 'No bookings on this day. Tap + to add one.';
+  const overnightClose = findOvernightClose(timetable, date);
   return overnightClose
     ? `You are open until ${lagosTime(overnightClose)}, then closed for the day.`
     : 'You are closed on this day.';
@@ -44,13 +46,8 @@ export function DayTimeline({
   const hasScrolledRef = useRef(false);
   const [viewportWidth, setViewportWidth] = useState(0);
 
-  const shift = shiftOn(timetable, date);
-  const shiftSpan = shift && clipToDay(shift, date);
-  const overnightClose = findOvernightClose(timetable, date);
-  const overnightSpan =
-    overnightClose && clipToDay({ start: lagosInstant(date), end: overnightClose }, date);
-  const events = layoutDay(listEvents(data), date);
-  const hourRange = getHourRange([overnightSpan, shiftSpan, ...events]);
+  const hourRange = getVisibleHours(timetable, data, [date]);
+  const events = layoutDay(listEvents(data), date, hourRange);
   const hours = listHours(hourRange);
   const showsNow = nowMinute >= hourRange.startHour * 60 && nowMinute <= hourRange.endHour * 60;
   const getOffset = (minute: number): number =>
@@ -63,7 +60,7 @@ export function DayTimeline({
   function scrollToInitialOffset(): void {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const minute = showsNow ? nowMinute - 60 : ((events[0] ?? shiftSpan)?.startMinute ?? 0);
+    const minute = getInitialMinute(listOpenSpans(timetable, date), events, nowMinute);
     const hour = Math.max(hourRange.startHour, Math.floor(minute / 60));
     scrollRef.current?.scrollTo({ y: getOffset(hour * 60) - TOP_PADDING, animated: false });
   }
@@ -72,7 +69,7 @@ export function DayTimeline({
     <View className="mx-5 mb-3 flex-1 overflow-hidden rounded-22 bg-paper">
       {data.bookings.length === 0 && (
         <Text variant="label" className="border-b border-rule px-4 py-3 text-center">
-          {describeEmptyDay(shift !== null, overnightClose)}
+          {describeEmptyDay(timetable, date)}
         </Text>
       )}
       <ScrollView

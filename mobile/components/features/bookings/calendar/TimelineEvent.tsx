@@ -9,6 +9,7 @@ import { getBookingBadge } from '@/components/shared/bookings/booking-labels';
 import { Text } from '@/components/ui/Text';
 import { COLORS, type Tone, TONE_COLORS } from '@/constants/theme';
 
+import { describeBlockTimes } from '../blocks/describe-block';
 import { type CalendarEvent, isBooking } from './calendar-events';
 import { useBlockTitle } from './use-calendar-filters';
 
@@ -83,7 +84,7 @@ function BlockCard({
     <EventCard
       {...cardProps}
       title={title}
-      details={[formatTimeRange(block), block.reason]}
+      details={[describeBlockTimes(block), block.reason]}
       tone="neutral"
     />
   );

@@ -1,4 +1,4 @@
-import { shiftOn, type Timetable } from '@rumfa/contract/businesses/hours';
+import type { Timetable } from '@rumfa/contract/businesses/hours';
 import { formatDate } from '@rumfa/contract/core/lagos-time';
 import { countOf } from '@rumfa/contract/core/words';
 import { clsx } from 'clsx';
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 
 import { getEventTone, isBooking, listEvents } from './calendar-events';
-import { clipToDay, formatHour, getHourRange, layoutDay, listHours } from './day-layout';
+import { formatHour, getVisibleHours, layoutDay, listHours, listOpenSpans } from './day-layout';
 import { DayLabel } from './DayLabel';
 import { listWeekDates } from './week-dates';
 
@@ -40,17 +40,17 @@ export function WeekGrid({
   onOpenDay,
 }: WeekGridProps): ReactNode {
   const weekEvents = listEvents(data);
-  const days = listWeekDates(selectedDate).map((date) => {
-    const shift = shiftOn(timetable, date);
-    const events = layoutDay(weekEvents, date);
+  const dates = listWeekDates(selectedDate);
+  const hourRange = getVisibleHours(timetable, data, dates);
+  const days = dates.map((date) => {
+    const events = layoutDay(weekEvents, date, hourRange);
     return {
       date,
       events,
-      shiftSpan: shift && clipToDay(shift, date),
+      openSpans: listOpenSpans(timetable, date),
       bookingCount: events.filter(({ event }) => isBooking(event)).length,
     };
   });
-  const hourRange = getHourRange(days.flatMap(({ shiftSpan, events }) => [shiftSpan, ...events]));
   const getOffset = (minute: number): number => (minute / 60 - hourRange.startHour) * HOUR_HEIGHT;
   const height = getOffset(hourRange.endHour * 60);
 
@@ -71,7 +71,7 @@ export function WeekGrid({
             </Text>
           ))}
         </View>
-        {days.map(({ date, events, shiftSpan, bookingCount }) => (
+        {days.map(({ date, events, openSpans, bookingCount }) => (
           <Pressable
             key={date}
             role="button"
@@ -80,7 +80,17 @@ export function WeekGrid({
             className="flex-1 gap-1.5 px-px active:opacity-70"
           >
             <DayLabel date={date} isToday={date === today} />
-            <View className={clsx('rounded-[6px]', shiftSpan && 'bg-canvas')} style={{ height }}>
+            <View style={{ height }}>
+              {openSpans.map(({ startMinute, endMinute }, index) => (
+                <View
+                  key={index}
+                  className="absolute inset-x-0 rounded-[6px] bg-canvas"
+                  style={{
+                    top: getOffset(startMinute),
+                    height: getOffset(endMinute) - getOffset(startMinute),
+                  }}
+                />
+              ))}
               {events.map(({ event, startMinute, endMinute, columnIndex, columnCount }) => (
                 <View
                   key={event.id}

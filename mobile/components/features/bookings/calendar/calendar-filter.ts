@@ -48,6 +48,17 @@ export function selectFilter(filters: CalendarFilter[], key: string | undefined)
   return filters.find((filter) => filter.key === key) ?? filters[0] ?? ALL_APPOINTMENTS;
 }
 
+export function matchesService(
+  { showsStays, serviceId, resourceId }: CalendarFilter,
+  service: Service,
+): boolean {
+  return (
+    isNightly(service) === showsStays &&
+    (!serviceId || service.id === serviceId) &&
+    (!resourceId || service.resourceIds.includes(resourceId))
+  );
+}
+
 function matchesBooking(
   { showsStays, serviceId, resourceId }: CalendarFilter,
   booking: BookingSummary,

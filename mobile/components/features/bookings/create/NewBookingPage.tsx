@@ -6,12 +6,21 @@ import { QueryFallback } from '@/components/shared/QueryFallback';
 import { StackPage } from '@/components/shared/StackPage';
 import { useServerTime } from '@/hooks/use-server-time';
 
+import { matchesService, selectFilter } from '../calendar/calendar-filter';
+import { useCalendarFilters } from '../calendar/use-calendar-filters';
 import { NoServicesMessage } from '../NoServicesMessage';
 import { NewBookingForm } from './NewBookingForm';
 
-export function NewBookingPage({ requestedDate }: { requestedDate?: string }): ReactNode {
+interface NewBookingPageProps {
+  requestedDate?: string;
+  /** The calendar's filter, which preselects the service and the resource. */
+  filterKey?: string;
+}
+
+export function NewBookingPage({ requestedDate, filterKey }: NewBookingPageProps): ReactNode {
   const today = lagosDate(useServerTime());
   const servicesQuery = useAllServices();
+  const filter = selectFilter(useCalendarFilters(), filterKey);
   const services = servicesQuery.data;
 
   if (!services?.[0]) {
@@ -22,11 +31,13 @@ export function NewBookingPage({ requestedDate }: { requestedDate?: string }): R
     );
   }
   const date = requestedDate && requestedDate > today ? requestedDate : today;
+  const filteredService = services.find((service) => matchesService(filter, service));
+  const resourceId = filteredService && filter.resourceId;
   return (
     <NewBookingForm
       services={services}
-      defaultService={services[0]}
-      initialSelection={{ isWalkIn: date === today, date, nightCount: 1 }}
+      defaultService={filteredService ?? services[0]}
+      initialSelection={{ isWalkIn: date === today, date, nightCount: 1, resourceId }}
     />
   );
 }

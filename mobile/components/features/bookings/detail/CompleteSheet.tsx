@@ -16,10 +16,13 @@ import { Text } from '@/components/ui/Text';
 import { Totals } from '@/components/ui/Totals';
 import { useServerTime } from '@/hooks/use-server-time';
 import { useBookingComplete } from '@/lib/endpoints/bookings';
+import { showValidationToast } from '@/lib/forms';
 import { showToast } from '@/lib/toast';
 
 import { type BookingSheetProps, getBookingKey } from './booking-sheet';
 import { CollectBalanceSheet } from './CollectBalanceSheet';
+
+const EARLY_CHECK_OUT_NOTICE = 'This is an early check-out. The remaining nights go back on sale.';
 
 export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNode {
   const now = useServerTime();
@@ -54,7 +57,7 @@ export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNod
       isNightly(booking) ? `${booking.customerName} is checked out.` : 'The booking is complete.',
     );
     if (completed.balanceKobo === 0) onClose();
-  });
+  }, showValidationToast);
 
   if (booking.status === 'completed' && !isPending)
     return <CollectBalanceSheet booking={booking} onClose={onClose} />;
@@ -65,13 +68,21 @@ export function CompleteSheet({ booking, onClose }: BookingSheetProps): ReactNod
       footer={<MutationButton label={title} isLoading={isPending} onPress={completeBooking} />}
     >
       {isEarly && (
-        <Notice message="This is an early check-out. The remaining nights go back on sale. Nothing is refunded unless a manager chooses Refund." />
+        <Notice
+          message={
+            booking.refundableKobo > 0
+              ? `${EARLY_CHECK_OUT_NOTICE} Nothing is refunded unless a manager chooses Refund.`
+              : EARLY_CHECK_OUT_NOTICE
+          }
+        />
       )}
       {(booking.pricingType === 'from' || (isEarly && booking.balanceKobo > 0)) && (
         <FormNumber control={control} name="finalPriceKobo" format="naira" label="Final price" />
       )}
       <Totals
-        lines={[{ label: 'Already paid', value: formatNaira(totalPaidKobo) }]}
+        lines={
+          totalPaidKobo > 0 ? [{ label: 'Already paid', value: formatNaira(totalPaidKobo) }] : []
+        }
         total={{ label: 'Still to pay', value: formatNaira(balanceKobo) }}
       />
       {balanceKobo > 0 && (
