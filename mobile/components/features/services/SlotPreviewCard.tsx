@@ -41,9 +41,11 @@ export function SlotPreviewCard({ control }: ServiceCardProps): ReactNode {
       <Text variant="caption">
         {countOf(times.length, 'start time')} on {formatDate(preview.date, 'dddd, D MMMM')}
       </Text>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-y-2">
         {times.slice(0, MAX_VISIBLE_STARTS).map((time) => (
-          <Badge key={time} label={time} tone="brand" />
+          <View key={time} className="min-w-[25%] items-start pr-1">
+            <Badge label={time} tone="brand" />
+          </View>
         ))}
         {hiddenCount > 0 && (
           <Badge label={`${hiddenCount} more, until ${times.at(-1)}`} tone="neutral" />
