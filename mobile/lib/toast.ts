@@ -5,6 +5,7 @@ export type ToastTone = 'good' | 'caution' | 'bad';
 const VISIBILITY_MS: Record<ToastTone, number> = { good: 2500, caution: 6000, bad: 6000 };
 
 let visibleToast: ToastShowParams | null = null;
+let expiresAt = 0;
 
 export function showToast(tone: ToastTone, message: string): void {
   visibleToast = {
@@ -15,12 +16,14 @@ export function showToast(tone: ToastTone, message: string): void {
       visibleToast = null;
     },
   };
+  expiresAt = performance.now() + VISIBILITY_MS[tone];
   Toast.show(visibleToast);
 }
 
-/** Shows the visible toast again after another host becomes the topmost one. */
+/** Shows the visible toast for its remaining time after another host becomes the topmost one. */
 export function restoreToast(): void {
-  if (visibleToast) Toast.show(visibleToast);
+  const visibilityTime = expiresAt - performance.now();
+  if (visibleToast && visibilityTime > 0) Toast.show({ ...visibleToast, visibilityTime });
 }
 
 /** Call when the last host unmounts, so that a later host does not restore an old toast. */
