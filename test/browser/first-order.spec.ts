@@ -90,6 +90,6 @@ test('an order arrives without a reload and counts as revenue once completed', a
   await expect(getVisibleText(page, 'Completed').first()).toBeVisible();
 
   await page.goto('/');
-  await expect(getVisibleText(page, '₦7,000.00')).toBeVisible();
+  await expect(getVisibleText(page, "Today's revenue").locator('..')).toContainText('₦7,000.00');
   await expect(getVisibleText(page, '1 sale · ₦6,650.00 net')).toBeVisible();
 });

@@ -21,7 +21,7 @@ test.describe('an accepted delivery order', () => {
     await signInAs(shop);
     await selectTab(page, 'Orders');
     await getButton(page, 'Search orders').click();
-    await getField(page, 'Order number, name or phone').fill('bakare');
+    await getField(page, 'Number, name or phone').fill('bakare');
     await getVisibleText(page, '3 × Party jollof').click();
   });
 

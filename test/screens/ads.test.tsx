@@ -108,3 +108,9 @@ test('starting an ad that an earlier attempt saved as a draft says so', async ()
 
   expect(screen.getByText(/This ad was already saved/)).toBeOnTheScreen();
 });
+
+test("a draft's first step names what it promotes", async () => {
+  await renderAds(`/ads/${CAMPAIGN.id}/edit`, { status: 'draft' });
+
+  expect(await screen.findByText(/^You chose Braids/)).toBeOnTheScreen();
+});

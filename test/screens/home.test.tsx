@@ -7,10 +7,13 @@ import { lagosInstant } from '@rumfa/contract/core/lagos-time';
 import { type Dashboard, homeEndpoints } from '@rumfa/contract/home/endpoints';
 import { catalogueEndpoints } from '@rumfa/contract/products/catalogue-endpoints';
 import { reportEndpoints } from '@rumfa/contract/reports/endpoints';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { showToast } from '@/lib/toast';
+
 import {
+  advanceTimers,
   createWorkplacePorts,
   emitSocketEvent,
   pressControl,
@@ -108,6 +111,19 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a branch that is past its closing time reopens from the switch', async () => {
+  const ports = createWorkplacePorts();
+  ports.backend.setResponse(businessEndpoints.branchDetail, {
+    ...BRANCH,
+    status: 'open',
+    closesAt: lagosInstant('2027-02-28', '22:00').toISOString(),
+  });
+  const { getPathname } = await renderApp('/', ports);
+  await pressControl('Open for orders', 'switch');
+
+  expect(getPathname()).toBe('/readiness');
+});
+
 test('staff of a closed branch are told who opens it', async () => {
   await renderHome({ workplaces: [STAFF_WORKPLACE] });
 
@@ -164,4 +180,15 @@ test('a removed member is told why the business disappeared', async () => {
   await changeWorkplaces(ports, []);
 
   expect(screen.getByText(/You no longer have access to Ata Kitchen/)).toBeOnTheScreen();
+});
+
+test('opening a sheet does not extend a toast', async () => {
+  await renderHome();
+  await act(() => showToast('good', 'Jollof is saved.'));
+  await advanceTimers(1500);
+  await pressControl(/^Branch:/);
+  expect(screen.getByText('Jollof is saved.')).toBeOnTheScreen();
+
+  await advanceTimers(1500);
+  expect(screen.queryByText('Jollof is saved.')).not.toBeOnTheScreen();
 });

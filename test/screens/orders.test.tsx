@@ -52,3 +52,21 @@ test("a finished order's card lists only its items", async () => {
   expect(screen.getByText('2 × Party jollof')).toBeOnTheScreen();
   expect(screen.queryByText(/No groundnut/)).not.toBeOnTheScreen();
 });
+
+test.each([
+  ['requested', 'Finding a rider'],
+  ['assigned', 'A rider is coming to collect it'],
+  ['failed', 'The last delivery attempt failed'],
+] as const)(
+  'the card of an order whose delivery is %s says "%s"',
+  async (deliveryStatus, expectedText) => {
+    await renderOrderList({
+      ...NEW_ORDER,
+      status: 'ready',
+      fulfilment: 'delivery',
+      deliveryStatus,
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -19,7 +19,7 @@ interface AmountRowProps {
   onPress(): void;
 }
 
-/** A list row for a movement of money. A long amount wraps under the title and is never truncated. */
+/** A list row for a movement of money. An amount or badge that does not fit wraps onto its own line. */
 export function AmountRow({
   icon,
   tone,
@@ -46,8 +46,8 @@ export function AmountRow({
             {amount}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="caption" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="caption" numberOfLines={2} className="shrink">
             {caption}
           </Text>
           {badge && <Badge {...badge} />}

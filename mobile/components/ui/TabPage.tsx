@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { GutterContext } from './gutter-context';
 import { Text } from './Text';
 
+/** The characters that fit one line of `tabTitle` on a 360-point screen. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 interface TabPageProps {
   overline: string;
   title: string;
@@ -20,7 +23,12 @@ export function TabPage({ overline, title, actions, children }: TabPageProps): R
           <Text variant="label" numberOfLines={1}>
             {overline}
           </Text>
-          <Text role="heading" variant="tabTitle" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'tabTitle'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.1}
+          >
             {title}
           </Text>
         </View>

@@ -13,15 +13,12 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 
 const ORDER_STAGES = [
   { tab: 'preparing', icon: 'flame-outline', label: 'in preparation' },
   { tab: 'ready', icon: 'bag-check-outline', label: 'ready to go' },
 ] as const;
-
-function describeOrder({ items, totalKobo }: OrderSummary): string {
-  return `${countOf(countUnits(items), 'item')} · ${formatNaira(totalKobo)}`;
-}
 
 export function AttentionList({
   dashboard: { waitingOrders, orderCounts, lowStock },
@@ -44,7 +41,7 @@ export function AttentionList({
         <Row
           key={order.id}
           title={`Order #${order.number}`}
-          caption={describeOrder(order)}
+          caption={countOf(countUnits(order.items), 'item')}
           leading={order.acceptBy !== null && <AcceptCountdown acceptBy={order.acceptBy} />}
           control={
             <MutationButton
@@ -54,7 +51,11 @@ export function AttentionList({
             />
           }
           onPress={() => router.push(`/orders/${order.id}`)}
-        />
+        >
+          <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+            {formatNaira(order.totalKobo)}
+          </Text>
+        </Row>
       ))}
       {pendingBookingCount > 0 && (
         <LinkRow

@@ -26,7 +26,7 @@ export function CountTile({ icon, label, count, onPress }: CountTileProps): Reac
         <IconDisc icon={icon} tone={count ? 'brand' : 'neutral'} size={36} />
         <Text variant="section">{count === undefined ? '–' : formatCount(count)}</Text>
       </View>
-      <Text variant="detail" color="ink-quiet" maxFontSizeMultiplier={1.25}>
+      <Text variant="detail" color="ink-quiet" maxFontSizeMultiplier={1.25} className="-mr-2">
         {label}
       </Text>
     </Pressable>

@@ -24,16 +24,16 @@ function describeClosingTime(closesAt: string, now: number): string {
   return time === '00:00' ? 'midnight' : `${time} tomorrow`;
 }
 
-function describeState(state: TradingState, closesAt: string | null, now: number): string {
-  if (state === 'closing') return 'Closes when the last order is done';
-  if (state !== 'open') return 'Not taking orders';
+function describeOpenState(state: TradingState, closesAt: string | null, now: number): string {
+  if (state === 'paused') return 'Not taking orders';
   if (!closesAt) return 'Taking orders day and night';
   return `Taking orders until ${describeClosingTime(closesAt, now)}`;
 }
 
-function describeClosedState(canOpen: boolean, hasServices: boolean): string {
-  if (hasServices) return 'For orders only. Bookings still come in.';
-  return canOpen ? 'Switch on to take orders' : 'Ask a manager to open for orders';
+function describeClosedState(state: TradingState, canOpen: boolean, hasServices: boolean): string {
+  const openingHint = canOpen ? 'Switch on to take orders' : 'Ask a manager to open for orders';
+  if (state === 'closing') return `Past closing time. ${openingHint}.`;
+  return hasServices ? 'For orders only. Bookings still come in.' : openingHint;
 }
 
 export function OpeningCard({
@@ -52,6 +52,7 @@ export function OpeningCard({
   const closeSheet = useDisclosure();
   const state = tradingState(branch, now);
   const { title, icon, tone } = TRADING_STATE_STYLES[state];
+  const isSwitchedOn = state === 'open' || state === 'paused';
 
   async function closeBranch(): Promise<void> {
     if (await branchClose.mutate({ branchId: branch.id })) closeSheet.close();
@@ -77,16 +78,16 @@ export function OpeningCard({
       <Row
         title={title}
         caption={
-          state === 'closed'
-            ? describeClosedState(canOpen, hasServices)
-            : describeState(state, branch.closesAt, now)
+          isSwitchedOn
+            ? describeOpenState(state, branch.closesAt, now)
+            : describeClosedState(state, canOpen, hasServices)
         }
         leading={<IconDisc icon={icon} tone={tone} />}
         control={
           canOpen && (
             <Toggle
               label="Open for orders"
-              value={branch.status === 'open'}
+              value={isSwitchedOn}
               disabled={!isOnline || branchClose.isPending}
               onChange={toggleBranch}
             />

@@ -5,9 +5,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { RIDER_PROGRESS_LABELS } from '@/components/shared/deliveries/delivery-labels';
 import { OrderLines } from '@/components/shared/orders/OrderLines';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 import { FULFILMENT_LABELS, getOrderBadge } from './order-labels';
@@ -21,6 +23,8 @@ export function OrderCard({
   order: OrderSummary;
   children: ReactNode;
 }): ReactNode {
+  const hasEnded = ENDED_STATUSES.includes(order.status);
+  const riderColor = order.deliveryStatus === 'failed' ? 'bad' : 'ink-body';
   return (
     <Card>
       <Pressable
@@ -45,7 +49,7 @@ export function OrderCard({
           <Text variant="label" numberOfLines={1}>
             {order.customerName}
           </Text>
-          {ENDED_STATUSES.includes(order.status) ? (
+          {hasEnded ? (
             <Text color="ink" numberOfLines={2}>
               {order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}
             </Text>
@@ -54,6 +58,14 @@ export function OrderCard({
           )}
         </View>
         <ReadyTime order={order} />
+        {order.deliveryStatus && !hasEnded && (
+          <View className="flex-row items-center gap-2">
+            <Icon name="bicycle-outline" size={18} color={riderColor} />
+            <Text variant="label" color={riderColor} className="flex-1">
+              {RIDER_PROGRESS_LABELS[order.deliveryStatus]}
+            </Text>
+          </View>
+        )}
       </Pressable>
       {children}
     </Card>

@@ -16,14 +16,19 @@ export function OrderCustomerCard({
 }): ReactNode {
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconDisc icon="person-outline" />
-        <View className="flex-1">
-          <Text variant="heading">{customerName}</Text>
-          {customerPhone ? <Text variant="caption">{formatPhone(customerPhone)}</Text> : null}
+      {/* The buttons wrap under a long name, which would otherwise break inside its words. */}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="max-w-full grow flex-row items-center gap-3">
+          <IconDisc icon="person-outline" />
+          <View className="shrink">
+            <Text variant="heading">{customerName}</Text>
+            {customerPhone ? <Text variant="caption">{formatPhone(customerPhone)}</Text> : null}
+          </View>
         </View>
-        <MessageCustomerButton orderId={id} />
-        <CallButton name={customerName} phone={customerPhone} />
+        <View className="flex-row gap-2">
+          <MessageCustomerButton orderId={id} />
+          <CallButton name={customerName} phone={customerPhone} />
+        </View>
       </View>
       {address ? (
         <View className="flex-row items-center gap-3">

@@ -17,15 +17,15 @@ export function OrderItemsCard({ order }: { order: Order }): ReactNode {
   return (
     <Card>
       {order.items.map(({ qty, name, choices, note, unitKobo }, index) => (
-        <View key={index} accessible className="flex-row gap-3">
-          <View className="flex-1">
-            <Text variant="strong">
+        <View key={index} accessible>
+          <View className="flex-row gap-3">
+            <Text variant="strong" className="flex-1">
               {qty} × {name}
             </Text>
-            {choices.length > 0 && <Text variant="caption">{choices.join(' · ')}</Text>}
-            {note ? <Text variant="caption">“{note}”</Text> : null}
+            <Text variant="strong">{formatNaira(qty * unitKobo)}</Text>
           </View>
-          <Text variant="strong">{formatNaira(qty * unitKobo)}</Text>
+          {choices.length > 0 && <Text>{choices.join(' · ')}</Text>}
+          {note ? <Text color="ink">“{note}”</Text> : null}
         </View>
       ))}
       {order.note ? <Notice icon="chatbox-ellipses-outline" message={order.note} /> : null}

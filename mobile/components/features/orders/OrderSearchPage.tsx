@@ -19,7 +19,7 @@ export function OrderSearchPage(): ReactNode {
     <StackPage title="Search orders">
       <View className="px-4 pb-3">
         <SearchBox
-          label="Order number, name or phone"
+          label="Number, name or phone"
           autoFocus
           value={searchText}
           onChange={setSearchText}

@@ -29,9 +29,11 @@ export function BestSellersCard({ bestSellers }: { bestSellers: BestSeller[] }):
             <Text variant="strong" numberOfLines={2}>
               {item.name}
             </Text>
-            <Text variant="caption">{describeQuantity(item)}</Text>
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+              <Text variant="caption">{describeQuantity(item)}</Text>
+              <Text variant="strong">{formatNaira(item.amountKobo)}</Text>
+            </View>
           </View>
-          <Text variant="strong">{formatNaira(item.amountKobo)}</Text>
         </View>
       ))}
     </Card>

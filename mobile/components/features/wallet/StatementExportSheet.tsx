@@ -1,3 +1,4 @@
+import { formatCount } from '@rumfa/contract/core/format-count';
 import { walletEndpoints } from '@rumfa/contract/wallet/endpoints';
 import { describePeriod, getStatementFileName } from '@rumfa/contract/wallet/labels';
 import { MAX_PDF_ROWS, type StatementPeriod } from '@rumfa/contract/wallet/schemas';
@@ -80,7 +81,7 @@ export function StatementExportSheet({
         <CheckRow
           role="radio"
           label="PDF"
-          caption={`To read or print. Up to ${MAX_PDF_ROWS} transactions.`}
+          caption={`To read or print. Up to ${formatCount(MAX_PDF_ROWS)} transactions.`}
           isChecked={format === 'pdf'}
           onPress={() => setFormat('pdf')}
         />

@@ -21,6 +21,14 @@ const DELIVERY_DESCRIPTIONS: Record<DeliveryStatus, string> = {
   cancelled: 'The rider was cancelled',
 };
 
+/** For an order's card, which has no heading to say that the words are about the rider. */
+export const RIDER_PROGRESS_LABELS: Record<DeliveryStatus, string> = {
+  ...DELIVERY_DESCRIPTIONS,
+  assigned: 'A rider is coming to collect it',
+  picked_up: 'The rider is on the way to the customer',
+  failed: 'The last delivery attempt failed',
+};
+
 export function describeDelivery({ status, failureReason }: Delivery): string {
   return failureReason ?? DELIVERY_DESCRIPTIONS[status];
 }

@@ -40,7 +40,11 @@ export function TargetStep({ target, onSelect }: TargetStepProps): ReactNode {
     <>
       <StepQuestion
         title="What will you promote?"
-        hint="Customers see it in Explore, marked as sponsored."
+        hint={
+          target
+            ? `You chose ${target.name}. Tap Next to keep it.`
+            : 'Customers see it in Explore, marked as sponsored.'
+        }
       />
       <Segments label="Kind of ad" options={TYPE_OPTIONS} value={type} onChange={setType} />
     </>

@@ -21,7 +21,7 @@ import { showToast } from '@/lib/toast';
 /** Copies from the selected branch, or into it while it has no products. */
 export function CopyCataloguePage(): ReactNode {
   const currentBranch = useWorkplace();
-  const { businessId, branchId, branchName } = currentBranch;
+  const { businessId, branchId } = currentBranch;
   const dashboard = useDashboard({ branchId }).data;
   // Fixed at mount, because the copy gives the branch products before the page closes.
   const [isCurrentBranchTarget] = useState(dashboard?.hasProducts === false);
@@ -63,6 +63,7 @@ export function CopyCataloguePage(): ReactNode {
   }
   const sourceBranch = isCurrentBranchTarget ? otherBranch : currentBranch;
   const targetBranch = isCurrentBranchTarget ? currentBranch : otherBranch;
+  const question = isCurrentBranchTarget ? 'Copy from which branch?' : 'Copy to which branch?';
   return (
     <StackPage
       title="Copy products"
@@ -76,8 +77,8 @@ export function CopyCataloguePage(): ReactNode {
       }
     >
       <PageScroll>
-        <Card title={isCurrentBranchTarget ? `To ${branchName} from` : `From ${branchName} to`}>
-          <View role="radiogroup" aria-label="Branch to copy to">
+        <Card title={question}>
+          <View role="radiogroup" aria-label={question}>
             {otherBranches.map((branch) => (
               <CheckRow
                 key={branch.branchId}
@@ -91,8 +92,8 @@ export function CopyCataloguePage(): ReactNode {
         </Card>
         <Card title="What is copied">
           <Text>
-            Every product, with its price, photos, variations and options. Products that{' '}
-            {targetBranch.branchName} already has stay as they are.
+            Every product at {sourceBranch.branchName}, with its price, photos, variations and
+            options. Products that {targetBranch.branchName} already has stay as they are.
           </Text>
           <Notice
             icon="cube-outline"

@@ -14,6 +14,8 @@ const EXAMPLE_ROWS = [
   ['Zobo', 'Litre', '2,500', '12'],
 ];
 
+const COLUMN_CLASSES = ['flex-[1.3]', 'flex-[1.6]', 'flex-[1.1]', 'flex-1'];
+
 export function ImportGuide(): ReactNode {
   return (
     <>
@@ -32,7 +34,7 @@ export function ImportGuide(): ReactNode {
                 <Text
                   key={columnIndex}
                   variant={rowIndex === 0 ? 'chip' : 'caption'}
-                  className={columnIndex < 2 ? 'flex-[1.4]' : 'flex-1'}
+                  className={COLUMN_CLASSES[columnIndex]}
                   maxFontSizeMultiplier={1.3}
                 >
                   {cell}

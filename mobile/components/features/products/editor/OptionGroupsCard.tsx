@@ -95,7 +95,7 @@ function OptionGroupFields({ control, groupIndex, onRemove }: OptionGroupFieldsP
             name={`${path}.options.${index}.priceKobo`}
             format="naira"
             prefix=""
-            label="Extra price (₦)"
+            label="Extra (₦)"
             aria-label={`Extra price, Option ${index + 1}, ${groupLabel}`}
             selectTextOnFocus
           />
