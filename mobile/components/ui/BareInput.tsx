@@ -1,13 +1,16 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { TextInput } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 
 import { MAX_FONT_SCALE } from './Text';
 
 /** A text input in the app's colours. Its container draws the border and the focus state. */
-export function BareInput({ className, ...props }: TextInputProps): ReactNode {
+export function BareInput({
+  className,
+  ...props
+}: ComponentPropsWithRef<typeof TextInput>): ReactNode {
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
-import { type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 
 import { BareInput } from './BareInput';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -11,6 +11,7 @@ const SHAPE_CLASSES = { box: 'rounded-16', pill: 'rounded-full' };
 
 export interface TextFieldProps
   extends FieldFrameProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   shape?: keyof typeof SHAPE_CLASSES;
   icon?: GlyphName;
   prefix?: string;

@@ -39,7 +39,7 @@ export function BusinessIdentityFields<Values extends BusinessIdentity>({
       <FormText
         control={control}
         name={'description' as Path<Values>}
-        label="Description"
+        label="Description (optional)"
         placeholder="What are you known for?"
         hint={descriptionHint}
         multiline

@@ -1,5 +1,6 @@
 import { type TimeBlock, timeBlockSchema } from '@rumfa/contract/bookings/schemas';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { AffectedBookings } from '@/components/shared/bookings/AffectedBookings';
 import { MutationButton } from '@/components/shared/MutationButton';
@@ -43,6 +44,7 @@ export function NewBlockSheet({
   const timeBlockCreate = useTimeBlockCreate();
   const [reason, setReason] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const reasonInputRef = useRef<TextInput>(null);
   const block = { ...scope, id, reason };
   const issues = timeBlockSchema.safeParse(block).error?.issues ?? [];
   const reasonError = issues.find(({ path }) => path[0] === 'reason')?.message;
@@ -51,6 +53,8 @@ export function NewBlockSheet({
   async function saveBlock(): Promise<void> {
     setIsSubmitted(true);
     const error = scopeError ?? reasonError;
+    // The field can be below the fold, and focusing scrolls to it.
+    if (reasonError && !scopeError) reasonInputRef.current?.focus();
     if (error) return showToast('bad', error);
     const savedBlock = await timeBlockCreate.mutate({ branchId, body: block });
     if (!savedBlock) return;
@@ -78,6 +82,7 @@ export function NewBlockSheet({
         <AffectedBookings change={{ block: scope }} />
       )}
       <TextField
+        ref={reasonInputRef}
         label="Reason"
         hint={reasonHint}
         value={reason}

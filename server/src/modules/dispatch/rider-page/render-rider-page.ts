@@ -108,7 +108,7 @@ export function renderRiderPage({
       <p class="caption">${trip.pickup.name}</p>
       <h1>${title}</h1>
       <p>${items.map(({ qty, name }) => `${qty} × ${name}`).join(', ')}</p>
-      <p class="caption">Already paid. Collect no money.</p>
+      <p class="note">Already paid. Take no money.</p>
     </header>
     ${isPickedUp ? dropoffCard : renderStop('Collect from', trip.pickup, userAgent)}
     <section class="card">${isPickedUp ? DELIVERED_FORM : PICKUP_FORM}${FAILURE_FORM}</section>
