@@ -5,7 +5,7 @@ import type { z } from 'zod';
 
 import type { Database, Tables } from './database';
 import { type Placeholders, precompile } from './precompile';
-import type { Reader } from './runtime';
+import type { Executor } from './runtime';
 
 export interface PageOrder {
   /** Selected columns that together are unique, each with the schema of its values. */
@@ -74,15 +74,15 @@ export function precompilePage<
     placeholders: Placeholders<Params>,
   ) => SelectQueryBuilder<Tables, Table, Row>,
   order: PageOrder,
-): (reader: Reader, params: Params, pageQuery: PageQuery) => Promise<Paged<Row>> {
+): (executor: Executor, params: Params, pageQuery: PageQuery) => Promise<Paged<Row>> {
   const query = precompile<{ params: Params; rowLimit: number; after: KeyValue[] }, Row>(
     (db, { params, rowLimit, after }) =>
       selectPage(selectRows(db, params as Placeholders<Params>), order, rowLimit, after),
   );
-  return async (reader, params, { cursor, limit }) => {
+  return async (executor, params, { cursor, limit }) => {
     const after = readCursor(cursor, order);
     return buildPage(
-      await query.execute(reader, { params, rowLimit: limit + 1, after }),
+      await query.execute(executor, { params, rowLimit: limit + 1, after }),
       limit,
       order,
     );

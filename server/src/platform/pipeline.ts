@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import type pg from 'pg';
 
-import { executeStatement, type StatementResult } from './statements';
+import { executeCommand, executeStatement, type StatementResult } from './statements';
 
 /**
  * One transaction on a client in pg's pipeline mode. Statements run in the order of the calls, and
@@ -19,23 +19,21 @@ export class TransactionPipeline {
 
   constructor(client: pg.PoolClient) {
     this.#client = client;
-    this.#begun = this.#send('begin', []).then(() => (this.#isBegun = true));
+    this.#begun = this.#send(() => executeCommand(client, 'begin')).then(
+      () => (this.#isBegun = true),
+    );
     this.#begun.catch(noop);
   }
 
-  /** Sends a statement and returns its result. */
-  async execute(text: string, values: unknown[]): Promise<StatementResult> {
-    this.#assertNotEnded();
-    // A write sent behind a failed `begin` would commit on its own. Later statements also wait, to
-    // keep their order.
+  /** Sends a statement and returns its result. It throws if the transaction has ended. */
+  execute(text: string, values: unknown[]): Promise<StatementResult> {
+    // A write sent behind a failed `begin` would commit on its own.
     this.#mustAwaitBegin ||= !this.#isBegun && !text.startsWith('select');
-    if (this.#mustAwaitBegin) await this.#begun;
-    return this.#send(text, values);
+    return this.#sendInOrder(() => executeStatement(this.#client, text, values));
   }
 
   /** Sends a statement without waiting for it. `onResult` runs before `commit` resolves, and must not throw. */
   enqueue(text: string, values: unknown[], onResult?: (result: StatementResult) => void): void {
-    this.#assertNotEnded();
     const result = this.execute(text, values).then(onResult);
     // `commit` reports the failure.
     result.catch(noop);
@@ -44,9 +42,9 @@ export class TransactionPipeline {
 
   /** PostgreSQL answers a commit after a failed statement with a rollback, not with an error. */
   async commit(): Promise<void> {
-    this.enqueue('commit', []);
+    const committed = this.#sendInOrder(() => executeCommand(this.#client, 'commit'));
     this.#isEnded = true;
-    await Promise.all(this.#enqueued);
+    await Promise.all([...this.#enqueued, committed]);
     if (this.#firstError) throw this.#firstError;
   }
 
@@ -54,22 +52,26 @@ export class TransactionPipeline {
     this.#isEnded = true;
     // Waiting writes must reach the server first, or they would run outside the transaction.
     await this.#begun.catch(noop);
-    await this.#send('rollback', []);
+    await executeCommand(this.#client, 'rollback');
   }
 
-  #assertNotEnded(): void {
+  /** Once one statement has waited for `begin`, all later ones do, so that none overtakes it. */
+  #sendInOrder<Result>(runQuery: () => Promise<Result>): Promise<Result> {
     if (this.#isEnded) throw new Error('The transaction has already ended.');
+    return this.#mustAwaitBegin
+      ? this.#begun.then(() => this.#send(runQuery))
+      : this.#send(runQuery);
   }
 
-  async #send(text: string, values: unknown[]): Promise<StatementResult> {
+  #send<Result>(runQuery: () => Promise<Result>): Promise<Result> {
     const { stream } = this.#client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    try {
-      return await executeStatement(this.#client, text, values);
-    } catch (error) {
+    if (stream.writableCorked === 0) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    return runQuery().catch((error: unknown) => {
       this.#firstError ??= error;
       throw this.#firstError;
-    }
+    });
   }
 }

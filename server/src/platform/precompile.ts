@@ -1,8 +1,9 @@
-import { isPlainObject, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from './database';
-import type { Reader, Tx } from './runtime';
+import type { Executor, Tx } from './runtime';
+import { executeStatement, type StatementResult } from './statements';
 
 type Scalar = string | number | boolean | Date | null;
 
@@ -13,9 +14,13 @@ export type Placeholders<Params> = {
 type Placeholder<Value> = [Value] extends [Scalar] ? RawBuilder<Value> : Placeholders<Value>;
 
 interface PrecompiledQuery<Params, Row> {
-  execute(reader: Reader, params: Params): Promise<Row[]>;
-  executeTakeFirst(reader: Reader, params: Params): Promise<Row | undefined>;
-  executeTakeFirstOrThrow(reader: Reader, params: Params, createError?: () => Error): Promise<Row>;
+  execute(executor: Executor, params: Params): Promise<Row[]>;
+  executeTakeFirst(executor: Executor, params: Params): Promise<Row | undefined>;
+  executeTakeFirstOrThrow(
+    executor: Executor,
+    params: Params,
+    createError?: () => Error,
+  ): Promise<Row>;
   /** Does not wait: the write travels with the next statement or the commit, which reports its failure. */
   enqueue(tx: Tx, params: Params, onRows?: (rows: Row[]) => void): void;
 }
@@ -27,9 +32,10 @@ class ScalarReference {
 
 /** Keeps `undefined`, which Kysely takes as an omitted column. */
 function mapScalars(value: unknown, transform: (scalar: unknown) => unknown): unknown {
+  if (value === undefined) return undefined;
+  if (value === null || typeof value !== 'object' || value instanceof Date) return transform(value);
   if (Array.isArray(value)) return value.map((item) => mapScalars(item, transform));
-  if (isPlainObject(value)) return mapValues(value, (item) => mapScalars(item, transform));
-  return value === undefined ? undefined : transform(value);
+  return mapValues(value, (item) => mapScalars(item, transform));
 }
 
 const createNoRowError = (): Error => new Error('The query returned no row.');
@@ -44,42 +50,42 @@ export function precompile<Params extends object, Row>(
 ): PrecompiledQuery<Params, Row> {
   const queriesByShape = new Map<string, CompiledQuery>();
 
-  function bindParams(reader: Reader, params: Params): CompiledQuery & { parameters: unknown[] } {
+  function bindParams(executor: Executor, params: Params): { text: string; values: unknown[] } {
     const scalars: unknown[] = [];
-    // Spread, because `mapScalars` would take an instance of a class for a scalar.
-    const shape = mapScalars({ ...params }, (scalar) => scalars.push(scalar) - 1);
+    const shape = mapScalars(params, (scalar) => scalars.push(scalar) - 1);
     const shapeKey = JSON.stringify(shape);
     let query = queriesByShape.get(shapeKey);
     if (!query) {
       const placeholders = mapScalars(shape, (index) => sql`${new ScalarReference(Number(index))}`);
-      query = build(reader.db, placeholders as Placeholders<Params>).compile(reader.db);
+      query = build(executor.db, placeholders as Placeholders<Params>).compile(executor.db);
       queriesByShape.set(shapeKey, query);
     }
-    const parameters = query.parameters.map((parameter) =>
+    const values = query.parameters.map((parameter) =>
       parameter instanceof ScalarReference ? scalars[parameter.index] : parameter,
     );
-    return { ...query, parameters };
+    return { text: query.sql, values };
   }
 
-  async function execute(reader: Reader | Tx, params: Params): Promise<Row[]> {
-    const query = bindParams(reader, params);
-    const { rows } = await ('pipeline' in reader
-      ? reader.pipeline.execute(query.sql, query.parameters)
-      : reader.db.executeQuery(query));
-    return rows as Row[];
+  function sendQuery(executor: Executor, params: Params): Promise<StatementResult<Row>> {
+    const { text, values } = bindParams(executor, params);
+    const result =
+      'pipeline' in executor
+        ? executor.pipeline.execute(text, values)
+        : executeStatement(executor.pool, text, values);
+    return result as Promise<StatementResult<Row>>;
   }
 
   return {
-    execute,
-    executeTakeFirst: async (reader, params) => (await execute(reader, params))[0],
-    async executeTakeFirstOrThrow(reader, params, createError = createNoRowError) {
-      const [row] = await execute(reader, params);
+    execute: async (executor, params) => (await sendQuery(executor, params)).rows,
+    executeTakeFirst: async (executor, params) => (await sendQuery(executor, params)).rows[0],
+    async executeTakeFirstOrThrow(executor, params, createError = createNoRowError) {
+      const [row] = (await sendQuery(executor, params)).rows;
       if (!row) throw createError();
       return row;
     },
     enqueue(tx, params, onRows) {
-      const query = bindParams(tx, params);
-      tx.pipeline.enqueue(query.sql, query.parameters, ({ rows }) => onRows?.(rows as Row[]));
+      const { text, values } = bindParams(tx, params);
+      tx.pipeline.enqueue(text, values, ({ rows }) => onRows?.(rows as Row[]));
     },
   };
 }

@@ -40,6 +40,9 @@ export interface Reader {
   db: Database;
 }
 
+/** What a precompiled query runs on: the pool, or a transaction. */
+export type Executor = Runtime | Tx;
+
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 

@@ -34,18 +34,17 @@ function getQueryConfig(text: string, parameterCount: number): pg.QueryArrayConf
   return config;
 }
 
-const convertToCamelCase = memoize((name: string) =>
-  name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
-);
-
-/** V8 keeps a copy of this object in its fast layout, which a row built key by key would lose. */
-const getEmptyRow = memoize((joinedKeys: string) =>
-  Object.fromEntries(joinedKeys.split(',').map((key) => [key, null])),
-);
+/** V8 keeps a copy of `emptyRow` in its fast layout, which a row built key by key would lose. */
+const getRowLayout = memoize((joinedColumnNames: string) => {
+  const keys = joinedColumnNames
+    .replace(/_(.)/g, (_, letter: string) => letter.toUpperCase())
+    .split(',');
+  return { keys, emptyRow: Object.fromEntries(keys.map((key) => [key, null])) };
+});
 
 function buildCamelCaseRows({ fields, rows }: pg.QueryArrayResult): Record<string, unknown>[] {
-  const keys = fields.map(({ name }) => convertToCamelCase(name));
-  const emptyRow = keys.length > 0 ? getEmptyRow(keys.join()) : {};
+  if (fields.length === 0) return rows.map(() => ({}));
+  const { keys, emptyRow } = getRowLayout(fields.map(({ name }) => name).join());
   return rows.map((values) => {
     const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => (row[key] = values[index]));
@@ -53,9 +52,18 @@ function buildCamelCaseRows({ fields, rows }: pg.QueryArrayResult): Record<strin
   });
 }
 
+function rethrowQueryError(error: unknown): never {
+  if (error instanceof pg.DatabaseError) {
+    if (error.code === STALE_PLAN_ERROR_CODE) preparedConfigs.clear();
+    // The error will be logged, and `detail` quotes the failing row, account numbers included.
+    error.detail = undefined;
+  }
+  throw error;
+}
+
 /** Executes `text`, as a prepared statement where that pays, and returns rows with camelCase keys. */
 export async function executeStatement(
-  client: pg.PoolClient,
+  client: pg.Pool | pg.PoolClient,
   text: string,
   values: unknown[],
 ): Promise<StatementResult> {
@@ -65,11 +73,14 @@ export async function executeStatement(
     if (Array.isArray(result)) return { rows: [] };
     return { command: result.command, rowCount: result.rowCount, rows: buildCamelCaseRows(result) };
   } catch (error) {
-    if (error instanceof pg.DatabaseError) {
-      if (error.code === STALE_PLAN_ERROR_CODE) preparedConfigs.clear();
-      // The error will be logged, and `detail` quotes the failing row, account numbers included.
-      error.detail = undefined;
-    }
-    throw error;
+    return rethrowQueryError(error);
   }
+}
+
+/** A commit runs deferred triggers, so it can fail like any statement. */
+export function executeCommand(
+  client: pg.PoolClient,
+  command: 'begin' | 'commit' | 'rollback',
+): Promise<unknown> {
+  return client.query(command).catch(rethrowQueryError);
 }

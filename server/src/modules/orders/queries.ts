@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Database, Tables } from '../../platform/database';
 import { precompilePage } from '../../platform/paging';
 import { type Placeholders, precompile } from '../../platform/precompile';
-import type { Reader, Tx } from '../../platform/runtime';
+import type { Executor, Reader, Tx } from '../../platform/runtime';
 import type { OrderRow } from './tables';
 
 /** A merchant's call always carries the branch, so that another branch's order is not found. */
@@ -30,12 +30,12 @@ const lockOrderQuery = precompile((db, key: Placeholders<OrderKey>) =>
   selectOrder(db, key).forNoKeyUpdate(),
 );
 
-export function findOrder(reader: Reader, key: OrderKey): Promise<OrderRow | undefined> {
-  return findOrderQuery.executeTakeFirst(reader, key);
+export function findOrder(executor: Executor, key: OrderKey): Promise<OrderRow | undefined> {
+  return findOrderQuery.executeTakeFirst(executor, key);
 }
 
-export function readOrder(reader: Reader, key: OrderKey): Promise<OrderRow> {
-  return findOrderQuery.executeTakeFirstOrThrow(reader, key, () => notFound('order'));
+export function readOrder(executor: Executor, key: OrderKey): Promise<OrderRow> {
+  return findOrderQuery.executeTakeFirstOrThrow(executor, key, () => notFound('order'));
 }
 
 export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
@@ -79,12 +79,12 @@ const listEarliestFirst = precompilePage(selectTab, { by: BY_DEADLINE, direction
 const listLatestFirst = precompilePage(selectTab, { by: BY_DEADLINE, direction: 'desc' });
 
 export function listOrders(
-  reader: Reader,
+  executor: Executor,
   branchId: string,
   query: PageQuery & { tab: OrderTab },
 ): Promise<Paged<OrderSummaryRow>> {
   const listPage = query.tab === 'done' ? listLatestFirst : listEarliestFirst;
-  return listPage(reader, { branchId, tab: query.tab }, query);
+  return listPage(executor, { branchId, tab: query.tab }, query);
 }
 
 type ActiveTab = Exclude<OrderTab, 'done'>;

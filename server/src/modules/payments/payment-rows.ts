@@ -6,7 +6,7 @@ import { notFound } from '@rumfa/contract/core/refusal';
 import { MIN_CHARGE_KOBO, paymentRefusal } from '@rumfa/contract/payments/schemas';
 
 import { type Placeholders, precompile } from '../../platform/precompile';
-import type { Reader, Tx } from '../../platform/runtime';
+import type { Executor, Reader, Tx } from '../../platform/runtime';
 import type { PaymentRow } from './tables';
 
 export function newReference(prefix: string): string {
@@ -50,10 +50,10 @@ const findByChargeQuery = precompile((db, { chargeRef }: Placeholders<{ chargeRe
 );
 
 export function findPaymentByCharge(
-  reader: Reader,
+  executor: Executor,
   chargeRef: string,
 ): Promise<PaymentRow | undefined> {
-  return findByChargeQuery.executeTakeFirst(reader, { chargeRef });
+  return findByChargeQuery.executeTakeFirst(executor, { chargeRef });
 }
 
 export function lockPayment(tx: Tx, reference: string): Promise<PaymentRow> {

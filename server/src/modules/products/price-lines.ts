@@ -9,7 +9,7 @@ import {
 import { sumBy, uniq } from 'es-toolkit';
 
 import { precompile } from '../../platform/precompile';
-import type { Reader } from '../../platform/runtime';
+import type { Executor } from '../../platform/runtime';
 import { countOut } from './move-stock';
 import { selectProductsById } from './queries';
 import type { ProductRow } from './tables';
@@ -81,12 +81,12 @@ function priceLine(line: BasketLine, product: ProductRow | undefined): PricedLin
 const productsQuery = precompile(selectProductsById);
 
 export function listBasketProducts(
-  reader: Reader,
+  executor: Executor,
   branchId: string,
   lines: BasketLine[],
 ): Promise<ProductRow[]> {
   const productIds = uniq(lines.map((line) => line.productId));
-  return productsQuery.execute(reader, { branchId, productIds });
+  return productsQuery.execute(executor, { branchId, productIds });
 }
 
 /** Prices a basket from its products, refusing what could not be served right now. */
