@@ -3,7 +3,7 @@ import type { OrderState, OrderStatus } from './status';
 
 type DeliverableOrder = OrderState & { deliveryStatus: DeliveryStatus | null };
 
-export const ENDED_STATUSES: OrderStatus[] = ['completed', 'rejected', 'cancelled'];
+const ENDED_STATUSES: OrderStatus[] = ['completed', 'rejected', 'cancelled'];
 
 export function hasOrderEnded({ status }: Pick<OrderState, 'status'>): boolean {
   return ENDED_STATUSES.includes(status);

@@ -1,5 +1,5 @@
 import { formatNaira } from '@rumfa/contract/core/money';
-import { ENDED_STATUSES } from '@rumfa/contract/orders/edit-rules';
+import { hasOrderEnded } from '@rumfa/contract/orders/edit-rules';
 import type { OrderSummary } from '@rumfa/contract/orders/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function OrderCard({
   order: OrderSummary;
   children: ReactNode;
 }): ReactNode {
-  const hasEnded = ENDED_STATUSES.includes(order.status);
+  const hasEnded = hasOrderEnded(order);
   const riderColor = order.deliveryStatus === 'failed' ? 'bad' : 'ink-body';
   return (
     <Card>
